@@ -1,0 +1,25 @@
+import { FINDINGS } from '../rules/health/findings.js';
+
+export const formatVolts = (volts) => `${Number(volts.toFixed(2))} V`;
+
+export const FLAT_BATTERY_ADVICE = 'Switch off any lights, then charge it or get a jump start.';
+
+/** The words for a health rule's alert, the same whether the phone or the server raised it. */
+export function wordHealthAlert({ kind, code, volts, daysUntilFlat }, carName, guidance) {
+  if (kind === 'battery' && !code) {
+    return {
+      title: `${carName}: battery is very low`,
+      body: `It read ${formatVolts(volts)} with the engine off, so the car may not start. ${FLAT_BATTERY_ADVICE}`,
+    };
+  }
+  const detail = {
+    [FINDINGS.charging]: () => `It read ${formatVolts(volts)} while driving. `,
+    [FINDINGS.weakeningBattery]: () =>
+      `It may be too flat to start in about ${daysUntilFlat} ${daysUntilFlat === 1 ? 'day' : 'days'}. `,
+    [FINDINGS.catalyst]: () => '',
+  }[code];
+  return {
+    title: `${carName}: ${guidance.title}`,
+    body: `${detail ? detail() : `Code ${code}. `}${guidance.advice}`,
+  };
+}

@@ -1,0 +1,45 @@
+export * from './content/guidance.js';
+export * from './content/healthAlerts.js';
+
+export * from './rules/device/protocol.js';
+export * from './rules/device/reading.js';
+export * from './rules/device/recordStream.js';
+export * from './rules/device/thinning.js';
+export * from './rules/geo.js';
+export * from './rules/health/applyReading.js';
+export * from './rules/health/badge.js';
+export * from './rules/health/emissions.js';
+export * from './rules/health/findings.js';
+export { ALERT_QUIET_TIME, alertKey } from './rules/health/issues.js';
+export { lowBatteryDueAt } from './rules/health/lowBattery.js';
+export * from './rules/health/odometer.js';
+export { newHealthState } from './rules/health/state.js';
+export * from './rules/health/volts.js';
+export { activityAt } from './rules/health/weakening.js';
+export * from './rules/invites.js';
+export * from './rules/limits.js';
+export * from './rules/location/cadence.js';
+export * from './rules/location/consent.js';
+export * from './rules/location/fixes.js';
+export * from './rules/location/tracking.js';
+export * from './rules/location/zones.js';
+export * from './rules/time.js';
+export * from './rules/trips/recording.js';
+export * from './rules/trips/route.js';
+export * from './rules/typedNumber.js';
+export * from './rules/units.js';
+export * from './rules/vehicleNames.js';
+export * from './rules/vin.js';
+
+export * from './schemas/account.js';
+export * from './schemas/deviceRecord.js';
+export * as fields from './schemas/fields.js';
+export * from './schemas/groups.js';
+export * from './schemas/pings.js';
+export * from './schemas/trips.js';
+export * from './schemas/vehicles.js';
+
+export * from './services/api.js';
+export * from './services/backoff.js';
+export { ApiProblem } from './services/http.js';
+export * from './services/socket.js';

@@ -1,0 +1,43 @@
+import { MINUTE } from '../time.js';
+import { judgeDrive } from './issues.js';
+import { isOutdated } from './state.js';
+
+const RESTART_CONTINUES_DRIVE = 3 * MINUTE;
+// Some devices lose power with the ignition and never report it off.
+const SILENCE_ENDS_DRIVE = 30 * MINUTE;
+
+/** Runs first: a reading with the ignition on belongs to the drive that it starts. */
+export function startDrive(pass, reading) {
+  const { state, at } = pass;
+  const was = state.ignition;
+  if (!reading.ignition || isOutdated(at, was.at)) return;
+
+  const continues = was.on
+    ? at - was.lastRunningAt <= SILENCE_ENDS_DRIVE
+    : was.offAt != null && at - was.offAt <= RESTART_CONTINUES_DRIVE;
+  if (was.on && !continues) judgeDrive(pass);
+  state.ignition = {
+    on: true,
+    at,
+    lastRunningAt: at,
+    drive: was.drive + (continues ? 0 : 1),
+    offAt: null,
+  };
+}
+
+/** Runs after the codes: a reading with the ignition off belongs to the drive that it ends. */
+export function endDrive(pass, reading) {
+  const { state, at } = pass;
+  const was = state.ignition;
+  if (reading.ignition !== false || isOutdated(at, was.at)) return;
+
+  if (was.on) judgeDrive(pass);
+  state.ignition = {
+    ...was,
+    on: false,
+    at,
+    // Until a car is seen running, all that is known is that it has stood since it was first seen.
+    lastRunningAt: was.lastRunningAt ?? at,
+    offAt: was.on ? at : was.offAt,
+  };
+}

@@ -1,0 +1,8 @@
+/** Issues that the rules find by themselves. They stand where a trouble code would. */
+export const FINDINGS = {
+  catalyst: 'CATALYST',
+  charging: 'CHARGING',
+  weakeningBattery: 'WEAK_BATTERY',
+};
+
+export const isTroubleCode = (code) => /^[PBCU][0-3][0-9A-F]{3}$/.test(code);

@@ -1,0 +1,15 @@
+export const LIMITS = {
+  vehiclesPerOwner: 10,
+  membersPerGroup: 12,
+  groupsPerUser: 20,
+  zonesPerGroup: 100,
+  zoneRadiusM: { min: 100, max: 5000 },
+  batchItems: 1000,
+  tripPoints: 50_000,
+  tripBytes: 8 * 1024 * 1024,
+  bodyBytes: 1024 * 1024,
+  socketFrameBytes: 16 * 1024,
+  deviceRecordBytes: 4096,
+  codesPerRecord: 100,
+  odometerKm: 5_000_000,
+};

@@ -1,0 +1,44 @@
+import { DAY } from '../time.js';
+
+// A consent is `{from, pauses: [{from, to}]}`. The last pause has `to: null` while it lasts.
+
+const PAUSES_REMEMBERED = { time: 30 * DAY, count: 200 };
+
+export const newConsent = (at) => ({ from: at, pauses: [] });
+
+export const isPaused = ({ pauses }) => pauses.at(-1)?.to === null;
+
+/** When the present stretch of sharing began, or null while paused. */
+export const sharingSince = (consent) =>
+  isPaused(consent) ? null : Math.max(consent.from, consent.pauses.at(-1)?.to ?? 0);
+
+/** Whether the group may know where the member was at this time. */
+export const coversTime = ({ from, pauses }, at) =>
+  at >= from && !pauses.some((pause) => at >= pause.from && (pause.to === null || at < pause.to));
+
+/** Pauses or resumes from `at`, which is in the past when the phone was offline. */
+export function changeSharing(consent, sharing, at) {
+  const last = consent.pauses.at(-1);
+  const earlier = consent.pauses.slice(0, -1);
+  if (isPaused(consent)) {
+    // A resume dated before the pause is a stale retry, and must not undo the newer choice.
+    if (sharing === 'on' && at < last.from) return consent;
+    const changed =
+      sharing === 'on' ? { ...last, to: at } : { ...last, from: Math.min(last.from, at) };
+    return { ...consent, pauses: [...earlier, changed] };
+  }
+  return sharing === 'on'
+    ? consent
+    : forgetOldPauses([...consent.pauses, { from: at, to: null }], consent.from, at);
+}
+
+// Whatever came before a forgotten pause is hidden with it.
+function forgetOldPauses(pauses, from, now) {
+  const isOld = (pause, i) =>
+    pause.to !== null &&
+    (now - pause.to > PAUSES_REMEMBERED.time || i < pauses.length - PAUSES_REMEMBERED.count);
+  return {
+    from: Math.max(from, ...pauses.filter(isOld).map(({ to }) => to)),
+    pauses: pauses.filter((pause, i) => !isOld(pause, i)),
+  };
+}

@@ -1,0 +1,16 @@
+import { isWorthRecording } from '../trips/recording.js';
+import { newCadence, paceFix } from './cadence.js';
+
+export const newTracking = () => ({ cadence: newCadence(), lastPoint: null });
+
+/**
+ * What a phone does with one fix: whether to ping it, and whether to add it to the running trip.
+ * `sharing` is null while nothing is shared, and otherwise the options of `paceFix`.
+ */
+export function trackFix(previous, fix, { sharing, tripStartAt }) {
+  const { cadence, isPingDue } = sharing
+    ? paceFix(previous.cadence, fix, sharing)
+    : { cadence: newCadence(), isPingDue: false };
+  const isPoint = tripStartAt != null && isWorthRecording(fix, previous.lastPoint, tripStartAt);
+  return { state: { cadence, lastPoint: isPoint ? fix : previous.lastPoint }, isPingDue, isPoint };
+}

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { id, requiredText, timeZone } from './fields.js';
+import { LIMITS } from '../rules/limits.js';
+
+const email = z
+  .string('Enter your e-mail address.')
+  .overwrite((value) => value.replace(/\s/g, '').toLowerCase())
+  .max(254, 'That address is too long.')
+  .pipe(z.email('Enter an e-mail address like name@example.com.'));
+
+export const codeRequestSchema = z.object({ email });
+
+export const codeCheckSchema = z.object({
+  email,
+  code: z
+    .string('Enter the six digits.')
+    .overwrite((value) => value.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'The code has six digits.'),
+});
+
+export const nameSchema = z.object({ displayName: requiredText('Your name', 60) });
+
+export const accountChangeSchema = nameSchema
+  .extend({ units: z.enum(['mi', 'km'], 'Units are mi or km.'), timeZone })
+  .partial();
+
+export const ALERT_TYPES = ['health', 'reminder', 'zone', 'arrival', 'sos', 'appointment'];
+
+export const notificationsSchema = z.partialRecord(z.enum(ALERT_TYPES), z.boolean());
+
+export const alertReceiptSchema = z.object({ ids: z.array(id).max(LIMITS.batchItems) });
+
+const HOME_NETWORK = /^(localhost|\[|[\d.]+(:|\/|$)|[^/]+\.(local|lan)(:|\/|$))/i;
+
+/** An address as typed. With no scheme it is HTTPS, unless it is plainly on a home network. */
+export const serverAddressSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter your family's server address.")
+  .overwrite((value) => {
+    const scheme = HOME_NETWORK.test(value) ? 'http' : 'https';
+    return value.includes('://') ? value : `${scheme}://${value}`;
+  })
+  .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address like https://family.example.com.' }))
+  .transform((value) => {
+    const { origin, pathname } = new URL(value);
+    return origin + pathname.replace(/\/+$/, '');
+  });

@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { isTroubleCode } from '../rules/health/findings.js';
+import { LIMITS } from '../rules/limits.js';
+import { tidyVin, vinProblem } from '../rules/vin.js';
+import { instant } from './fields.js';
+
+const MONITOR_NAME = /^[a-z][a-z0-9_]{0,31}$/i;
+const MONITOR_RESULTS = ['ready', 'incomplete', 'fail'];
+const MOST_MONITORS = 20;
+
+// One odd field must not cost the rest of the record, so it counts as not read.
+const lenient = (schema) => schema.optional().catch(undefined);
+
+export const tidyCode = (code) => String(code).trim().toUpperCase();
+
+function tidyCodes(codes) {
+  const sound = [...new Set(codes.map(tidyCode).filter(isTroubleCode))].sort();
+  // A list of nothing but garbled codes does not show that the car has none.
+  return sound.length === 0 && codes.length > 0 ? undefined : sound.slice(0, LIMITS.codesPerRecord);
+}
+
+function tidyMonitors(monitors) {
+  const sound = Object.entries(monitors)
+    .map(([name, result]) => [name, typeof result === 'string' && result.trim().toLowerCase()])
+    .filter(([name, result]) => MONITOR_NAME.test(name) && MONITOR_RESULTS.includes(result));
+  return sound.length > 0 ? Object.fromEntries(sound.slice(0, MOST_MONITORS).sort()) : undefined;
+}
+
+export const deviceRecordSchema = z
+  .object(
+    {
+      v: z.literal(1, 'Only version 1 device records can be read.').optional(),
+      vin: lenient(
+        z
+          .string()
+          .overwrite(tidyVin)
+          .refine((vin) => !vinProblem(vin)),
+      ),
+      t: lenient(instant),
+      // Outside this range the contact is loose.
+      batt: lenient(z.number().min(1).max(36)),
+      ign: lenient(z.boolean()),
+      odo: lenient(z.number().min(0).max(LIMITS.odometerKm)),
+      dtc: lenient(z.array(z.string().catch('')).transform(tidyCodes)),
+      mon: lenient(z.record(z.string(), z.unknown()).transform(tidyMonitors)),
+    },
+    'A device record is a JSON object.',
+  )
+  .refine(
+    (record) => ['batt', 'ign', 'odo', 'dtc', 'mon'].some((field) => record[field] !== undefined),
+    'The record holds no reading: no usable batt, ign, odo, dtc or mon.',
+  );

@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { isRealPlace } from '../rules/geo.js';
+
+export const text = (label, max) =>
+  z
+    .string(`${label} is needed.`)
+    .trim()
+    .max(max, `${label} can have at most ${max} characters.`)
+    .refine((value) => !value.includes('\0'), `${label} cannot contain a NUL character.`);
+
+export const requiredText = (label, max) => text(label, max).min(1, `${label} is needed.`);
+
+/** Blank and null both mean "none". */
+export const optionalText = (label, max) =>
+  text(label, max)
+    .transform((value) => value || null)
+    .nullish();
+
+export const id = z.guid('That is not a valid id.').toLowerCase();
+
+/** ISO 8601 in, epoch milliseconds out. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Give a time like 2027-01-31T08:15:00Z.' })
+  .transform((value) => Date.parse(value));
+
+export const day = z.iso.date('Give a day like 2027-01-31.');
+
+function isTimeZone(name) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZone = text('A time zone', 64).refine(
+  isTimeZone,
+  'Give a time zone like America/Chicago.',
+);
+
+const coordinate = (label, limit) => {
+  const message = `${label} must be a number from -${limit} to ${limit}.`;
+  return z.number(message).min(-limit, message).max(limit, message);
+};
+
+export const place = { lat: coordinate('Latitude', 90), lng: coordinate('Longitude', 180) };
+
+export const refuseNullIsland = [
+  isRealPlace,
+  { message: '0, 0 is not a real position.', path: ['lat'] },
+];
+
+export const paging = { cursor: text('The cursor', 300).optional() };

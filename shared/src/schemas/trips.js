@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { LIMITS } from '../rules/limits.js';
+import { TRIP_CATEGORIES } from '../rules/trips/route.js';
+import { day, id, instant, optionalText, paging } from './fields.js';
+
+const category = z.enum(TRIP_CATEGORIES, `A category is one of ${TRIP_CATEGORIES.join(', ')}.`);
+
+// Impossible points are left to the route's cleaning, so that one of them cannot sink a trip.
+const point = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  at: instant,
+  accuracy: z.number().nullish(),
+  speed: z.number().nullish(),
+});
+
+export const tripChangeSchema = z.object({
+  category: category.optional(),
+  note: optionalText('The note', 500),
+  vehicleId: id.nullish(),
+});
+
+export const newTripSchema = tripChangeSchema
+  .extend({
+    id: id.optional(),
+    startAt: instant,
+    endAt: instant,
+    utcOffsetMinutes: z.int().min(-840).max(840).default(0),
+    source: z.enum(['manual', 'device'], 'A source is manual or device.').default('manual'),
+    points: z.array(point).max(LIMITS.tripPoints).default([]),
+    distance: z.number().min(0).max(20_000).optional(),
+  })
+  .refine(({ startAt, endAt }) => endAt >= startAt, {
+    message: 'A trip cannot end before it starts.',
+    path: ['endAt'],
+  });
+
+export const tripFilterSchema = z.object({
+  from: day.optional(),
+  to: day.optional(),
+  category: category.optional(),
+  sort: z.enum(['date', 'distance'], 'Sort by date or distance.').default('date'),
+  ...paging,
+});

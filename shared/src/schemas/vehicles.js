@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { LIMITS } from '../rules/limits.js';
+import { readWholeNumber } from '../rules/typedNumber.js';
+import { toKm } from '../rules/units.js';
+import { tidyVin, vinProblem } from '../rules/vin.js';
+import { id, optionalText, requiredText, text } from './fields.js';
+
+const vin = z
+  .string()
+  .overwrite(tidyVin)
+  .superRefine((value, context) => {
+    const problem = value && vinProblem(value);
+    if (problem) context.addIssue(problem);
+  })
+  .transform((value) => value || null)
+  .nullish();
+
+const YEAR_HINT = 'Enter a four-digit year, like 2019.';
+const year = z
+  .int(YEAR_HINT)
+  .min(1900, YEAR_HINT)
+  .refine((value) => value <= new Date().getFullYear() + 2, 'That model year is not out yet.');
+
+const odometer = z
+  .number('Enter the odometer as a whole number, like 81,234.')
+  .min(0, 'An odometer cannot be negative.')
+  .max(LIMITS.odometerKm, 'That is more than an odometer can show.');
+
+const vehicle = z.object({
+  year,
+  make: requiredText('Make', 40),
+  model: requiredText('Model', 60),
+  engine: text('Engine', 40).optional(),
+  nickname: text('Nickname', 40).optional(),
+  odometer: odometer.optional(),
+  vin,
+  plate: optionalText('Plate', 15),
+  groupId: id.nullish(),
+});
+
+export const newVehicleSchema = vehicle.extend({ id: id.optional() });
+export const vehicleChangeSchema = vehicle.partial();
+
+/** The same rules for a form, whose numbers are text in the user's units. */
+export const vehicleFormSchema = (units) =>
+  vehicle.extend({
+    year: z.string().transform(readWholeNumber).pipe(year),
+    odometer: z
+      .string()
+      .transform((typed) => {
+        const value = typed.trim() ? readWholeNumber(typed) : 0;
+        return value && Math.round(toKm(value, units));
+      })
+      .pipe(odometer),
+  });
+
+export const deviceIdSchema = requiredText("The device's id", 100);
+
+export const pairingSchema = z.object({
+  id: deviceIdSchema,
+  firmware: text('Firmware', 40).default(''),
+});

@@ -1,0 +1,23 @@
+import { accountApi } from './account.js';
+import { alertsApi } from './alerts.js';
+import { groupsApi } from './groups.js';
+import { healthApi } from './health.js';
+import { createHttp } from './http.js';
+import { standInApi } from './standIn.js';
+import { tripsApi } from './trips.js';
+import { vehiclesApi } from './vehicles.js';
+import { zonesApi } from './zones.js';
+
+export function createApi(options) {
+  const http = createHttp(options);
+  return {
+    account: accountApi(http),
+    alerts: alertsApi(http),
+    groups: groupsApi(http),
+    health: healthApi(http),
+    standIn: standInApi(http),
+    trips: tripsApi(http),
+    vehicles: vehiclesApi(http),
+    zones: zonesApi(http),
+  };
+}

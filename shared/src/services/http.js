@@ -1,0 +1,64 @@
+import axios from 'axios';
+
+const TIMEOUT_MS = 12_000;
+export const UPLOAD_TIMEOUT_MS = 90_000;
+
+/**
+ * The one way to call the server. Calls give the answer's body. `onRefused` hears of a 401, and
+ * `onReachable` whether each call was answered.
+ */
+export function createHttp({ serverUrl, token, onRefused, onReachable }) {
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+  http.interceptors.response.use(
+    (response) => {
+      onReachable?.(true);
+      return response.data;
+    },
+    (error) => {
+      const problem = toProblem(error);
+      onReachable?.(!problem.isUnreachable);
+      if (problem.status === 401) onRefused?.();
+      throw problem;
+    },
+  );
+  return http;
+}
+
+/** A failed call, with a message fit to show. It holds nothing of the request, so no token. */
+export class ApiProblem extends Error {
+  constructor(message, { status = null, fields = {} } = {}) {
+    super(message);
+    this.name = 'ApiProblem';
+    this.status = status;
+    this.fields = fields;
+    this.isUnreachable = status === null || status === 502 || status === 504;
+    this.isWorthRetrying = status === null || status === 408 || status === 429 || status >= 500;
+  }
+}
+
+function toProblem({ response }) {
+  if (!response)
+    return new ApiProblem("Can't reach the server. Check your connection and try again.");
+  const { status, data } = response;
+  const message =
+    typeof data?.message === 'string'
+      ? data.message
+      : `The server answered with an error (${status}).`;
+  return new ApiProblem(message, { status, fields: data?.fields });
+}
+
+/** Follows a list's cursor to its end. */
+export async function getAll(http, path, params) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await http.get(path, { params: { ...params, cursor } });
+    items.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return items;
+}

@@ -1,0 +1,9 @@
+import { UPLOAD_TIMEOUT_MS } from './http.js';
+
+export const tripsApi = (http) => ({
+  page: (params) => http.get('/trips', { params }),
+  read: (id) => http.get(`/trips/${id}`),
+  add: (trip) => http.post('/trips', trip, { timeout: UPLOAD_TIMEOUT_MS }),
+  change: (id, changes) => http.patch(`/trips/${id}`, changes),
+  remove: (id) => http.delete(`/trips/${id}`),
+});

@@ -1,0 +1,33 @@
+import { applyReading, guidanceFor, healthBadge, newHealthState } from '../src/index.js';
+
+export const START = Date.UTC(2026, 4, 1, 7);
+
+export const reading = (afterMs, values) => ({
+  ...{
+    at: START + afterMs,
+    vin: null,
+    batteryVolts: null,
+    ignition: null,
+    odometer: null,
+    codes: null,
+    monitors: null,
+  },
+  ...values,
+});
+
+/** Runs readings through the rules, each received at its own time. */
+export function run(readings, from = newHealthState()) {
+  let state = from;
+  const events = [];
+  const badges = [];
+  for (const { isScan, ...next } of readings) {
+    const severityOf = (code) => guidanceFor(code).severity;
+    const result = applyReading(state, next, { receivedAt: next.at, severityOf, isScan });
+    // The state lives as JSON between readings.
+    state = JSON.parse(JSON.stringify(result.state));
+    events.push(...result.events);
+    badges.push(healthBadge(state));
+  }
+  const alerts = events.filter(({ type }) => type === 'alert');
+  return { state, events, alerts, badges, open: Object.keys(state.openIssues) };
+}
