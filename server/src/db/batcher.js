@@ -1,0 +1,52 @@
+import { LIMITS } from '@tracker/shared';
+
+/**
+ * Lets requests that arrive together share one transaction, and so one sync to disk.
+ * `work(tx, requests)` gives one result for each request; an Error among them refuses just that one.
+ */
+export function createBatcher(transact, work) {
+  const waiting = [];
+  let isRunning = false;
+
+  async function run(batch) {
+    try {
+      const results = await transact((tx) =>
+        work(
+          tx,
+          batch.map(({ request }) => request),
+        ),
+      );
+      batch.forEach(({ resolve, reject }, i) =>
+        (results[i] instanceof Error ? reject : resolve)(results[i]),
+      );
+    } catch (error) {
+      if (batch.length === 1) batch[0].reject(error);
+      // One caller's bad luck must not become another's.
+      else for (const entry of batch) await run([entry]);
+    }
+  }
+
+  function takeBatch() {
+    let size = 0;
+    const overflow = waiting.findIndex(({ request }, i) => {
+      size += Math.max(1, request.items.length);
+      return i > 0 && size > LIMITS.batchItems;
+    });
+    return waiting.splice(0, overflow < 0 ? waiting.length : overflow);
+  }
+
+  async function drain() {
+    isRunning = true;
+    while (waiting.length > 0) {
+      await new Promise(setImmediate);
+      await run(takeBatch());
+    }
+    isRunning = false;
+  }
+
+  return (request) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ request, resolve, reject });
+      if (!isRunning) drain();
+    });
+}

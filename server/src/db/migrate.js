@@ -1,0 +1,15 @@
+import { Migrator, sql } from 'kysely';
+import * as initial from './migrations/001-initial.js';
+import { isPostgres } from './queries.js';
+
+const migrations = { '001-initial': initial };
+
+export async function migrate(db) {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  // Kysely wraps only PostgreSQL's migrations in a transaction, though SQLite can roll back too.
+  const needsTransaction = !isPostgres(db);
+  if (needsTransaction) await sql`begin immediate`.execute(db);
+  const { error } = await migrator.migrateToLatest();
+  if (needsTransaction) await sql.raw(error ? 'rollback' : 'commit').execute(db);
+  if (error) throw error;
+}

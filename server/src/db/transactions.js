@@ -1,0 +1,22 @@
+/**
+ * Gives `transact(work)`. The work gets a `tx`: the transaction as `db`, the time as `now`, and
+ * `publish`, whose frames reach sockets only if the transaction commits.
+ */
+export function createTransactor(db, relay) {
+  return async function transact(work) {
+    const messages = [];
+    const result = await db.transaction().execute(async (transaction) => {
+      const outcome = await work({
+        db: transaction,
+        now: Date.now(),
+        publish: (userIds, type, data) =>
+          messages.push({ userIds: [...new Set(userIds)], frame: { type, data } }),
+        endSessions: (sessionIds) => messages.push({ endedSessionIds: sessionIds }),
+      });
+      if (messages.length > 0) await relay.beforeCommit?.(transaction, messages);
+      return outcome;
+    });
+    relay.afterCommit?.(messages);
+    return result;
+  };
+}

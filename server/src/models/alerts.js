@@ -1,0 +1,78 @@
+import { DAY } from '@tracker/shared';
+import { inChunks, insertRows, mapPage, pageOf, rowCodec } from '../db/queries.js';
+
+const KEPT_FOR = 30 * DAY;
+const { toRow, fromRow } = rowCodec({ json: ['about'] });
+
+export const insertAlerts = (db, alerts) =>
+  insertRows(
+    db,
+    'alerts',
+    alerts.map((alert) => toRow({ ...alert, expiresAt: alert.raisedAt + KEPT_FOR })),
+  );
+
+export const insertUnconfirmed = (db, rows) => insertRows(db, 'unconfirmedAlerts', rows);
+
+export const pageAlerts = async (db, userId, paging) =>
+  mapPage(
+    await pageOf(
+      db.selectFrom('alerts').selectAll().where('userId', '=', userId),
+      'raisedAt',
+      paging,
+    ),
+    fromRow,
+  );
+
+/** The oldest alerts that each sign-in has not confirmed, at most `limit` for each. */
+export async function findUnconfirmed(db, sessionIds, limit) {
+  const rows = await inChunks(sessionIds, (chunk) => {
+    const ranked = db
+      .selectFrom('unconfirmedAlerts')
+      .innerJoin('alerts', 'alerts.id', 'alertId')
+      .selectAll('alerts')
+      .select(({ fn }) => [
+        'sessionId',
+        fn
+          .agg('row_number')
+          .over((over) => over.partitionBy('sessionId').orderBy('raisedAt').orderBy('at'))
+          .as('place'),
+      ])
+      .where('sessionId', 'in', chunk);
+    return db
+      .selectFrom(ranked.as('ranked'))
+      .selectAll()
+      .where('place', '<=', limit)
+      .orderBy('place');
+  });
+  return rows.map(fromRow);
+}
+
+export async function confirmAlerts(db, session, ids) {
+  await db
+    .deleteFrom('unconfirmedAlerts')
+    .where('sessionId', '=', session.id)
+    .where('alertId', 'in', ids)
+    .execute();
+  await setMailDue(db, session.userId, ids, null);
+}
+
+/** Takes the user's alerts that are due by mail, so that no other job takes them before `until`. */
+export async function claimAlertsToMail(db, userId, { now, until }) {
+  const rows = await db
+    .updateTable('alerts')
+    .set({ mailDueAt: until })
+    .where('userId', '=', userId)
+    .where('mailDueAt', '<=', now)
+    .returningAll()
+    .execute();
+  return rows.map(fromRow);
+}
+
+export const setMailDue = (db, userId, ids, mailDueAt) =>
+  db
+    .updateTable('alerts')
+    .set({ mailDueAt })
+    .where('userId', '=', userId)
+    .where('id', 'in', ids)
+    .where('mailDueAt', 'is not', null)
+    .execute();

@@ -1,0 +1,34 @@
+import { locking } from '../db/queries.js';
+
+const groups = (db) => db.selectFrom('groups').selectAll();
+
+const joinedBy = (db, userIds) =>
+  db.selectFrom('memberships').select('groupId').where('userId', 'in', userIds);
+
+export const findGroup = (db, id) => groups(db).where('id', '=', id).executeTakeFirst();
+
+export const lockGroup = (db, id) =>
+  locking(db, groups(db).where('id', '=', id)).executeTakeFirst();
+
+export const findGroupsOf = (db, userId) =>
+  groups(db)
+    .where('id', 'in', joinedBy(db, [userId]))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+
+export const lockGroupsOf = (db, userIds) =>
+  locking(db, groups(db).where('id', 'in', joinedBy(db, userIds))).execute();
+
+export const lockGroupByInvite = (db, code, now) =>
+  locking(
+    db,
+    groups(db).where('inviteCode', '=', code).where('inviteExpiresAt', '>', now),
+  ).executeTakeFirst();
+
+export const insertGroup = (db, group) => db.insertInto('groups').values(group).execute();
+
+export const updateGroup = (db, id, changes) =>
+  db.updateTable('groups').set(changes).where('id', '=', id).execute();
+
+export const deleteGroup = (db, id) => db.deleteFrom('groups').where('id', '=', id).execute();

@@ -1,0 +1,17 @@
+import { pageOf } from '../db/queries.js';
+
+export const insertIssue = (db, issue) => db.insertInto('issues').values(issue).execute();
+
+export const updateOpenIssue = (db, vehicleId, code, changes) =>
+  db
+    .updateTable('issues')
+    .set(changes)
+    .where('vehicleId', '=', vehicleId)
+    .where('code', '=', code)
+    .where('status', '=', 'open')
+    .execute();
+
+export function pageIssues(db, vehicleId, { status, ...paging }) {
+  const issues = db.selectFrom('issues').selectAll().where('vehicleId', '=', vehicleId);
+  return pageOf(status ? issues.where('status', '=', status) : issues, 'detectedAt', paging);
+}

@@ -1,0 +1,54 @@
+import { rowCodec, upsertRows } from '../db/queries.js';
+
+const { toRow, fromRow } = rowCodec({ json: ['payload'] });
+
+/** Schedules `{kind, subject, runAt, payload}`. A job replaces any of the same kind and subject. */
+export function scheduleJobs(db, jobs) {
+  const rows = new Map(
+    jobs.map(({ kind, subject = '', runAt, payload = {} }) => {
+      const key = `${kind}:${subject}`;
+      return [key, toRow({ key, kind, runAt, payload, failures: 0, claim: null })];
+    }),
+  );
+  return upsertRows(db, 'jobs', [...rows.values()], {
+    key: ['key'],
+    columns: ['runAt', 'payload', 'failures', 'claim'],
+  });
+}
+
+/** Takes due jobs by moving them to `until`, when they fall due again if the taker has died. */
+export async function claimDueJobs(db, { kinds, now, until, claim, limit }) {
+  const due = await db
+    .selectFrom('jobs')
+    .select('key')
+    .where('runAt', '<=', now)
+    .where('kind', 'in', kinds)
+    .orderBy('runAt')
+    .limit(limit)
+    .execute();
+  if (due.length === 0) return [];
+  const claimed = await db
+    .updateTable('jobs')
+    .set({ runAt: until, claim })
+    .where(
+      'key',
+      'in',
+      due.map(({ key }) => key),
+    )
+    .where('runAt', '<=', now)
+    .returningAll()
+    .execute();
+  return claimed.map(fromRow);
+}
+
+// Matching the claim leaves alone a job that was scheduled anew while it ran.
+export const finishJob = (db, { key, claim }) =>
+  db.deleteFrom('jobs').where('key', '=', key).where('claim', '=', claim).execute();
+
+export const postponeJob = (db, { key, claim, failures }, runAt) =>
+  db
+    .updateTable('jobs')
+    .set({ runAt, failures: failures + 1 })
+    .where('key', '=', key)
+    .where('claim', '=', claim)
+    .execute();

@@ -1,0 +1,36 @@
+import { inChunks, rowCodec, upsertRows } from '../db/queries.js';
+
+const { toRow, fromRow } = rowCodec({ json: ['consent', 'lastPing', 'presence'] });
+
+/** The groups' members, oldest first, each with their name. */
+export async function findMembers(db, groupIds) {
+  const rows = await inChunks(groupIds, (chunk) =>
+    db
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'memberships.userId')
+      .selectAll('memberships')
+      .select('users.displayName')
+      .where('groupId', 'in', chunk)
+      .orderBy('consentAt')
+      .orderBy('userId'),
+  );
+  return rows.map(fromRow);
+}
+
+export const saveMembers = (db, members) =>
+  upsertRows(
+    db,
+    'memberships',
+    members.map(({ displayName: _joined, ...member }) => toRow(member)),
+    {
+      key: ['groupId', 'userId'],
+      columns: ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence'],
+    },
+  );
+
+export const deleteMember = (db, { groupId, userId }) =>
+  db
+    .deleteFrom('memberships')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .execute();

@@ -1,0 +1,21 @@
+import { inChunks } from '../db/queries.js';
+
+export const insertSession = (db, session) => db.insertInto('sessions').values(session).execute();
+
+export const findSession = (db, tokenHash, now) =>
+  db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+export const findSessionsOf = (db, userIds) =>
+  inChunks(userIds, (chunk) =>
+    db.selectFrom('sessions').select(['id', 'userId']).where('userId', 'in', chunk),
+  );
+
+export const extendSession = (db, id, expiresAt) =>
+  db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
+
+export const deleteSession = (db, id) => db.deleteFrom('sessions').where('id', '=', id).execute();

@@ -1,0 +1,45 @@
+import { inChunks, locking, rowCodec, upsertRows } from '../db/queries.js';
+
+const { toRow, fromRow } = rowCodec({ json: ['odometer', 'healthState', 'thinning'] });
+const vehicles = (db) => db.selectFrom('vehicles').selectAll();
+
+const usableBy = (db, userIds) =>
+  vehicles(db).where((eb) =>
+    eb('ownerId', 'in', userIds).or(
+      'groupId',
+      'in',
+      db.selectFrom('memberships').select('groupId').where('userId', 'in', userIds),
+    ),
+  );
+
+/** The user's own vehicles, and those shared with the user's groups. */
+export const findVehiclesOf = async (db, userId) =>
+  (await usableBy(db, [userId]).orderBy('createdAt').orderBy('id').execute()).map(fromRow);
+
+export const findVehicleOf = async (db, userId, id) =>
+  fromRow(await usableBy(db, [userId]).where('id', '=', id).executeTakeFirst());
+
+export const lockVehiclesOf = async (db, userIds) =>
+  (await locking(db, usableBy(db, userIds)).execute()).map(fromRow);
+
+export const lockVehicle = async (db, id) =>
+  fromRow(await locking(db, vehicles(db).where('id', '=', id)).executeTakeFirst());
+
+export const findVehicles = async (db, ids) =>
+  (await inChunks(ids, (chunk) => vehicles(db).where('id', 'in', chunk))).map(fromRow);
+
+/** Call it only on vehicles that this transaction has locked or made. */
+export function saveVehicles(db, changed) {
+  const columns = Object.keys(changed[0] ?? {}).filter((name) => name !== 'id');
+  return upsertRows(db, 'vehicles', changed.map(toRow), { key: ['id'], columns });
+}
+
+export const unshareVehicles = (db, { groupId, userId }) =>
+  db
+    .updateTable('vehicles')
+    .set({ groupId: null })
+    .where('groupId', '=', groupId)
+    .where('ownerId', '=', userId)
+    .execute();
+
+export const deleteVehicle = (db, id) => db.deleteFrom('vehicles').where('id', '=', id).execute();

@@ -1,0 +1,22 @@
+import { DAY } from '@tracker/shared';
+import { insertRows, pageOf } from '../db/queries.js';
+
+const KEPT_FOR = 30 * DAY;
+
+export const insertZoneEvents = (db, events) =>
+  insertRows(
+    db,
+    'zoneEvents',
+    events.map((event) => ({ ...event, expiresAt: event.at + KEPT_FOR })),
+  );
+
+export const pageZoneEvents = (db, groupId, paging) =>
+  pageOf(db.selectFrom('zoneEvents').selectAll().where('groupId', '=', groupId), 'at', paging);
+
+export const deleteZoneEventsSince = (db, { groupId, userId }, since) =>
+  db
+    .deleteFrom('zoneEvents')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .where('at', '>=', since)
+    .execute();

@@ -1,0 +1,22 @@
+import { inChunks, rowCodec, upsertRows } from '../db/queries.js';
+
+const { toRow, fromRow } = rowCodec({ json: ['alertUserIds'], flags: ['isDestination'] });
+const zones = (db) => db.selectFrom('zones').selectAll();
+
+export const findZones = async (db, groupIds) =>
+  (
+    await inChunks(groupIds, (chunk) =>
+      zones(db).where('groupId', 'in', chunk).orderBy('createdAt').orderBy('id'),
+    )
+  ).map(fromRow);
+
+export const findZone = async (db, id) =>
+  fromRow(await zones(db).where('id', '=', id).executeTakeFirst());
+
+export const saveZones = (db, changed) =>
+  upsertRows(db, 'zones', changed.map(toRow), {
+    key: ['id'],
+    columns: ['name', 'lat', 'lng', 'radiusM', 'isDestination', 'alertUserIds'],
+  });
+
+export const deleteZone = (db, id) => db.deleteFrom('zones').where('id', '=', id).execute();
