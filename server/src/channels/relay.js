@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { backoffMs } from '@tracker/shared';
+import { sql } from 'kysely';
+import pg from 'pg';
+
+const CHANNEL = 'tracker_frames';
+// A notification holds under 8,000 bytes.
+const PIECE_LENGTH = 7800;
+const LONGEST_RETRY_MS = 5000;
+
+/** Carries a transaction's messages to the hub of every server that shares the database. */
+export async function openRelay({ databaseUrl }, hub) {
+  if (!databaseUrl) {
+    return {
+      afterCommit: (messages) => messages.forEach(hub.deliver),
+      isListening: () => true,
+      close: async () => {},
+    };
+  }
+  return { beforeCommit: notify, ...(await listen(databaseUrl, hub)) };
+}
+
+// PostgreSQL delivers one transaction's notifications together, in order, on commit.
+async function notify(db, messages) {
+  const encoded = Buffer.from(JSON.stringify(messages)).toString('base64');
+  const count = Math.ceil(encoded.length / PIECE_LENGTH);
+  // The prefix also keeps equal pieces from being folded into one.
+  const batch = randomUUID();
+  const pieces = Array.from(
+    { length: count },
+    (_, i) =>
+      `${batch} ${count - 1 - i} ${encoded.slice(i * PIECE_LENGTH, (i + 1) * PIECE_LENGTH)}`,
+  );
+  await sql`select pg_notify(${CHANNEL}, piece) from unnest(${pieces}::text[]) as piece`.execute(
+    db,
+  );
+}
+
+async function listen(connectionString, hub) {
+  let client, retryTimer;
+  let isListening = false;
+  let isClosed = false;
+  let failures = 0;
+
+  async function connect() {
+    let encoded = '';
+    client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 5000 });
+    client.on('notification', ({ payload }) => {
+      const [, remaining, piece] = payload.split(' ');
+      encoded += piece;
+      if (remaining !== '0') return;
+      JSON.parse(Buffer.from(encoded, 'base64').toString()).forEach(hub.deliver);
+      encoded = '';
+    });
+    client.on('error', hangUp).once('end', reconnect);
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    isListening = true;
+    failures = 0;
+  }
+
+  const hangUp = () => client.end();
+
+  function reconnect() {
+    isListening = false;
+    if (isClosed) return;
+    // Frames are being missed. Clients fetch what is new when they reconnect.
+    hub.dropAll();
+    retryTimer = setTimeout(() => connect().catch(hangUp), backoffMs(failures++, LONGEST_RETRY_MS));
+  }
+
+  await connect();
+  return {
+    isListening: () => isListening,
+    async close() {
+      isClosed = true;
+      clearTimeout(retryTimer);
+      await hangUp();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { groupSchema, inviteSchema, joinSchema, memberChangeSchema } from '@tracker/shared';
+import { limitAttempts } from '../services/attempts.js';
+import {
+  createGroup,
+  joinGroup,
+  listGroups,
+  previewInvite,
+  readGroup,
+  renewInvite,
+} from '../services/groups.js';
+import { changeMember, removeMember } from '../services/members.js';
+import { ids, wholeList } from './params.js';
+
+export function groupsController(app, { db, transact }) {
+  const group = { schema: { params: ids('groupId') } };
+  const member = ids('groupId', 'userId');
+
+  const withInvite =
+    (service) =>
+    async ({ userId, body }) => {
+      await limitAttempts(db, 'inviteGuess', userId);
+      return transact((tx) => service(tx, userId, body.code));
+    };
+
+  app.get('/groups', ({ userId }) => wholeList(listGroups(db, userId)));
+  app.post('/groups', { schema: { body: groupSchema } }, ({ userId, body }) =>
+    transact((tx) => createGroup(tx, userId, body)),
+  );
+  app.get('/groups/:groupId', group, ({ userId, params }) => readGroup(db, userId, params.groupId));
+  app.post('/groups/:groupId/invite', group, ({ userId, params }) =>
+    transact((tx) => renewInvite(tx, userId, params.groupId)),
+  );
+  app.post('/groups/preview', { schema: { body: inviteSchema } }, withInvite(previewInvite));
+  app.post('/groups/join', { schema: { body: joinSchema } }, withInvite(joinGroup));
+
+  app.patch(
+    '/groups/:groupId/members/:userId',
+    { schema: { params: member, body: memberChangeSchema } },
+    ({ userId, params, body }) => transact((tx) => changeMember(tx, userId, params, body)),
+  );
+  app.delete(
+    '/groups/:groupId/members/:userId',
+    { schema: { params: member } },
+    ({ userId, params }) => transact((tx) => removeMember(tx, userId, params)),
+  );
+}

@@ -1,0 +1,23 @@
+import { codeCheckSchema, codeRequestSchema } from '@tracker/shared';
+import { limitAddresses } from '../http/protection.js';
+import { checkSignInCode, sendSignInCode } from '../services/signIn.js';
+import { checkDatabase } from '../services/status.js';
+
+export function publicController(app, context) {
+  app.get('/health', () => checkDatabase(context.db));
+  app.get('/info', async () => ({
+    product: 'family-tracker',
+    tiles: context.config.tiles,
+    ...context.extraInfo,
+  }));
+
+  app.register(async (auth) => {
+    limitAddresses(auth);
+    auth.post('/auth/otp/request', { schema: { body: codeRequestSchema } }, ({ body }) =>
+      sendSignInCode(context, body.email),
+    );
+    auth.post('/auth/otp/verify', { schema: { body: codeCheckSchema } }, ({ body }) =>
+      checkSignInCode(context, body),
+    );
+  });
+}

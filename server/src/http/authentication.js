@@ -1,0 +1,19 @@
+import { authenticate } from '../services/sessions.js';
+
+/** A browser cannot set a header on a socket, so it offers the subprotocols `bearer` and the token. */
+export function tokenOf({ headers }) {
+  const match =
+    /^Bearer +(\S+)$/i.exec(headers.authorization ?? '') ??
+    /^bearer, *(\S+)$/.exec(headers['sec-websocket-protocol'] ?? '');
+  return match?.[1];
+}
+
+/** Every route of this scope needs a sign-in, and gets `request.session` and `request.userId`. */
+export function requireSignIn(scope, { db }) {
+  scope.decorateRequest('session', null);
+  scope.decorateRequest('userId', null);
+  scope.addHook('onRequest', async (request) => {
+    request.session = await authenticate(db, tokenOf(request));
+    request.userId = request.session.userId;
+  });
+}

@@ -1,0 +1,42 @@
+import { LIMITS } from '@tracker/shared';
+import { invalid, invalidInput, notFound, tooLarge } from '../refusals.js';
+
+/** Checks requests against the zod schemas that routes declare. */
+export function validateWithZod(app) {
+  app.setValidatorCompiler(({ schema, httpPart }) => (input) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    if (!error) return { value: data };
+    // An id that cannot exist is simply not there.
+    return { error: httpPart === 'params' ? notFound('item') : invalidInput(error) };
+  });
+
+  // Many clients label every request as JSON, with a body or without.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/**
+ * Serves a route that takes one item or an array. `receive(items)` gets the sound ones, and may
+ * reject more. A bad item in an array does not sink the rest; a bad single item is refused.
+ */
+export async function receiveBatch(body, schema, receive) {
+  const isBatch = Array.isArray(body);
+  if (isBatch && body.length > LIMITS.batchItems)
+    throw tooLarge(`Send at most ${LIMITS.batchItems} items at a time.`);
+
+  const items = [];
+  const malformed = [];
+  (isBatch ? body : [body]).forEach((sent, index) => {
+    const { data, error } = schema.safeParse(sent);
+    if (error && !isBatch) throw invalidInput(error);
+    if (error) malformed.push({ index, message: invalidInput(error).message });
+    else items.push({ index, value: data, sent });
+  });
+
+  const { rejected = [], ...answer } = await receive(items);
+  if (!isBatch && rejected.length > 0) throw invalid(rejected[0].message, rejected[0].field);
+  return { rejected: [...malformed, ...rejected].sort((a, b) => a.index - b.index), ...answer };
+}

@@ -1,0 +1,22 @@
+import { scheduleJobs } from '../models/jobs.js';
+import { checkFlatBattery } from '../services/health.js';
+import { checkSilentArrival } from '../services/zoneWatch.js';
+import { cleanUp } from './cleanUp.js';
+import { mailMissedAlerts } from './mailMissedAlerts.js';
+import { startJobRunner } from './runner.js';
+
+const inTransaction = (work) => (context, payload) => context.transact((tx) => work(tx, payload));
+
+export async function startJobs(context) {
+  await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]);
+  // Mail has a runner of its own, so that a slow mail server holds up no alert.
+  const stops = [
+    startJobRunner(context, { mailMissedAlerts }),
+    startJobRunner(context, {
+      cleanUp,
+      checkFlatBattery: inTransaction(checkFlatBattery),
+      checkSilentArrival: inTransaction(checkSilentArrival),
+    }),
+  ];
+  return () => Promise.all(stops.map((stop) => stop()));
+}

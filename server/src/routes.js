@@ -1,0 +1,57 @@
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@tracker/shared';
+import { socketChannel } from './channels/socket.js';
+import { accountController } from './controllers/account.js';
+import { alertsController } from './controllers/alerts.js';
+import { groupsController } from './controllers/groups.js';
+import { healthController } from './controllers/health.js';
+import { pingsController } from './controllers/pings.js';
+import { publicController } from './controllers/public.js';
+import { tripsController } from './controllers/trips.js';
+import { vehiclesController } from './controllers/vehicles.js';
+import { zonesController } from './controllers/zones.js';
+import { requireSignIn } from './http/authentication.js';
+import { answerErrors } from './http/errors.js';
+import { limitAccounts, protect } from './http/protection.js';
+import { validateWithZod } from './http/validation.js';
+import { serveWebApp } from './http/webApp.js';
+
+const SIGNED_IN_CONTROLLERS = [
+  accountController,
+  alertsController,
+  groupsController,
+  healthController,
+  pingsController,
+  tripsController,
+  vehiclesController,
+  zonesController,
+  socketChannel,
+];
+
+/** `extend(app, context)` may add hooks and routes of its own, as the stand-in does. */
+export async function addRoutes(app, context, extend) {
+  answerErrors(app);
+  validateWithZod(app);
+  await protect(app, context.config);
+  await app.register(websocket, {
+    options: {
+      maxPayload: LIMITS.socketFrameBytes,
+      handleProtocols: (offered) => offered.has('bearer') && 'bearer',
+    },
+    errorHandler: (error, socket) => socket.terminate(),
+  });
+  await extend?.(app, context);
+
+  publicController(app, context);
+  await app.register(async (signedIn) => {
+    requireSignIn(signedIn, context);
+    limitAccounts(signedIn);
+    // Every answer is JSON, also where there is nothing to say.
+    signedIn.addHook('onSend', async (request, reply, payload) => {
+      reply.header('cache-control', 'no-store');
+      return payload ?? (reply.type('application/json') && '{}');
+    });
+    for (const controller of SIGNED_IN_CONTROLLERS) controller(signedIn, context);
+  });
+  await serveWebApp(app);
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@tracker/shared';
+import { byId, distinct, groupBy } from '../collections.js';
+import { mapPage } from '../db/queries.js';
+import {
+  confirmAlerts,
+  findUnconfirmed,
+  insertAlerts,
+  insertUnconfirmed,
+  pageAlerts,
+} from '../models/alerts.js';
+import { scheduleJobs } from '../models/jobs.js';
+import { findSessionsOf } from '../models/sessions.js';
+import { findUsers } from '../models/users.js';
+import { alertView, notificationsView } from '../views/account.js';
+
+const MAIL_AFTER = MINUTE;
+const DELIVERED_AT_ONCE = 50;
+
+/**
+ * Stores alerts in the transaction of their cause, and starts their delivery. A draft is
+ * `{userId, type, kind, at, about, isUrgent, wordFor(user)}`; an urgent one may go by e-mail.
+ */
+export async function raiseAlerts(tx, drafts) {
+  if (drafts.length === 0) return;
+  const { db, now } = tx;
+  const users = byId(await findUsers(db, distinct(drafts.map(({ userId }) => userId))));
+  const alerts = drafts
+    .filter(({ userId, type }) => notificationsView(users.get(userId))[type])
+    .map(({ isUrgent, wordFor, ...draft }) => ({
+      ...draft,
+      ...wordFor(users.get(draft.userId)),
+      id: randomUUID(),
+      raisedAt: now,
+      mailDueAt: isUrgent ? now + MAIL_AFTER : null,
+    }));
+  await insertAlerts(db, alerts);
+
+  const sessions = groupBy(await findSessionsOf(db, [...users.keys()]), ({ userId }) => userId);
+  await insertUnconfirmed(
+    db,
+    alerts.flatMap((alert) =>
+      (sessions.get(alert.userId) ?? []).map((session) => ({
+        sessionId: session.id,
+        alertId: alert.id,
+      })),
+    ),
+  );
+  await scheduleJobs(
+    db,
+    alerts
+      .filter(({ mailDueAt }) => mailDueAt)
+      .map(({ id, userId, mailDueAt }) => ({
+        kind: 'mailMissedAlerts',
+        subject: id,
+        runAt: mailDueAt,
+        payload: { userId },
+      })),
+  );
+  for (const alert of alerts) tx.publish([alert.userId], 'alert', alertView(alert));
+}
+
+/** Gives a look-up from a sign-in's id to the alerts that it has yet to confirm. */
+export async function unconfirmedAlerts(db, sessionIds) {
+  const alerts = await findUnconfirmed(db, distinct(sessionIds), DELIVERED_AT_ONCE);
+  const bySession = groupBy(alerts, ({ sessionId }) => sessionId);
+  return (sessionId) => (bySession.get(sessionId) ?? []).map(alertView);
+}
+
+export const listAlerts = async (db, userId, paging) =>
+  mapPage(await pageAlerts(db, userId, paging), alertView);
+
+export async function confirmReceipt(tx, session, ids) {
+  if (ids.length > 0) await confirmAlerts(tx.db, session, ids);
+}

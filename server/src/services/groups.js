@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import {
+  INVITE_ALPHABET,
+  INVITE_LENGTH,
+  INVITE_LIFETIME,
+  LIMITS,
+  newConsent,
+} from '@tracker/shared';
+import {
+  findGroup,
+  findGroupsOf,
+  insertGroup,
+  lockGroupByInvite,
+  updateGroup,
+} from '../models/groups.js';
+import { findMembers, saveMembers } from '../models/memberships.js';
+import { lockUser } from '../models/users.js';
+import { findZones } from '../models/zones.js';
+import { idTaken, invalid } from '../refusals.js';
+import { groupView, memberName } from '../views/groups.js';
+import {
+  announceGroupChange,
+  loadCircle,
+  lockCircle,
+  memberIds,
+  readCircle,
+  requireOrganizer,
+} from './groupAccess.js';
+import { randomText } from './secrets.js';
+
+export const newInvite = (now) => ({
+  inviteCode: randomText(INVITE_ALPHABET, INVITE_LENGTH),
+  inviteExpiresAt: now + INVITE_LIFETIME,
+});
+
+export const readGroup = async (db, userId, groupId) =>
+  groupView(await readCircle(db, groupId, userId), userId);
+
+export async function listGroups(db, userId) {
+  const groups = await findGroupsOf(db, userId);
+  const ids = groups.map(({ id }) => id);
+  const [members, zones] = [await findMembers(db, ids), await findZones(db, ids)];
+  return (
+    groups
+      .map((group) => {
+        const belongs = ({ groupId }) => groupId === group.id;
+        return { group, members: members.filter(belongs), zones: zones.filter(belongs) };
+      })
+      // The user may have been removed between the queries.
+      .filter((circle) => memberIds(circle).includes(userId))
+      .map((circle) => groupView(circle, userId))
+  );
+}
+
+export async function createGroup(tx, userId, { id = randomUUID(), name }) {
+  await lockUser(tx.db, userId);
+  const existing = await findGroup(tx.db, id);
+  if (existing && existing.ownerId !== userId) throw idTaken();
+  if (!existing) {
+    const group = { id, name, ownerId: userId, ...newInvite(tx.now), createdAt: tx.now };
+    await insertGroup(tx.db, group);
+    await addMember(tx, group, userId, 'organizer');
+  }
+  return readGroup(tx.db, userId, id);
+}
+
+export async function renewInvite(tx, userId, groupId) {
+  const circle = await lockCircle(tx.db, groupId, userId);
+  requireOrganizer(circle, 'invite people');
+  await updateGroup(tx.db, groupId, newInvite(tx.now));
+  announceGroupChange(tx, circle);
+  return readGroup(tx.db, userId, groupId);
+}
+
+async function lockInvitedCircle({ db, now }, code) {
+  const group = await lockGroupByInvite(db, code, now);
+  if (!group)
+    throw invalid('That code is wrong or has expired. Ask the organizer for a new one.', 'code');
+  return loadCircle(db, group);
+}
+
+/** Who would see the user's location: what the consent screen needs, and no more. */
+export async function previewInvite(tx, userId, code) {
+  const circle = await lockInvitedCircle(tx, code);
+  return {
+    name: circle.group.name,
+    members: circle.members.map((member) => ({
+      displayName: memberName(member),
+      role: member.role,
+    })),
+    zoneCount: circle.zones.length,
+    isMember: memberIds(circle).includes(userId),
+  };
+}
+
+export async function joinGroup(tx, userId, code) {
+  await lockUser(tx.db, userId);
+  const circle = await lockInvitedCircle(tx, code);
+  if (!memberIds(circle).includes(userId)) {
+    if (circle.members.length >= LIMITS.membersPerGroup) {
+      throw invalid(`This group is full: it can have ${LIMITS.membersPerGroup} members.`, 'code');
+    }
+    await addMember(tx, circle.group, userId, 'member');
+  }
+  return readGroup(tx.db, userId, circle.group.id);
+}
+
+async function addMember(tx, group, userId, role) {
+  const { db, now } = tx;
+  if ((await findGroupsOf(db, userId)).length >= LIMITS.groupsPerUser) {
+    throw invalid(`You can be in at most ${LIMITS.groupsPerUser} groups.`);
+  }
+  await saveMembers(db, [
+    {
+      groupId: group.id,
+      userId,
+      role,
+      consentAt: now,
+      consent: newConsent(now),
+      lastPing: null,
+      lastSeenAt: null,
+      presence: {},
+    },
+  ]);
+  announceGroupChange(tx, { group, members: await findMembers(db, [group.id]) });
+}

@@ -1,0 +1,75 @@
+import { changeSharing, isPaused } from '@tracker/shared';
+import { deleteGroup, findGroupsOf, updateGroup } from '../models/groups.js';
+import { deleteMember, saveMembers } from '../models/memberships.js';
+import { deletePingsOf } from '../models/pings.js';
+import { unshareVehicles } from '../models/vehicles.js';
+import { deleteZoneEventsSince } from '../models/zoneEvents.js';
+import { saveZones } from '../models/zones.js';
+import { invalid, notAllowed, notFound } from '../refusals.js';
+import { memberView } from '../views/groups.js';
+import { announceGroupChange, lockCircle, requireOrganizer } from './groupAccess.js';
+import { newInvite } from './groups.js';
+import { stopWaiting } from './zoneWatch.js';
+
+function memberOf(circle, userId) {
+  const member = circle.members.find((candidate) => candidate.userId === userId);
+  if (!member) throw notFound('member');
+  return member;
+}
+
+const otherOrganizer = ({ members }, member) =>
+  members.find((other) => other !== member && other.role === 'organizer');
+
+export async function changeMember(tx, callerId, { groupId, userId }, { sharing, at, role }) {
+  const circle = await lockCircle(tx.db, groupId, callerId);
+  const member = memberOf(circle, userId);
+  if (!sharing && !role)
+    throw notAllowed("Only your own sharing, or a member's role, can be changed.");
+  if (sharing && member !== circle.me)
+    throw notAllowed('Only they can pause or resume their sharing.');
+  if (role) {
+    requireOrganizer(circle, 'change roles');
+    if (role === 'member' && !otherOrganizer(circle, member))
+      throw invalid('A group needs an organizer. Promote someone first.', 'role');
+    member.role = role;
+  }
+  if (sharing) await setSharing(tx, member, sharing, Math.min(at ?? tx.now, tx.now));
+  await saveMembers(tx.db, [member]);
+  announceGroupChange(tx, circle);
+  return memberView(member);
+}
+
+async function setSharing(tx, member, sharing, at) {
+  member.consent = changeSharing(member.consent, sharing, at);
+  if (sharing === 'on' || !isPaused(member.consent)) return;
+  member.lastPing = null;
+  member.lastSeenAt &&= Math.min(member.lastSeenAt, at);
+  stopWaiting(member);
+  // A pause made offline reaches back, over whatever another phone of theirs sent meanwhile.
+  await deleteZoneEventsSince(tx.db, member, at);
+}
+
+export async function removeMember(tx, callerId, { groupId, userId }) {
+  const circle = await lockCircle(tx.db, groupId, callerId);
+  if (userId !== callerId) requireOrganizer(circle, 'remove members');
+  const member = memberOf(circle, userId);
+  const heir = otherOrganizer(circle, member);
+
+  if (heir) {
+    await deleteMember(tx.db, member);
+    await unshareVehicles(tx.db, member);
+    await saveZones(
+      tx.db,
+      circle.zones.map((zone) => ({
+        ...zone,
+        alertUserIds: zone.alertUserIds.filter((id) => id !== userId),
+      })),
+    );
+    const ownerId = circle.group.ownerId === userId ? heir.userId : circle.group.ownerId;
+    await updateGroup(tx.db, groupId, { ownerId, ...(userId !== callerId && newInvite(tx.now)) });
+  } else {
+    await deleteGroup(tx.db, groupId);
+  }
+  if ((await findGroupsOf(tx.db, userId)).length === 0) await deletePingsOf(tx.db, userId);
+  announceGroupChange(tx, circle);
+}

@@ -1,0 +1,110 @@
+import { byTime, coversTime, isPaused, vehicleName } from '@tracker/shared';
+import { byId, distinct, groupBy } from '../collections.js';
+import { lockGroupsOf } from '../models/groups.js';
+import { findMembers } from '../models/memberships.js';
+import { insertNewPings } from '../models/pings.js';
+import { findVehicles } from '../models/vehicles.js';
+import { findZones } from '../models/zones.js';
+import { pingView } from '../views/groups.js';
+import { unconfirmedAlerts } from './alerts.js';
+import { memberIds } from './groupAccess.js';
+import { contentId } from './secrets.js';
+import { followPings, stopWaiting, storeProgress } from './zoneWatch.js';
+
+/** Takes the pings of several requests, each `{session, items}`, in one transaction. */
+export async function receivePings(tx, requests) {
+  const { db, now } = tx;
+  const seatsByUser = await lockSeats(db, distinct(requests.map(({ session }) => session.userId)));
+  const seatsOf = (userId) => seatsByUser.get(userId) ?? [];
+
+  const sent = requests.flatMap(({ session, items }) =>
+    items.map(({ value }) => toPing(value, session.userId, now)),
+  );
+  // A ping that nobody may see is not kept.
+  const wanted = sent.filter(({ userId, at }) =>
+    seatsOf(userId).some(({ member }) => coversTime(member.consent, at)),
+  );
+  const pings = await withCarNames(db, await insertNewPings(db, wanted, now), seatsOf);
+
+  const moved = [];
+  const crossings = [];
+  for (const [userId, own] of groupBy(pings.sort(byTime), (ping) => ping.userId)) {
+    const viewersByPin = new Map();
+    for (const { circle, member } of seatsOf(userId)) {
+      const visible = own.filter(({ at }) => coversTime(member.consent, at));
+      if (visible.length === 0) continue;
+      const pin = movePin(member, visible.at(-1));
+      if (pin) viewersByPin.set(pin, [...(viewersByPin.get(pin) ?? []), ...memberIds(circle)]);
+      crossings.push(...followPings(circle, member, visible, now));
+      if (isPaused(member.consent)) stopWaiting(member);
+      moved.push(member);
+    }
+    for (const [pin, viewerIds] of viewersByPin)
+      tx.publish(viewerIds, 'ping.update', pingView(pin));
+  }
+  await storeProgress(tx, moved, crossings);
+
+  const alertsFor = await unconfirmedAlerts(
+    db,
+    requests.map(({ session }) => session.id),
+  );
+  return requests.map(({ session }) => ({ alerts: alertsFor(session.id) }));
+}
+
+function toPing(sent, userId, now) {
+  const {
+    id = contentId(sent),
+    lat,
+    lng,
+    accuracy,
+    at,
+    speed = null,
+    battery = null,
+    vehicleId = null,
+  } = sent;
+  return { id, userId, lat, lng, accuracy, at: Math.min(at, now), speed, battery, vehicleId };
+}
+
+/** Each user's seats: the circles they are in, and their membership of each. */
+async function lockSeats(db, userIds) {
+  const groups = await lockGroupsOf(db, userIds);
+  const ids = groups.map(({ id }) => id);
+  const members = groupBy(await findMembers(db, ids), ({ groupId }) => groupId);
+  const zones = groupBy(await findZones(db, ids), ({ groupId }) => groupId);
+  const seats = groups.flatMap((group) => {
+    const circle = {
+      group,
+      members: members.get(group.id) ?? [],
+      zones: zones.get(group.id) ?? [],
+    };
+    return circle.members.map((member) => ({ circle, member }));
+  });
+  return groupBy(seats, ({ member }) => member.userId);
+}
+
+async function withCarNames(db, pings, seatsOf) {
+  const vehicles = byId(
+    await findVehicles(db, distinct(pings.map(({ vehicleId }) => vehicleId).filter(Boolean))),
+  );
+  return pings.map((ping) => {
+    const vehicle = vehicles.get(ping.vehicleId);
+    const mayDrive =
+      vehicle &&
+      (vehicle.ownerId === ping.userId ||
+        seatsOf(ping.userId).some(({ member }) => member.groupId === vehicle.groupId));
+    return {
+      ...ping,
+      vehicleId: mayDrive ? vehicle.id : null,
+      vehicleName: mayDrive ? vehicleName(vehicle) : null,
+    };
+  });
+}
+
+/** Gives the ping if it is now the member's pin. A late one never moves the pin back. */
+function movePin(member, ping) {
+  if (member.lastSeenAt != null && ping.at < member.lastSeenAt) return null;
+  member.lastSeenAt = ping.at;
+  if (isPaused(member.consent)) return null;
+  member.lastPing = ping;
+  return ping;
+}

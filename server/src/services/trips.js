@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { localDay, measureRoute, odometerAfterTrip, SHORTEST_TRIP_KM } from '@tracker/shared';
+import { mapPage } from '../db/queries.js';
+import {
+  deleteTrip,
+  findTrip,
+  findTripPoints,
+  insertTrip,
+  pageTrips,
+  saveTrip,
+} from '../models/trips.js';
+import { lockUser } from '../models/users.js';
+import { lockVehicle, saveVehicles } from '../models/vehicles.js';
+import { idTaken, invalid, notFound } from '../refusals.js';
+import { tripView, tripWithRouteView } from '../views/trips.js';
+import { announceVehicleChange, readVehicle } from './vehicleAccess.js';
+
+async function ownTrip(db, userId, id) {
+  const trip = await findTrip(db, id);
+  if (trip?.userId !== userId) throw notFound('trip');
+  return trip;
+}
+
+export const listTrips = async (db, userId, filter) =>
+  mapPage(await pageTrips(db, userId, filter), tripView);
+
+export const readTrip = async (db, userId, id) =>
+  tripWithRouteView(await ownTrip(db, userId, id), await findTripPoints(db, id));
+
+export async function createTrip(
+  { transact },
+  userId,
+  { id = randomUUID(), points: fixes, distance: typedKm, ...given },
+) {
+  // Measured before the transaction, which would otherwise be held for a long route.
+  const isTypedIn = fixes.length === 0 && typedKm != null;
+  const { points, distanceKm } = isTypedIn
+    ? { points: [], distanceKm: typedKm }
+    : measureRoute(fixes);
+
+  return transact(async (tx) => {
+    await lockUser(tx.db, userId);
+    const existing = await findTrip(tx.db, id);
+    if (existing && existing.userId !== userId) throw idTaken();
+    if (existing) return readTrip(tx.db, userId, id);
+    if (distanceKm < SHORTEST_TRIP_KM)
+      throw invalid(
+        `This trip is too short to keep: it is under ${SHORTEST_TRIP_KM} km.`,
+        'distance',
+      );
+    if (given.vehicleId) await readVehicle(tx.db, userId, given.vehicleId);
+
+    const trip = {
+      ...{ category: 'uncategorized', note: null, vehicleId: null, ...given },
+      ...{ id, userId, isTypedIn, distance: Math.round(distanceKm * 1000) / 1000 },
+      date: localDay(given.startAt, given.utcOffsetMinutes),
+    };
+    await insertTrip(tx.db, trip, points);
+    await advanceOdometer(tx, trip, +1);
+    tx.publish([userId], 'trip.changed', { tripId: id });
+    return tripWithRouteView(trip, points);
+  });
+}
+
+export async function changeTrip(tx, userId, id, changes) {
+  await lockUser(tx.db, userId);
+  const before = await ownTrip(tx.db, userId, id);
+  const trip = { ...before, ...changes };
+  if (trip.vehicleId !== before.vehicleId) {
+    if (trip.vehicleId) await readVehicle(tx.db, userId, trip.vehicleId);
+    await advanceOdometer(tx, before, -1);
+    await advanceOdometer(tx, trip, +1);
+  }
+  await saveTrip(tx.db, trip);
+  tx.publish([userId], 'trip.changed', { tripId: id });
+  return tripView(trip);
+}
+
+export async function removeTrip(tx, userId, id) {
+  await lockUser(tx.db, userId);
+  const trip = await ownTrip(tx.db, userId, id);
+  await advanceOdometer(tx, trip, -1);
+  await deleteTrip(tx.db, id);
+  tx.publish([userId], 'trip.changed', { tripId: id });
+}
+
+async function advanceOdometer(tx, { vehicleId, distance, endAt }, sign) {
+  const vehicle = vehicleId && (await lockVehicle(tx.db, vehicleId));
+  const odometer = vehicle && odometerAfterTrip(vehicle.odometer, sign * distance, endAt);
+  if (!vehicle || odometer === vehicle.odometer) return;
+  await saveVehicles(tx.db, [{ ...vehicle, odometer }]);
+  await announceVehicleChange(tx, vehicle);
+}

@@ -1,0 +1,33 @@
+import { distinct, groupBy } from '../collections.js';
+import { findMembers } from '../models/memberships.js';
+import { findVehicleOf, lockVehicle } from '../models/vehicles.js';
+import { notAllowed, notFound } from '../refusals.js';
+
+export async function readVehicle(db, userId, id) {
+  const vehicle = await findVehicleOf(db, userId, id);
+  if (!vehicle) throw notFound('vehicle', 'vehicleId');
+  return vehicle;
+}
+
+export async function lockOwnVehicle(db, userId, id) {
+  await lockVehicle(db, id);
+  const vehicle = await readVehicle(db, userId, id);
+  if (vehicle.ownerId !== userId) throw notAllowed('Only its owner can change this vehicle.');
+  return vehicle;
+}
+
+/** Gives a look-up from each of these vehicles to its owner and the group it is shared with. */
+export async function loadHouseholds(db, vehicles) {
+  const groupIds = distinct(vehicles.map(({ groupId }) => groupId).filter(Boolean));
+  const members = groupBy(await findMembers(db, groupIds), ({ groupId }) => groupId);
+  return ({ ownerId, groupId }) => [
+    ownerId,
+    ...(members.get(groupId) ?? []).map(({ userId }) => userId),
+  ];
+}
+
+/** Tells the apps of all who see any of these versions of a vehicle to fetch it again. */
+export async function announceVehicleChange(tx, ...versions) {
+  const householdOf = await loadHouseholds(tx.db, versions);
+  tx.publish(versions.flatMap(householdOf), 'vehicle.changed', { vehicleId: versions[0].id });
+}

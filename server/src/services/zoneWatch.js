@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import {
+  applyPingToZone,
+  applySilenceToZone,
+  newPresence,
+  presenceAfterPause,
+} from '@tracker/shared';
+import { lockGroup } from '../models/groups.js';
+import { scheduleJobs } from '../models/jobs.js';
+import { saveMembers } from '../models/memberships.js';
+import { insertZoneEvents } from '../models/zoneEvents.js';
+import { zoneEventView } from '../views/groups.js';
+import { raiseAlerts } from './alerts.js';
+import { loadCircle, memberIds } from './groupAccess.js';
+import { zoneAlertDrafts } from './zoneAlerts.js';
+
+// A `crossing` is a zone rule's event, with the circle, zone and member that it is about.
+
+function advance(circle, member, step) {
+  return circle.zones.flatMap((zone) => {
+    const { presence, events } = step(member.presence[zone.id] ?? newPresence(zone, null), zone);
+    member.presence[zone.id] = presence;
+    return events.map((event) => ({ circle, zone, member, event }));
+  });
+}
+
+/** Moves the member's presence in each zone along the pings, and gives the crossings. */
+export const followPings = (circle, member, pings, now) =>
+  pings.flatMap((ping) =>
+    advance(circle, member, (presence, zone) => applyPingToZone(presence, zone, ping, now)),
+  );
+
+export function stopWaiting({ presence }) {
+  for (const zoneId of Object.keys(presence))
+    presence[zoneId] = presenceAfterPause(presence[zoneId]);
+}
+
+/** The job that decides on an arrival if the member's phone now falls silent. */
+export async function checkSilentArrival(tx, { groupId, userId }) {
+  const group = await lockGroup(tx.db, groupId);
+  const circle = group && (await loadCircle(tx.db, group));
+  const member = circle?.members.find((candidate) => candidate.userId === userId);
+  if (!member) return;
+  await storeProgress(
+    tx,
+    [member],
+    advance(circle, member, (presence) => applySilenceToZone(presence, tx.now)),
+  );
+}
+
+export async function storeProgress(tx, members, crossings) {
+  await saveMembers(tx.db, members);
+  await scheduleJobs(tx.db, members.flatMap(silenceJobs));
+
+  const events = crossings.map(({ circle, zone, member, event }) => {
+    const stored = {
+      id: randomUUID(),
+      groupId: zone.groupId,
+      zoneId: zone.id,
+      userId: member.userId,
+      ...event,
+    };
+    tx.publish(memberIds(circle), 'zone.event', zoneEventView(stored));
+    return stored;
+  });
+  await insertZoneEvents(tx.db, events);
+  await raiseAlerts(tx, zoneAlertDrafts(crossings, tx.now));
+}
+
+function silenceJobs({ groupId, userId, presence }) {
+  const runAt = Math.min(
+    ...Object.values(presence).map(({ arrivalDueAt }) => arrivalDueAt ?? Infinity),
+  );
+  if (runAt === Infinity) return [];
+  return [
+    {
+      kind: 'checkSilentArrival',
+      subject: `${groupId} ${userId}`,
+      runAt,
+      payload: { groupId, userId },
+    },
+  ];
+}

@@ -1,0 +1,24 @@
+import { ALERT_TYPES, toIso } from '@tracker/shared';
+
+export const userView = ({ id, email, displayName, units, timeZone, createdAt }) => ({
+  id,
+  email,
+  displayName,
+  units,
+  timeZone,
+  createdAt: toIso(createdAt),
+});
+
+export const notificationsView = ({ notifications }) =>
+  Object.fromEntries(ALERT_TYPES.map((type) => [type, notifications[type] ?? true]));
+
+export const alertView = ({ id, type, kind, title, body, about, at, raisedAt }) => ({
+  ...about,
+  id,
+  type,
+  kind,
+  title,
+  body,
+  at: toIso(at),
+  raisedAt: toIso(raisedAt),
+});

@@ -1,0 +1,62 @@
+import { healthBadge, MINUTE, toIso } from '@tracker/shared';
+
+// A phone relays at least one reading in this time while it has the link.
+const CONNECTED_WITHIN = 16 * MINUTE;
+
+function deviceView(vehicle) {
+  const isRecent =
+    vehicle.deviceSeenAt != null && Date.now() - vehicle.deviceSeenAt < CONNECTED_WITHIN;
+  return {
+    id: vehicle.deviceId,
+    vehicleId: vehicle.id,
+    firmware: vehicle.deviceFirmware,
+    pairedAt: toIso(vehicle.devicePairedAt),
+    lastSeenAt: toIso(vehicle.deviceSeenAt),
+    state: isRecent ? 'connected' : 'disconnected',
+  };
+}
+
+export function vehicleView(vehicle) {
+  const {
+    id,
+    ownerId,
+    groupId,
+    vin,
+    year,
+    make,
+    model,
+    engine,
+    nickname,
+    plate,
+    deviceId,
+    healthState,
+  } = vehicle;
+  return {
+    ...{ id, ownerId, groupId, vin, year, make, model, engine, nickname, plate, deviceId },
+    odometer: Math.round(vehicle.odometer.km),
+    odometerIsEstimate: vehicle.odometer.isEstimate,
+    health: healthBadge(healthState),
+    lastReadingAt: toIso(healthState.at),
+    lastScanAt: toIso(vehicle.lastScanAt),
+    device: deviceId && deviceView(vehicle),
+    // The app carries on from here when it has no signal.
+    healthState,
+  };
+}
+
+export const readingView = ({
+  vehicleId,
+  at,
+  batteryVolts,
+  ignition,
+  odometer,
+  codes,
+  monitors,
+}) => ({ vehicleId, at: toIso(at), batteryVolts, ignition, odometer, codes, monitors });
+
+export const issueView = (issue, advice) => ({
+  ...advice,
+  ...issue,
+  detectedAt: toIso(issue.detectedAt),
+  resolvedAt: toIso(issue.resolvedAt),
+});
