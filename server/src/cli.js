@@ -1,0 +1,44 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { program } from 'commander';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+// Each command loads only its own code.
+const run =
+  (name) =>
+  async (...args) =>
+    (await import(`./commands/${name}.js`))[name](...args);
+
+program.name('family-tracker').showHelpAfterError();
+
+program.command('serve').description('start the server').action(run('serve'));
+
+program
+  .command('demo')
+  .description('start the server in memory, with a made-up family')
+  .option('--idle', 'start no drive until a script is played')
+  .action(run('demo'));
+
+program
+  .command('replay')
+  .description('play a track or device records into a running server')
+  .argument('<file>', 'GPX, or JSON Lines of fixes or of device records')
+  .option('--server <address>', 'the server (default: this machine, on PORT)')
+  .option('--email <address>', 'the account to sign in as')
+  .option('--vehicle <name>', 'the vehicle, by nickname or model')
+  .option('--speed <times>', 'how much faster than real time to play', '1')
+  .action(run('replay'));
+
+program
+  .command('load-knowledge')
+  .description('replace the vehicle-specific repair entries with those in a file')
+  .argument('<file>', 'a JSON list of entries')
+  .action(run('loadKnowledge'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error.message || error.code);
+  process.exitCode = 1;
+}

@@ -1,0 +1,82 @@
+import { vehicleName } from '@tracker/shared';
+import { playRecords } from '../replay/playRecords.js';
+import { playTrack } from '../replay/playTrack.js';
+import { parseRecording } from '../replay/recordingFile.js';
+import { signIn } from './signIn.js';
+import { readText } from './support.js';
+
+export async function replay(file, options) {
+  const speed = Number(options.speed);
+  if (!(speed >= 1)) throw new Error('--speed must be a number, 1 or more.');
+  const { fixes, records } = parseRecording(await readText(file));
+  const { api, signOut } = await signIn(options);
+  const items = fixes ?? records;
+  const seconds = Math.ceil((items.at(-1).at - items[0].at) / 1000 / speed);
+  console.log(`Playing ${items.length} ${fixes ? 'fixes' : 'device records'} over ${seconds} s.`);
+
+  const pace = { speed, onProgress: progressPrinter() };
+  try {
+    const vehicle = (records || options.vehicle) && (await chooseVehicle(api, options.vehicle));
+    await (fixes
+      ? replayTrack(api, fixes, vehicle, pace)
+      : replayRecords(api, records, vehicle, pace));
+  } finally {
+    await signOut();
+  }
+}
+
+async function replayTrack(api, fixes, vehicle, pace) {
+  const { pingCount, trip } = await playTrack(api, fixes, {
+    ...pace,
+    ping: vehicle && { vehicleId: vehicle.id },
+  });
+  console.log(`Sent ${pingCount} pings.`);
+  try {
+    const { distance } = await api.trips.add(trip);
+    console.log(`Saved a trip of ${distance.toFixed(2)} km.`);
+  } catch (error) {
+    if (!error.fields?.distance) throw error;
+    console.log(error.message);
+  }
+}
+
+async function replayRecords(api, records, vehicle, pace) {
+  const deviceId = vehicle.deviceId ?? `replay-${vehicle.id}`;
+  if (!vehicle.deviceId) {
+    await api.vehicles.pair(vehicle.id, { id: deviceId, firmware: 'replay' });
+    console.log(
+      `${vehicleName(vehicle)} had no device, so one named "replay" is now paired with it.`,
+    );
+  }
+  const refusals = await playRecords(api, deviceId, records, pace);
+  const { health } = await api.vehicles.read(vehicle.id);
+  console.log(
+    `Sent ${records.length - refusals.length} records to ${vehicleName(vehicle)}. Its health is: ${health}.`,
+  );
+  if (refusals.length > 0)
+    console.log(`${refusals.length} were refused. The first: ${refusals[0]}`);
+}
+
+async function chooseVehicle(api, wanted = '') {
+  const vehicles = await api.vehicles.list();
+  if (vehicles.length === 0)
+    throw new Error('Device records need a vehicle. Add one in the app first.');
+  const matching = vehicles.filter((vehicle) =>
+    `${vehicleName(vehicle)} ${vehicle.model} ${vehicle.id}`
+      .toLowerCase()
+      .includes(wanted.trim().toLowerCase()),
+  );
+  if (matching.length === 1) return matching[0];
+  throw new Error(`Name one vehicle with --vehicle: ${vehicles.map(vehicleName).join(', ')}.`);
+}
+
+function progressPrinter() {
+  const step = process.stdout.isTTY ? 1 : 10;
+  let shown = 0;
+  return ({ progress }) => {
+    const percent = Math.floor((progress * 100) / step) * step;
+    if (percent === shown) return;
+    shown = percent;
+    process.stdout.write(`${percent}%${process.stdout.isTTY && percent < 100 ? '\r' : '\n'}`);
+  };
+}

@@ -1,0 +1,11 @@
+import { readConfig } from '../config.js';
+import { startServer } from '../server.js';
+import { closeOnSignal } from './support.js';
+
+export async function serve() {
+  const config = readConfig(process.env);
+  const server = await startServer(config);
+  closeOnSignal(server);
+  console.log(`Family Tracker is running at ${server.context.config.publicUrl}`);
+  if (!config.smtpUrl) console.log('No SMTP_URL is set, so sign-in codes appear here.');
+}

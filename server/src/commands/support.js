@@ -1,0 +1,14 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** npm runs scripts from the package's folder, but a path is meant from where it was typed. */
+export const typedPath = (file) => path.resolve(process.env.INIT_CWD ?? '', file);
+
+export const readText = async (file) => new TextDecoder().decode(await readFile(typedPath(file)));
+
+/** Keeps a server running until the process is told to stop, then lets its work finish. */
+export function closeOnSignal(server) {
+  let closing;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => (closing ??= server.close()));
+}
