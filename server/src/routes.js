@@ -5,6 +5,7 @@ import { accountController } from './controllers/account.js';
 import { alertsController } from './controllers/alerts.js';
 import { groupsController } from './controllers/groups.js';
 import { healthController } from './controllers/health.js';
+import { journeysController } from './controllers/journeys.js';
 import { pingsController } from './controllers/pings.js';
 import { publicController } from './controllers/public.js';
 import { tripsController } from './controllers/trips.js';
@@ -21,6 +22,7 @@ const SIGNED_IN_CONTROLLERS = [
   alertsController,
   groupsController,
   healthController,
+  journeysController,
   pingsController,
   tripsController,
   vehiclesController,

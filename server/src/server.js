@@ -24,6 +24,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
   const hub = createHub();
   const relay = await openRelay(config, hub);
   const context = {
+    startedAt: Date.now(),
     config,
     db,
     hub,

@@ -81,3 +81,16 @@ test('a recording past the limit of points is thinned and keeps its end', () => 
   expect(points.length).toBeLessThanOrEqual(LIMITS.tripPoints);
   expect(points.at(-1).lat).toBe(fixes.at(-1).lat);
 });
+
+test('a phone that flickers to the next building all night makes no trip', () => {
+  const night = north(600, { step: 0, everyS: 30 }).map((point, i) =>
+    i % 20 === 10 ? { ...point, lat: 40.0015 } : point,
+  );
+  expect(km(night)).toBe(0);
+});
+
+test('a drive out and back keeps its far end', () => {
+  expect(
+    km([...north(11), ...north(10, { from: 40.009, step: -0.001, startAt: 110 * SECOND })]),
+  ).toBeCloseTo(2.22, 2);
+});

@@ -8,6 +8,7 @@ import {
   readGroup,
   renewInvite,
 } from '../services/groups.js';
+import { followMember, readTrail, unfollowMember } from '../services/following.js';
 import { changeMember, removeMember } from '../services/members.js';
 import { ids, wholeList } from './params.js';
 
@@ -37,6 +38,21 @@ export function groupsController(app, { db, transact }) {
     '/groups/:groupId/members/:userId',
     { schema: { params: member, body: memberChangeSchema } },
     ({ userId, params, body }) => transact((tx) => changeMember(tx, userId, params, body)),
+  );
+  app.get(
+    '/groups/:groupId/members/:userId/trail',
+    { schema: { params: member } },
+    ({ userId, params }) => wholeList(readTrail(db, userId, params)),
+  );
+  app.put(
+    '/groups/:groupId/members/:userId/follow',
+    { schema: { params: member } },
+    ({ userId, params }) => transact((tx) => followMember(tx, userId, params)),
+  );
+  app.delete(
+    '/groups/:groupId/members/:userId/follow',
+    { schema: { params: member } },
+    ({ userId, params }) => transact((tx) => unfollowMember(tx, userId, params)),
   );
   app.delete(
     '/groups/:groupId/members/:userId',

@@ -8,6 +8,7 @@ export function publicController(app, context) {
   app.get('/info', async () => ({
     product: 'family-tracker',
     tiles: context.config.tiles,
+    canMail: context.mailer.isReal,
     ...context.extraInfo,
   }));
 

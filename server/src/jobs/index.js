@@ -1,11 +1,14 @@
 import { scheduleJobs } from '../models/jobs.js';
 import { checkFlatBattery } from '../services/health.js';
+import { startExpectedJourney } from '../services/expectedArrivals.js';
+import { checkJourney } from '../services/journeyWatch.js';
 import { checkSilentArrival } from '../services/zoneWatch.js';
 import { cleanUp } from './cleanUp.js';
 import { mailMissedAlerts } from './mailMissedAlerts.js';
 import { startJobRunner } from './runner.js';
 
-const inTransaction = (work) => (context, payload) => context.transact((tx) => work(tx, payload));
+const inTransaction = (work) => (context, payload) =>
+  context.transact((tx) => work(tx, payload, context));
 
 export async function startJobs(context) {
   await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]);
@@ -15,7 +18,9 @@ export async function startJobs(context) {
     startJobRunner(context, {
       cleanUp,
       checkFlatBattery: inTransaction(checkFlatBattery),
+      checkJourney: inTransaction(checkJourney),
       checkSilentArrival: inTransaction(checkSilentArrival),
+      startExpectedJourney: inTransaction(startExpectedJourney),
     }),
   ];
   return () => Promise.all(stops.map((stop) => stop()));

@@ -76,3 +76,12 @@ export const setMailDue = (db, userId, ids, mailDueAt) =>
     .where('id', 'in', ids)
     .where('mailDueAt', 'is not', null)
     .execute();
+
+export const markAlertsRead = (db, userId, ids, readAt) =>
+  db
+    .updateTable('alerts')
+    .set({ readAt, mailDueAt: null })
+    .where('userId', '=', userId)
+    .where('id', 'in', ids)
+    .where('readAt', 'is', null)
+    .execute();

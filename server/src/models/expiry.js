@@ -2,6 +2,7 @@ const KEYS_OF_EXPIRING_TABLES = {
   pings: ['userId', 'id'],
   readings: ['id'],
   zoneEvents: ['id'],
+  journeys: ['id'],
   alerts: ['id'],
   sessions: ['id'],
   signInCodes: ['email'],

@@ -1,15 +1,17 @@
 import { inChunks, rowCodec, upsertRows } from '../db/queries.js';
 
-const { toRow, fromRow } = rowCodec({ json: ['consent', 'lastPing', 'presence'] });
+const { toRow, fromRow } = rowCodec({
+  json: ['consent', 'lastPing', 'presence', 'cars', 'followers'],
+});
 
-/** The groups' members, oldest first, each with their name. */
+/** The groups' members, oldest first, each with their name and their phone's location access. */
 export async function findMembers(db, groupIds) {
   const rows = await inChunks(groupIds, (chunk) =>
     db
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.userId')
       .selectAll('memberships')
-      .select('users.displayName')
+      .select(['users.displayName', 'users.locationAccess'])
       .where('groupId', 'in', chunk)
       .orderBy('consentAt')
       .orderBy('userId'),
@@ -21,10 +23,10 @@ export const saveMembers = (db, members) =>
   upsertRows(
     db,
     'memberships',
-    members.map(({ displayName: _joined, ...member }) => toRow(member)),
+    members.map(({ displayName: _name, locationAccess: _access, ...member }) => toRow(member)),
     {
       key: ['groupId', 'userId'],
-      columns: ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence'],
+      columns: ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence', 'cars', 'followers'],
     },
   );
 

@@ -28,3 +28,13 @@ export async function insertNewPings(db, pings, now) {
 
 export const deletePingsOf = (db, userId) =>
   db.deleteFrom('pings').where('userId', '=', userId).execute();
+
+export const findPingsSince = (db, userId, since, limit) =>
+  db
+    .selectFrom('pings')
+    .select(['lat', 'lng', 'accuracy', 'at'])
+    .where('userId', '=', userId)
+    .where('at', '>=', since)
+    .orderBy('at', 'desc')
+    .limit(limit)
+    .execute();

@@ -44,3 +44,11 @@ export const pageTrips = async (db, userId, filter) =>
     ),
     fromRow,
   );
+
+export const totalTrips = (db, userId, filter) =>
+  filtered(db, userId, filter)
+    .select(({ fn, lit }) => [
+      fn.countAll().as('count'),
+      fn.coalesce(fn.sum('distance'), lit(0)).as('distance'),
+    ])
+    .executeTakeFirstOrThrow();

@@ -9,7 +9,7 @@ export { findUser as readUser } from '../models/users.js';
 export async function changeAccount(tx, userId, changes) {
   const user = { ...(await lockUser(tx.db, userId)), ...changes };
   await saveUser(tx.db, user);
-  if (changes.displayName) {
+  if (changes.displayName || changes.locationAccess) {
     for (const group of await findGroupsOf(tx.db, userId)) {
       announceGroupChange(tx, { group, members: await findMembers(tx.db, [group.id]) });
     }

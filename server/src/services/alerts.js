@@ -7,6 +7,7 @@ import {
   findUnconfirmed,
   insertAlerts,
   insertUnconfirmed,
+  markAlertsRead,
   pageAlerts,
 } from '../models/alerts.js';
 import { scheduleJobs } from '../models/jobs.js';
@@ -26,7 +27,7 @@ export async function raiseAlerts(tx, drafts) {
   const { db, now } = tx;
   const users = byId(await findUsers(db, distinct(drafts.map(({ userId }) => userId))));
   const alerts = drafts
-    .filter(({ userId, type }) => notificationsView(users.get(userId))[type])
+    .filter(({ userId, type }) => notificationsView(users.get(userId))[type] !== false)
     .map(({ isUrgent, wordFor, ...draft }) => ({
       ...draft,
       ...wordFor(users.get(draft.userId)),
@@ -72,4 +73,21 @@ export const listAlerts = async (db, userId, paging) =>
 
 export async function confirmReceipt(tx, session, ids) {
   if (ids.length > 0) await confirmAlerts(tx.db, session, ids);
+}
+
+export async function markRead(tx, userId, ids) {
+  if (ids.length === 0) return;
+  await markAlertsRead(tx.db, userId, ids, tx.now);
+  tx.publish([userId], 'alerts.read', { ids });
+}
+
+/** Travels every path that a real arrival would. */
+export function raiseTestAlert(tx, userId) {
+  const wordFor = () => ({
+    title: 'Test alert',
+    body: 'Alerts from your server can reach you here.',
+  });
+  return raiseAlerts(tx, [
+    { userId, type: 'test', kind: 'test', at: tx.now, about: {}, isUrgent: true, wordFor },
+  ]);
 }

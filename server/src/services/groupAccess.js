@@ -1,30 +1,63 @@
+import { groupBy } from '../collections.js';
 import { findGroup, lockGroup } from '../models/groups.js';
+import { findOpenJourneys } from '../models/journeys.js';
 import { findMembers } from '../models/memberships.js';
 import { findZones } from '../models/zones.js';
 import { notAllowed, notFound } from '../refusals.js';
 
-// A `circle` is a group with its members and zones. `me` is the caller's membership.
+// A `circle` is a group with its members, zones and open journeys. `me` is one user's membership.
 
-export async function loadCircle(db, group) {
-  return {
-    group,
-    members: await findMembers(db, [group.id]),
-    zones: await findZones(db, [group.id]),
+export async function loadCircles(db, groups) {
+  const ids = groups.map(({ id }) => id);
+  const load = async (find) => {
+    const byGroup = groupBy(await find(db, ids), ({ groupId }) => groupId);
+    return ({ id }) => byGroup.get(id) ?? [];
   };
+  const [membersOf, zonesOf, journeysOf] = [
+    await load(findMembers),
+    await load(findZones),
+    await load(findOpenJourneys),
+  ];
+  return groups.map((group) => ({
+    group,
+    members: membersOf(group),
+    zones: zonesOf(group),
+    journeys: journeysOf(group),
+  }));
 }
 
-async function enter(db, group, userId) {
-  const circle = group && (await loadCircle(db, group));
+async function seatIn(db, group, userId) {
+  const [circle] = await loadCircles(db, group ? [group] : []);
   const me = circle?.members.find((member) => member.userId === userId);
-  if (!me) throw notFound('group');
-  return { ...circle, me };
+  return me && { ...circle, me };
 }
 
-export const readCircle = async (db, groupId, userId) =>
-  enter(db, await findGroup(db, groupId), userId);
+function found(thing, name) {
+  if (!thing) throw notFound(name);
+  return thing;
+}
+
+/** The circle as one of its members has it, or nothing if they are not in it. */
+export const lockSeat = async (db, groupId, userId) =>
+  seatIn(db, await lockGroup(db, groupId), userId);
 
 export const lockCircle = async (db, groupId, userId) =>
-  enter(db, await lockGroup(db, groupId), userId);
+  found(await lockSeat(db, groupId, userId), 'group');
+
+export const readCircle = async (db, groupId, userId) =>
+  found(await seatIn(db, await findGroup(db, groupId), userId), 'group');
+
+export const memberOf = ({ members }, userId) =>
+  found(
+    members.find((member) => member.userId === userId),
+    'member',
+  );
+
+export const zoneOf = ({ zones }, zoneId) =>
+  found(
+    zones.find(({ id }) => id === zoneId),
+    'zone',
+  );
 
 export function requireOrganizer({ me }, action) {
   if (me.role !== 'organizer') throw notAllowed(`Only an organizer can ${action}.`);

@@ -6,6 +6,8 @@ import {
   LIMITS,
   newConsent,
 } from '@tracker/shared';
+import { byId, distinct } from '../collections.js';
+import { findExpectedArrivals } from '../models/expectedArrivals.js';
 import {
   findGroup,
   findGroupsOf,
@@ -15,12 +17,12 @@ import {
 } from '../models/groups.js';
 import { findMembers, saveMembers } from '../models/memberships.js';
 import { lockUser } from '../models/users.js';
-import { findZones } from '../models/zones.js';
+import { findVehicles } from '../models/vehicles.js';
 import { idTaken, invalid } from '../refusals.js';
 import { groupView, memberName } from '../views/groups.js';
 import {
   announceGroupChange,
-  loadCircle,
+  loadCircles,
   lockCircle,
   memberIds,
   readCircle,
@@ -33,23 +35,33 @@ export const newInvite = (now) => ({
   inviteExpiresAt: now + INVITE_LIFETIME,
 });
 
-export const readGroup = async (db, userId, groupId) =>
-  groupView(await readCircle(db, groupId, userId), userId);
+export async function readGroup(db, userId, groupId) {
+  return (await viewCircles(db, [await readCircle(db, groupId, userId)], userId))[0];
+}
 
 export async function listGroups(db, userId) {
-  const groups = await findGroupsOf(db, userId);
-  const ids = groups.map(({ id }) => id);
-  const [members, zones] = [await findMembers(db, ids), await findZones(db, ids)];
-  return (
-    groups
-      .map((group) => {
-        const belongs = ({ groupId }) => groupId === group.id;
-        return { group, members: members.filter(belongs), zones: zones.filter(belongs) };
-      })
-      // The user may have been removed between the queries.
-      .filter((circle) => memberIds(circle).includes(userId))
-      .map((circle) => groupView(circle, userId))
+  const circles = await loadCircles(db, await findGroupsOf(db, userId));
+  // The user may have been removed between the queries.
+  return viewCircles(
+    db,
+    circles.filter((circle) => memberIds(circle).includes(userId)),
+    userId,
   );
+}
+
+async function viewCircles(db, circles, viewerId) {
+  const members = circles.flatMap((circle) => circle.members);
+  const vehicles = byId(
+    await findVehicles(db, distinct(members.flatMap(({ cars }) => Object.keys(cars)))),
+  );
+  const expected = await findExpectedArrivals(
+    db,
+    circles.map(({ group }) => group.id),
+  );
+  return circles.map((circle) => {
+    const expectedArrivals = expected.filter(({ groupId }) => groupId === circle.group.id);
+    return groupView({ ...circle, vehicles, expectedArrivals }, viewerId);
+  });
 }
 
 export async function createGroup(tx, userId, { id = randomUUID(), name }) {
@@ -76,7 +88,7 @@ async function lockInvitedCircle({ db, now }, code) {
   const group = await lockGroupByInvite(db, code, now);
   if (!group)
     throw invalid('That code is wrong or has expired. Ask the organizer for a new one.', 'code');
-  return loadCircle(db, group);
+  return (await loadCircles(db, [group]))[0];
 }
 
 /** Who would see the user's location: what the consent screen needs, and no more. */
@@ -120,6 +132,8 @@ async function addMember(tx, group, userId, role) {
       lastPing: null,
       lastSeenAt: null,
       presence: {},
+      cars: {},
+      followers: {},
     },
   ]);
   announceGroupChange(tx, { group, members: await findMembers(db, [group.id]) });

@@ -5,17 +5,11 @@ import { deletePingsOf } from '../models/pings.js';
 import { unshareVehicles } from '../models/vehicles.js';
 import { deleteZoneEventsSince } from '../models/zoneEvents.js';
 import { saveZones } from '../models/zones.js';
-import { invalid, notAllowed, notFound } from '../refusals.js';
-import { memberView } from '../views/groups.js';
-import { announceGroupChange, lockCircle, requireOrganizer } from './groupAccess.js';
+import { invalid, notAllowed } from '../refusals.js';
+import { isBeingDriven, memberView } from '../views/groups.js';
+import { announceGroupChange, lockCircle, memberOf, requireOrganizer } from './groupAccess.js';
 import { newInvite } from './groups.js';
 import { stopWaiting } from './zoneWatch.js';
-
-function memberOf(circle, userId) {
-  const member = circle.members.find((candidate) => candidate.userId === userId);
-  if (!member) throw notFound('member');
-  return member;
-}
 
 const otherOrganizer = ({ members }, member) =>
   members.find((other) => other !== member && other.role === 'organizer');
@@ -36,13 +30,17 @@ export async function changeMember(tx, callerId, { groupId, userId }, { sharing,
   if (sharing) await setSharing(tx, member, sharing, Math.min(at ?? tx.now, tx.now));
   await saveMembers(tx.db, [member]);
   announceGroupChange(tx, circle);
-  return memberView(member);
+  return memberView(member, circle);
 }
 
 async function setSharing(tx, member, sharing, at) {
   member.consent = changeSharing(member.consent, sharing, at);
   if (sharing === 'on' || !isPaused(member.consent)) return;
-  member.lastPing = null;
+  // A car that was on the move is not parked where it was last seen.
+  const parked = Object.entries(member.cars).filter(
+    ([id, place]) => place.at < at && !isBeingDriven(member, id),
+  );
+  Object.assign(member, { cars: Object.fromEntries(parked), lastPing: null, followers: {} });
   member.lastSeenAt &&= Math.min(member.lastSeenAt, at);
   stopWaiting(member);
   // A pause made offline reaches back, over whatever another phone of theirs sent meanwhile.

@@ -1,13 +1,11 @@
-import { byTime, coversTime, isPaused, vehicleName } from '@tracker/shared';
+import { byTime, coversTime, isPaused, toIso, vehicleName } from '@tracker/shared';
 import { byId, distinct, groupBy } from '../collections.js';
 import { lockGroupsOf } from '../models/groups.js';
-import { findMembers } from '../models/memberships.js';
 import { insertNewPings } from '../models/pings.js';
 import { findVehicles } from '../models/vehicles.js';
-import { findZones } from '../models/zones.js';
-import { pingView } from '../views/groups.js';
+import { followersOf, pingView } from '../views/groups.js';
 import { unconfirmedAlerts } from './alerts.js';
-import { memberIds } from './groupAccess.js';
+import { announceGroupChange, loadCircles, memberIds } from './groupAccess.js';
 import { contentId } from './secrets.js';
 import { followPings, stopWaiting, storeProgress } from './zoneWatch.js';
 
@@ -33,6 +31,7 @@ export async function receivePings(tx, requests) {
     for (const { circle, member } of seatsOf(userId)) {
       const visible = own.filter(({ at }) => coversTime(member.consent, at));
       if (visible.length === 0) continue;
+      if (placeCars(member, visible)) announceGroupChange(tx, circle);
       const pin = movePin(member, visible.at(-1));
       if (pin) viewersByPin.set(pin, [...(viewersByPin.get(pin) ?? []), ...memberIds(circle)]);
       crossings.push(...followPings(circle, member, visible, now));
@@ -48,7 +47,10 @@ export async function receivePings(tx, requests) {
     db,
     requests.map(({ session }) => session.id),
   );
-  return requests.map(({ session }) => ({ alerts: alertsFor(session.id) }));
+  return requests.map(({ session }) => ({
+    alerts: alertsFor(session.id),
+    ...followingOf(seatsOf(session.userId)),
+  }));
 }
 
 function toPing(sent, userId, now) {
@@ -61,24 +63,26 @@ function toPing(sent, userId, now) {
     speed = null,
     battery = null,
     vehicleId = null,
+    isParked = false,
   } = sent;
-  return { id, userId, lat, lng, accuracy, at: Math.min(at, now), speed, battery, vehicleId };
+  return {
+    id,
+    userId,
+    lat,
+    lng,
+    accuracy,
+    at: Math.min(at, now),
+    speed,
+    battery,
+    vehicleId,
+    isParked,
+  };
 }
 
 /** Each user's seats: the circles they are in, and their membership of each. */
 async function lockSeats(db, userIds) {
-  const groups = await lockGroupsOf(db, userIds);
-  const ids = groups.map(({ id }) => id);
-  const members = groupBy(await findMembers(db, ids), ({ groupId }) => groupId);
-  const zones = groupBy(await findZones(db, ids), ({ groupId }) => groupId);
-  const seats = groups.flatMap((group) => {
-    const circle = {
-      group,
-      members: members.get(group.id) ?? [],
-      zones: zones.get(group.id) ?? [],
-    };
-    return circle.members.map((member) => ({ circle, member }));
-  });
+  const circles = await loadCircles(db, await lockGroupsOf(db, userIds));
+  const seats = circles.flatMap((circle) => circle.members.map((member) => ({ circle, member })));
   return groupBy(seats, ({ member }) => member.userId);
 }
 
@@ -107,4 +111,23 @@ function movePin(member, ping) {
   if (isPaused(member.consent)) return null;
   member.lastPing = ping;
   return ping;
+}
+
+/** Remembers where the member last had each car. Gives whether one was taken or left. */
+function placeCars(member, pings) {
+  const drivenIn = (ping) => (ping?.isParked ? null : (ping?.vehicleId ?? null));
+  for (const { vehicleId, lat, lng, at, isParked } of pings) {
+    const isNewest = vehicleId && at >= (member.cars[vehicleId]?.at ?? 0);
+    if (isNewest && (isParked || !isPaused(member.consent)))
+      member.cars[vehicleId] = { lat, lng, at };
+  }
+  return pings.some((ping) => ping.isParked || drivenIn(ping) !== drivenIn(member.lastPing));
+}
+
+function followingOf(seats) {
+  const followers = seats.flatMap(({ circle, member }) => followersOf(member, circle));
+  return {
+    followedUntil:
+      followers.length > 0 ? toIso(Math.max(...followers.map(({ until }) => until))) : null,
+  };
 }

@@ -18,6 +18,7 @@ export async function startSession({ db, now }, email) {
       displayName: '',
       units: 'mi',
       timeZone: null,
+      locationAccess: null,
       notifications: {},
       createdAt: now,
     };

@@ -8,6 +8,7 @@ import {
   insertTrip,
   pageTrips,
   saveTrip,
+  totalTrips,
 } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
 import { lockVehicle, saveVehicles } from '../models/vehicles.js';
@@ -21,8 +22,11 @@ async function ownTrip(db, userId, id) {
   return trip;
 }
 
-export const listTrips = async (db, userId, filter) =>
-  mapPage(await pageTrips(db, userId, filter), tripView);
+/** The first page also carries the totals of every trip that the filter matches. */
+export async function listTrips(db, userId, filter) {
+  const page = mapPage(await pageTrips(db, userId, filter), tripView);
+  return filter.cursor ? page : { ...page, totals: await totalTrips(db, userId, filter) };
+}
 
 export const readTrip = async (db, userId, id) =>
   tripWithRouteView(await ownTrip(db, userId, id), await findTripPoints(db, id));

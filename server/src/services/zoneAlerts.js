@@ -7,12 +7,20 @@ const LATE_AFTER = 5 * MINUTE;
 const VERBS = { enter: 'entered', exit: 'left', arrived: 'arrived at' };
 const zoneList = new Intl.ListFormat('en');
 
-/** One alert for each watcher of each crossing. Nobody is told about themselves. */
+/** Who is told of a member at a zone. Nobody is told about themselves, and no journey goes unwatched. */
+export function watchersOf({ circle, zone, member, journey }) {
+  const others = circle.members.filter((other) => other !== member);
+  const chosen = others.filter(({ userId }) => zone.alertUserIds.includes(userId));
+  const fallbacks = journey ? [others.filter(({ role }) => role === 'organizer'), others] : [];
+  return ([chosen, ...fallbacks].find((watchers) => watchers.length > 0) ?? []).map(
+    ({ userId }) => userId,
+  );
+}
+
+/** One alert for each watcher of each crossing. */
 export function zoneAlertDrafts(crossings, now) {
   const told = crossings.flatMap((crossing) =>
-    crossing.zone.alertUserIds
-      .filter((id) => id !== crossing.member.userId)
-      .map((watcherId) => ({ ...crossing, watcherId })),
+    watchersOf(crossing).map((watcherId) => ({ ...crossing, watcherId })),
   );
   // A member first seen outside several zones is one piece of news.
   const together = groupBy(told, (item) =>
@@ -20,7 +28,8 @@ export function zoneAlertDrafts(crossings, now) {
   );
 
   return [...together.values()].map((items) => {
-    const [{ watcherId, zone, member, event }] = items;
+    const [{ watcherId, zone, member, event, journey }] = items;
+    const allClear = journey?.state === 'late' ? 'All clear: ' : '';
     const place = zoneList.format(items.map((item) => item.zone.name));
     return {
       userId: watcherId,
@@ -29,8 +38,16 @@ export function zoneAlertDrafts(crossings, now) {
       at: event.at,
       about: { groupId: zone.groupId, zoneId: zone.id, userId: member.userId },
       isUrgent: event.kind === 'arrived',
-      wordFor: (watcher) =>
-        wordCrossing(event, memberName(member), place, clockFor(watcher, now), now),
+      wordFor(watcher) {
+        const { title, body } = wordCrossing(
+          event,
+          memberName(member),
+          place,
+          clockFor(watcher, now),
+          now,
+        );
+        return { title: allClear + title, body };
+      },
     };
   });
 }

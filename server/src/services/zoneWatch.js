@@ -5,13 +5,13 @@ import {
   newPresence,
   presenceAfterPause,
 } from '@tracker/shared';
-import { lockGroup } from '../models/groups.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { saveMembers } from '../models/memberships.js';
 import { insertZoneEvents } from '../models/zoneEvents.js';
 import { zoneEventView } from '../views/groups.js';
 import { raiseAlerts } from './alerts.js';
-import { loadCircle, memberIds } from './groupAccess.js';
+import { lockSeat, memberIds } from './groupAccess.js';
+import { closeJourneys } from './journeyWatch.js';
 import { zoneAlertDrafts } from './zoneAlerts.js';
 
 // A `crossing` is a zone rule's event, with the circle, zone and member that it is about.
@@ -37,10 +37,9 @@ export function stopWaiting({ presence }) {
 
 /** The job that decides on an arrival if the member's phone now falls silent. */
 export async function checkSilentArrival(tx, { groupId, userId }) {
-  const group = await lockGroup(tx.db, groupId);
-  const circle = group && (await loadCircle(tx.db, group));
-  const member = circle?.members.find((candidate) => candidate.userId === userId);
-  if (!member) return;
+  const circle = await lockSeat(tx.db, groupId, userId);
+  if (!circle) return;
+  const member = circle.me;
   await storeProgress(
     tx,
     [member],
@@ -64,7 +63,7 @@ export async function storeProgress(tx, members, crossings) {
     return stored;
   });
   await insertZoneEvents(tx.db, events);
-  await raiseAlerts(tx, zoneAlertDrafts(crossings, tx.now));
+  await raiseAlerts(tx, zoneAlertDrafts(await closeJourneys(tx, crossings), tx.now));
 }
 
 function silenceJobs({ groupId, userId, presence }) {

@@ -5,7 +5,7 @@ import { mapPage } from '../db/queries.js';
 import { saveMembers } from '../models/memberships.js';
 import { pageZoneEvents } from '../models/zoneEvents.js';
 import { deleteZone, findZone, saveZones } from '../models/zones.js';
-import { idTaken, invalid, notFound } from '../refusals.js';
+import { idTaken, invalid } from '../refusals.js';
 import { zoneEventView, zoneView } from '../views/groups.js';
 import {
   announceGroupChange,
@@ -13,13 +13,8 @@ import {
   memberIds,
   readCircle,
   requireOrganizer,
+  zoneOf,
 } from './groupAccess.js';
-
-function zoneOf(circle, zoneId) {
-  const zone = circle.zones.find(({ id }) => id === zoneId);
-  if (!zone) throw notFound('zone');
-  return zone;
-}
 
 async function lockAsOrganizer(tx, userId, groupId) {
   const circle = await lockCircle(tx.db, groupId, userId);

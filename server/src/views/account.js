@@ -1,18 +1,19 @@
 import { ALERT_TYPES, toIso } from '@tracker/shared';
 
-export const userView = ({ id, email, displayName, units, timeZone, createdAt }) => ({
+export const userView = ({
   id,
   email,
   displayName,
   units,
   timeZone,
-  createdAt: toIso(createdAt),
-});
+  locationAccess,
+  createdAt,
+}) => ({ id, email, displayName, units, timeZone, locationAccess, createdAt: toIso(createdAt) });
 
 export const notificationsView = ({ notifications }) =>
   Object.fromEntries(ALERT_TYPES.map((type) => [type, notifications[type] ?? true]));
 
-export const alertView = ({ id, type, kind, title, body, about, at, raisedAt }) => ({
+export const alertView = ({ id, type, kind, title, body, about, at, raisedAt, readAt }) => ({
   ...about,
   id,
   type,
@@ -21,4 +22,5 @@ export const alertView = ({ id, type, kind, title, body, about, at, raisedAt }) 
   body,
   at: toIso(at),
   raisedAt: toIso(raisedAt),
+  isRead: readAt != null,
 });

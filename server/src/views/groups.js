@@ -1,10 +1,19 @@
-import { isPaused, toIso } from '@tracker/shared';
+import { isPaused, toIso, vehicleName } from '@tracker/shared';
+import { expectedArrivalView, journeyView } from './journeys.js';
 
 export const memberName = ({ displayName }) => displayName || 'A member';
 
 export const pingView = (ping) => ({ ...ping, at: toIso(ping.at) });
 
-export const memberView = (member) => ({
+export const followersOf = (member, { members }) =>
+  members
+    .map(({ userId }) => ({ userId, until: member.followers[userId] }))
+    .filter(({ until }) => until > Date.now());
+
+export const isBeingDriven = ({ lastPing }, vehicleId) =>
+  lastPing?.vehicleId === vehicleId && !lastPing.isParked;
+
+export const memberView = (member, circle) => ({
   userId: member.userId,
   displayName: member.displayName,
   role: member.role,
@@ -12,7 +21,33 @@ export const memberView = (member) => ({
   consentAt: toIso(member.consentAt),
   lastSeenAt: toIso(member.lastSeenAt),
   location: member.lastPing && pingView(member.lastPing),
+  locationAccess: member.locationAccess,
+  followers: followersOf(member, circle).map(({ userId, until }) => ({
+    userId,
+    until: toIso(until),
+  })),
 });
+
+/** Each car where it was last seen with any member, unless that member is now paused. */
+function carViews({ members, vehicles }) {
+  const sightings = members.flatMap((member) =>
+    Object.entries(member.cars).map(([vehicleId, place]) => ({ member, vehicleId, place })),
+  );
+  const newest = new Map(
+    sightings
+      .sort((a, b) => a.place.at - b.place.at)
+      .map((sighting) => [sighting.vehicleId, sighting]),
+  );
+  return [...newest.values()]
+    .filter(({ member, vehicleId }) => vehicles.has(vehicleId) && !isPaused(member.consent))
+    .map(({ member, vehicleId, place }) => ({
+      vehicleId,
+      name: vehicleName(vehicles.get(vehicleId)),
+      driverId: member.userId,
+      isParked: !isBeingDriven(member, vehicleId),
+      ...pingView(place),
+    }));
+}
 
 export const zoneView = ({ createdAt: _internal, ...zone }) => zone;
 
@@ -27,7 +62,8 @@ export const zoneEventView = ({ id, groupId, zoneId, userId, kind, certainty, at
   after: toIso(after),
 });
 
-export function groupView({ group, members, zones }, viewerId) {
+export function groupView(circle, viewerId) {
+  const { group, members, zones, journeys, expectedArrivals } = circle;
   const viewer = members.find(({ userId }) => userId === viewerId);
   const invite = { inviteCode: group.inviteCode, inviteExpiresAt: toIso(group.inviteExpiresAt) };
   return {
@@ -36,7 +72,10 @@ export function groupView({ group, members, zones }, viewerId) {
     ownerId: group.ownerId,
     role: viewer.role,
     ...(viewer.role === 'organizer' && invite),
-    members: members.map(memberView),
+    members: members.map((member) => memberView(member, circle)),
+    cars: carViews(circle),
     zones: zones.map(zoneView),
+    journeys: journeys.map(journeyView),
+    expectedArrivals: expectedArrivals.map(expectedArrivalView),
   };
 }

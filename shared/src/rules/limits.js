@@ -3,6 +3,7 @@ export const LIMITS = {
   membersPerGroup: 12,
   groupsPerUser: 20,
   zonesPerGroup: 100,
+  expectedArrivalsPerGroup: 100,
   zoneRadiusM: { min: 100, max: 5000 },
   batchItems: 1000,
   tripPoints: 50_000,

@@ -2,3 +2,12 @@ const KM_PER_UNIT = { km: 1, mi: 1.609344 };
 
 export const toKm = (value, units) => value * KM_PER_UNIT[units];
 export const fromKm = (km, units) => km / KM_PER_UNIT[units];
+
+export function formatDistance(km, units) {
+  const value = fromKm(km, units);
+  const digits = value < 100 ? 1 : 0;
+  return `${value.toLocaleString('en-US', { minimumFractionDigits: digits, maximumFractionDigits: digits })} ${units}`;
+}
+
+/** Phones report their battery from 0 to 1. Anything higher is taken as a percentage. */
+export const formatPhoneBattery = (level) => `${Math.round(level > 1 ? level : level * 100)}%`;

@@ -21,14 +21,18 @@ export const codeCheckSchema = z.object({
 export const nameSchema = z.object({ displayName: requiredText('Your name', 60) });
 
 export const accountChangeSchema = nameSchema
-  .extend({ units: z.enum(['mi', 'km'], 'Units are mi or km.'), timeZone })
+  .extend({
+    units: z.enum(['mi', 'km'], 'Units are mi or km.'),
+    timeZone,
+    locationAccess: z.enum(['always', 'whileUsing', 'approximate', 'off']),
+  })
   .partial();
 
 export const ALERT_TYPES = ['health', 'reminder', 'zone', 'arrival', 'sos', 'appointment'];
 
 export const notificationsSchema = z.partialRecord(z.enum(ALERT_TYPES), z.boolean());
 
-export const alertReceiptSchema = z.object({ ids: z.array(id).max(LIMITS.batchItems) });
+export const alertIdsSchema = z.object({ ids: z.array(id).max(LIMITS.batchItems) });
 
 const HOME_NETWORK = /^(localhost|\[|[\d.]+(:|\/|$)|[^/]+\.(local|lan)(:|\/|$))/i;
 

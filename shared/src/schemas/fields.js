@@ -50,4 +50,7 @@ export const refuseNullIsland = [
   { message: '0, 0 is not a real position.', path: ['lat'] },
 ];
 
-export const paging = { cursor: text('The cursor', 300).optional() };
+export const paging = {
+  cursor: text('The cursor', 300).optional(),
+  limit: z.coerce.number().int().min(1).max(1000).optional(),
+};

@@ -16,6 +16,7 @@ export const pingSchema = z
       speed: known(z.number('Speed is a number of metres a second.')),
       battery: known(z.number('Battery is a number.').max(100, 'Battery is at most 100.')),
       vehicleId: id.nullish(),
+      isParked: z.boolean().optional(),
     },
     'A ping is a JSON object.',
   )

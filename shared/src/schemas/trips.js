@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/limits.js';
-import { TRIP_CATEGORIES } from '../rules/trips/route.js';
+import { SHORTEST_TRIP_KM, TRIP_CATEGORIES } from '../rules/trips/route.js';
+import { readDecimal } from '../rules/typedNumber.js';
+import { toKm } from '../rules/units.js';
 import { day, id, instant, optionalText, paging } from './fields.js';
 
 const category = z.enum(TRIP_CATEGORIES, `A category is one of ${TRIP_CATEGORIES.join(', ')}.`);
@@ -13,6 +15,11 @@ const point = z.object({
   accuracy: z.number().nullish(),
   speed: z.number().nullish(),
 });
+
+const distance = z
+  .number('Enter the distance, like 12.5.')
+  .min(0)
+  .max(20_000, 'That is too far for one trip.');
 
 export const tripChangeSchema = z.object({
   category: category.optional(),
@@ -28,7 +35,7 @@ export const newTripSchema = tripChangeSchema
     utcOffsetMinutes: z.int().min(-840).max(840).default(0),
     source: z.enum(['manual', 'device'], 'A source is manual or device.').default('manual'),
     points: z.array(point).max(LIMITS.tripPoints).default([]),
-    distance: z.number().min(0).max(20_000).optional(),
+    distance: distance.optional(),
   })
   .refine(({ startAt, endAt }) => endAt >= startAt, {
     message: 'A trip cannot end before it starts.',
@@ -42,3 +49,17 @@ export const tripFilterSchema = z.object({
   sort: z.enum(['date', 'distance'], 'Sort by date or distance.').default('date'),
   ...paging,
 });
+
+/** A missed trip as it is typed in, with the distance as text in the user's units. */
+export const typedTripFormSchema = (units) =>
+  tripChangeSchema.extend({
+    date: day,
+    distance: z
+      .string()
+      .transform((typed, context) => {
+        const { value, problem } = readDecimal(typed);
+        if (problem) context.addIssue(problem);
+        return toKm(value, units);
+      })
+      .pipe(distance.min(SHORTEST_TRIP_KM, 'That is too short to keep as a trip.')),
+  });

@@ -3,6 +3,7 @@ import { alertsApi } from './alerts.js';
 import { groupsApi } from './groups.js';
 import { healthApi } from './health.js';
 import { createHttp } from './http.js';
+import { journeysApi } from './journeys.js';
 import { standInApi } from './standIn.js';
 import { tripsApi } from './trips.js';
 import { vehiclesApi } from './vehicles.js';
@@ -15,6 +16,7 @@ export function createApi(options) {
     alerts: alertsApi(http),
     groups: groupsApi(http),
     health: healthApi(http),
+    journeys: journeysApi(http),
     standIn: standInApi(http),
     trips: tripsApi(http),
     vehicles: vehiclesApi(http),

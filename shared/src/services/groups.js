@@ -9,5 +9,8 @@ export const groupsApi = (http) => ({
   join: (code) => http.post('/groups/join', { code, consent: true }),
   changeMember: (id, userId, changes) => http.patch(`/groups/${id}/members/${userId}`, changes),
   removeMember: (id, userId) => http.delete(`/groups/${id}/members/${userId}`),
+  follow: (id, userId) => http.put(`/groups/${id}/members/${userId}/follow`, {}),
+  unfollow: (id, userId) => http.delete(`/groups/${id}/members/${userId}/follow`),
+  trail: (id, userId) => http.get(`/groups/${id}/members/${userId}/trail`),
   sendPings: (pings) => http.post('/pings', pings),
 });

@@ -9,6 +9,7 @@ create table users (
   "displayName" text not null,
   units text not null,
   "timeZone" text,
+  "locationAccess" text,
   notifications text not null,
   "createdAt" bigint not null
 );
@@ -48,6 +49,8 @@ create table memberships (
   "lastPing" text,
   "lastSeenAt" bigint,
   presence text not null,
+  cars text not null,
+  followers text not null,
   primary key ("groupId", "userId")
 );
 create index "membershipsByUser" on memberships ("userId");
@@ -61,6 +64,7 @@ create table pings (
   "expiresAt" bigint not null,
   primary key ("userId", id)
 );
+create index "pingsByTime" on pings ("userId", at);
 create index "pingsByExpiry" on pings ("expiresAt");
 create table zones (
   id text primary key,
@@ -89,6 +93,34 @@ create table "zoneEvents" (
 create index "zoneEventsByGroup" on "zoneEvents" ("groupId", at, id);
 create index "zoneEventsByZone" on "zoneEvents" ("zoneId");
 create index "zoneEventsByExpiry" on "zoneEvents" ("expiresAt");
+
+create table "expectedArrivals" (
+  id text primary key,
+  "groupId" text not null,
+  "zoneId" text not null references zones on delete cascade,
+  "userId" text not null,
+  time text not null,
+  weekdays text not null,
+  "timeZone" text not null,
+  skip text,
+  "nextAt" bigint not null,
+  foreign key ("groupId", "userId") references memberships on delete cascade
+);
+create index "expectedArrivalsByGroup" on "expectedArrivals" ("groupId", "userId");
+create table journeys (
+  id text primary key,
+  "groupId" text not null,
+  "zoneId" text not null references zones on delete cascade,
+  "userId" text not null,
+  "expectedArrivalId" text references "expectedArrivals" on delete cascade,
+  state text not null,
+  "expectBy" bigint not null,
+  "startDistanceM" double precision,
+  "createdAt" bigint not null,
+  "expiresAt" bigint not null,
+  foreign key ("groupId", "userId") references memberships on delete cascade
+);
+create index "journeysByGroup" on journeys ("groupId", "userId");
 
 create table vehicles (
   id text primary key,
@@ -160,7 +192,7 @@ create table trips (
   "isTypedIn" integer not null,
   note text
 );
-create index "tripsByDate" on trips ("userId", "startAt", id);
+create index "tripsByDate" on trips ("userId", "startAt", id, date, category, distance);
 create index "tripsByDistance" on trips ("userId", distance, id);
 create index "tripsByVehicle" on trips ("vehicleId");
 create table "tripRoutes" (
@@ -178,6 +210,7 @@ create table alerts (
   about text not null,
   at bigint not null,
   "raisedAt" bigint not null,
+  "readAt" bigint,
   "mailDueAt" bigint,
   "expiresAt" bigint not null
 );

@@ -7,10 +7,12 @@ export const TRIP_CATEGORIES = ['business', 'personal', 'school', 'uncategorized
 const WORST_ACCURACY_M = 50;
 const ASSUMED_ACCURACY_M = 10;
 const FASTEST_MPS = 70;
-const DRIVING_FROM_MPS = 3;
+// A receiver measures speed apart from position, and seldom claims this much while standing.
+const ROLLING_FROM_MPS = 1.5;
 // Drift wanders and comes back; travel gets clear of where it was within this time.
 const TRAVEL_WINDOW = 20 * SECOND;
 const LEAST_DRIFT_M = 30;
+const FARTHEST_DRIFT_M = 100;
 
 /** A fix with no accuracy at all, as from a logger, is trusted. Zero or less means unknown. */
 export const isAccurate = (fix) =>
@@ -19,7 +21,10 @@ export const isAccurate = (fix) =>
 
 /** Leaves out vague fixes, impossible jumps and drift, and sums the rest. */
 export function measureRoute(fixes) {
-  const points = withoutDrift(withoutJumps(fixes.filter(isAccurate).sort(byTime)));
+  const sound = withoutJumps(fixes.filter(isAccurate).sort(byTime));
+  const points = neverLeft(sound)
+    ? sound.slice(0, 1)
+    : withoutDrift(sound.filter((_, i) => !isFlicker(sound, i)));
   return { points, distanceKm: pathLengthM(points) / 1000 };
 }
 
@@ -55,6 +60,22 @@ function reachableChain(points) {
 
 const isClearOf = (a, b) => distanceM(a, b) > Math.max(LEAST_DRIFT_M, errorM(a, b));
 
+// However much a phone indoors wanders, it stays near the building and shows no steady speed.
+const neverLeft = (points) =>
+  points.every((point) => distanceM(points[0], point) <= FARTHEST_DRIFT_M) &&
+  points.filter(({ speed }) => speed >= ROLLING_FROM_MPS).length < points.length / 10;
+
+// One fix that leaps away from where the phone was standing, when the next is back there.
+function isFlicker(points, i) {
+  const [earlier, before, point, after] = [-2, -1, 0, 1].map((step) => points[i + step]);
+  return (
+    Boolean(earlier && after) &&
+    isClearOf(before, point) &&
+    !isClearOf(earlier, before) &&
+    !isClearOf(before, after)
+  );
+}
+
 function withoutDrift(points) {
   const kept = [];
   let [behind, ahead] = [0, 0];
@@ -62,7 +83,7 @@ function withoutDrift(points) {
     while (point.at - points[behind].at > TRAVEL_WINDOW) behind++;
     while (ahead + 1 < points.length && points[ahead + 1].at - point.at <= TRAVEL_WINDOW) ahead++;
     const isTravelling =
-      point.speed >= DRIVING_FROM_MPS || isClearOf(points[behind], points[ahead]);
+      point.speed >= ROLLING_FROM_MPS || isClearOf(points[behind], points[ahead]);
     // Slow traffic never looks like travel, but it does get clear of the last point kept.
     if (kept.length === 0 || isTravelling || isClearOf(kept.at(-1), point)) kept.push(point);
   }

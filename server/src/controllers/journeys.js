@@ -1,0 +1,51 @@
+import {
+  expectedArrivalChangeSchema,
+  journeyChangeSchema,
+  newExpectedArrivalSchema,
+  newJourneySchema,
+} from '@tracker/shared';
+import {
+  changeExpectedArrival,
+  createExpectedArrival,
+  removeExpectedArrival,
+} from '../services/expectedArrivals.js';
+import {
+  cancelJourney,
+  listJourneys,
+  postponeJourney,
+  startJourney,
+} from '../services/journeys.js';
+import { ids, wholeList } from './params.js';
+
+export function journeysController(app, { db, transact }) {
+  const journey = ids('id').partial();
+  app.get('/journeys', ({ userId }) => wholeList(listJourneys(db, userId)));
+  app.post('/journeys', { schema: { body: newJourneySchema } }, ({ userId, body }) =>
+    transact((tx) => startJourney(tx, userId, body)),
+  );
+  app.patch(
+    '/journeys/:id?',
+    { schema: { params: journey, body: journeyChangeSchema } },
+    ({ userId, params, body }) => transact((tx) => postponeJourney(tx, userId, params.id, body)),
+  );
+  app.delete('/journeys/:id?', { schema: { params: journey } }, ({ userId, params }) =>
+    transact((tx) => cancelJourney(tx, userId, params.id)),
+  );
+
+  const arrivals = '/groups/:groupId/expected-arrivals';
+  const arrival = ids('groupId', 'id');
+  app.post(
+    arrivals,
+    { schema: { params: ids('groupId'), body: newExpectedArrivalSchema } },
+    ({ userId, params, body }) =>
+      transact((tx) => createExpectedArrival(tx, userId, params.groupId, body)),
+  );
+  app.patch(
+    `${arrivals}/:id`,
+    { schema: { params: arrival, body: expectedArrivalChangeSchema } },
+    ({ userId, params, body }) => transact((tx) => changeExpectedArrival(tx, userId, params, body)),
+  );
+  app.delete(`${arrivals}/:id`, { schema: { params: arrival } }, ({ userId, params }) =>
+    transact((tx) => removeExpectedArrival(tx, userId, params)),
+  );
+}

@@ -1,0 +1,9 @@
+import { toIso } from '@tracker/shared';
+
+export const journeyView = ({ expiresAt: _internal, ...journey }) => ({
+  ...journey,
+  expectBy: toIso(journey.expectBy),
+  createdAt: toIso(journey.createdAt),
+});
+
+export const expectedArrivalView = (arrival) => ({ ...arrival, nextAt: toIso(arrival.nextAt) });
