@@ -1,5 +1,6 @@
 export * from './content/guidance.js';
 export * from './content/healthAlerts.js';
+export * from './content/privacy.js';
 
 export * from './rules/device/protocol.js';
 export * from './rules/device/reading.js';

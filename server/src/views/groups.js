@@ -1,4 +1,4 @@
-import { isPaused, toIso, vehicleName } from '@tracker/shared';
+import { isPaused, sharingSince, toIso, vehicleName } from '@tracker/shared';
 import { expectedArrivalView, journeyView } from './journeys.js';
 
 export const memberName = ({ displayName }) => displayName || 'A member';
@@ -19,6 +19,7 @@ export const memberView = (member, circle) => ({
   role: member.role,
   sharing: isPaused(member.consent) ? 'paused' : 'on',
   consentAt: toIso(member.consentAt),
+  sharingSince: toIso(sharingSince(member.consent)),
   lastSeenAt: toIso(member.lastSeenAt),
   location: member.lastPing && pingView(member.lastPing),
   locationAccess: member.locationAccess,

@@ -35,7 +35,7 @@ export function vehicleView(vehicle) {
     ...{ id, ownerId, groupId, vin, year, make, model, engine, nickname, plate, deviceId },
     odometer: Math.round(vehicle.odometer.km),
     odometerIsEstimate: vehicle.odometer.isEstimate,
-    health: healthBadge(healthState),
+    health: deviceId ? healthBadge(healthState) : 'ok',
     lastReadingAt: toIso(healthState.at),
     lastScanAt: toIso(vehicle.lastScanAt),
     device: deviceId && deviceView(vehicle),

@@ -4,14 +4,15 @@ const TIMEOUT_MS = 12_000;
 export const UPLOAD_TIMEOUT_MS = 90_000;
 
 /**
- * The one way to call the server. Calls give the answer's body. `onRefused` hears of a 401, and
- * `onReachable` whether each call was answered.
+ * The one way to call the server. Calls give the answer's body. `token` may be a function that
+ * fetches it. `onRefused` hears of a 401, and `onReachable` whether each call was answered.
  */
 export function createHttp({ serverUrl, token, onRefused, onReachable }) {
-  const http = axios.create({
-    baseURL: serverUrl,
-    timeout: TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  const http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+  http.interceptors.request.use(async (request) => {
+    const bearer = typeof token === 'function' ? await token() : token;
+    if (bearer) request.headers.Authorization = `Bearer ${bearer}`;
+    return request;
   });
   http.interceptors.response.use(
     (response) => {

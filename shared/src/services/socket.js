@@ -61,6 +61,7 @@ export function keepSocketOpen({ connect, onFrame, onStatus }) {
     wake() {
       if (!isAlive() && socket?.readyState !== 0) open();
     },
+    restart: open,
     close: release,
   };
 }

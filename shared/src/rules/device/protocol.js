@@ -14,3 +14,6 @@ export const DEVICE_COMMANDS = {
   forgetStored: 2,
   scan: 3,
 };
+
+/** A device's advertised name ends in the last six characters of its hardware id. */
+export const isAdvertisedNameOf = (hardwareId, name) => name.endsWith(hardwareId.slice(-6));

@@ -29,7 +29,11 @@ export function advanceTrip(previous, input) {
 
 const INPUTS = {
   start(pass, input) {
-    if (pass.state.trip?.ignitionOffAt != null) end(pass, pass.state.trip.ignitionOffAt);
+    const { trip } = pass.state;
+    // A device trip that is over, or that never went anywhere with this phone, makes way.
+    const makesWay =
+      trip?.source === 'device' && (trip.ignitionOffAt != null || trip.travelledAt == null);
+    if (makesWay) end(pass, trip.ignitionOffAt ?? input.at);
     pass.state.trip ??= newTrip(input, 'manual');
   },
 

@@ -1,0 +1,56 @@
+import { keepSocketOpen, socketUrl } from '@tracker/shared';
+import mitt from 'mitt';
+import { createStore } from 'zustand/vanilla';
+import { onNetworkChange } from '../platform/network';
+import { openWebSocket } from '../platform/openWebSocket';
+import { unattended } from '../unattended';
+
+/**
+ * The account's socket, and whether the server can be reached. `on` hears frames by their type,
+ * and `open` each time the socket connects, when whatever was missed should be fetched.
+ */
+export function createConnection(account) {
+  const state = createStore(() => ({ isOnline: true, contactAt: null }));
+  const { on, off, emit, all } = mitt();
+  let socket = null;
+  let stopListening = null;
+  let isClosed = false;
+
+  function setReachable(isOnline) {
+    const isBack = isOnline && !state.getState().isOnline;
+    state.setState({ isOnline, ...(isOnline && { contactAt: Date.now() }) });
+    if (isBack) socket?.wake();
+  }
+
+  // A refused handshake looks like an outage, and only HTTP can tell them apart.
+  const probe = () => unattended(account.api.account.read());
+
+  function onStatus(isOpen) {
+    if (!isOpen) return probe();
+    setReachable(true);
+    emit('open');
+  }
+
+  /** The screens start the socket. A background task has no use for one. */
+  async function start() {
+    const token = await account.readToken();
+    if (socket || isClosed) return;
+    socket = keepSocketOpen({
+      connect: () => openWebSocket(socketUrl(account.serverUrl, '/socket'), token),
+      onFrame: ({ type, data }) => emit(type, data),
+      onStatus,
+    });
+    // A socket does not survive a change of network, but it can take a minute to notice.
+    stopListening = onNetworkChange(socket.restart);
+  }
+
+  function close() {
+    isClosed = true;
+    stopListening?.();
+    socket?.close();
+    socket = null;
+    all.clear();
+  }
+
+  return { state, on, off, setReachable, start, close, wake: () => socket?.wake() };
+}

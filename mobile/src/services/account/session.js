@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+import { phoneStorage } from '../storage/jsonStorage';
+import { tokenVault } from '../storage/tokenVault';
+import { unattended } from '../unattended';
+import { openAccount } from './openAccount';
+
+/** `account` is the signed-in account's running services, or null. `last` fills in the sign-in form. */
+export const session = createStore(() => ({
+  isRestored: false,
+  account: null,
+  last: null,
+  wasRefused: false,
+}));
+
+let restoring = null;
+
+/** Opens the stored sign-in, once, for whichever of the screens and the background tasks asks first. */
+export async function currentAccount() {
+  restoring ??= restore().catch((error) => {
+    // Storage is unreadable until the first unlock after a restart. The next caller tries again.
+    restoring = null;
+    throw error;
+  });
+  await restoring;
+  return session.getState().account;
+}
+
+async function restore() {
+  const stored = await phoneStorage.read('session');
+  // An iPhone's keychain outlives the app, so a token with no stored session is left from before.
+  if (!stored) await unattended(tokenVault.clear());
+  const account = stored?.isSignedIn ? await open(stored) : null;
+  session.setState({ isRestored: true, account, last: stored });
+}
+
+async function open({ serverUrl, user, serverInfo }) {
+  const account = await openAccount({
+    serverUrl,
+    user,
+    serverInfo,
+    onRefused: () =>
+      unattended(currentAccount().then(() => endSession(account, { wasRefused: true }))),
+  });
+  return account;
+}
+
+export async function beginSession({ serverUrl, serverInfo, token, user }) {
+  const stored = { serverUrl, serverInfo, user, isSignedIn: true };
+  await tokenVault.write(token);
+  await phoneStorage.write('session', stored);
+  session.setState({ account: await open(stored), last: stored, wasRefused: false });
+}
+
+/** After a refusal, what is unsent stays for the same account's next sign-in. Signing out wipes it. */
+export async function endSession(account, { wasRefused = false } = {}) {
+  if (session.getState().account !== account) return;
+  const last = {
+    serverUrl: account.serverUrl,
+    user: wasRefused ? { email: account.user.email } : null,
+  };
+  session.setState({ account: null, last, wasRefused });
+  await phoneStorage.write('session', last);
+  await tokenVault.clear();
+  await account.close();
+  await account.storage.removeAll(wasRefused ? 'cache:' : '');
+}

@@ -1,0 +1,2 @@
+// A browser runs nothing for a page that is closed.
+export {};

@@ -1,0 +1,85 @@
+import { advanceTrip, measureRoute, newTripState, SHORTEST_TRIP_KM } from '@tracker/shared';
+import { randomUUID } from 'expo-crypto';
+import { eraseRoute, readRoute, writeRoute } from './routeLog';
+
+/** Keeps the running trip on disk, and hands a finished one to the outbox. Its caller takes turns. */
+export async function openTripRecorder({ storage, outbox, notifier }) {
+  let state = (await storage.read('trip')) ?? newTripState();
+  let points = state.trip ? await readRoute(storage, state.trip.id) : [];
+  let [storedCount, storedState] = [points.length, state.trip];
+
+  async function storePoints(tripId) {
+    if (storedCount < points.length)
+      await outbox.withRoom(() => writeRoute(storage, tripId, points, storedCount));
+    storedCount = points.length;
+  }
+
+  async function finish({ trip, endAt, isInterrupted }) {
+    const { id, source, vehicleId, startAt, utcOffsetMinutes } = trip;
+    const kept = points.filter(({ at }) => at <= endAt);
+    const { distanceKm } = measureRoute(kept);
+    const isSaved = distanceKm >= SHORTEST_TRIP_KM;
+    if (isSaved) {
+      await storePoints(id);
+      await outbox.add('trip', {
+        id,
+        source,
+        vehicleId,
+        startAt,
+        endAt,
+        utcOffsetMinutes,
+        distance: distanceKm,
+      });
+    } else {
+      await eraseRoute(storage, id);
+    }
+    [points, storedCount] = [[], 0];
+    if (isSaved && isInterrupted) {
+      await notifier.schedule({
+        type: 'trip',
+        kind: 'interrupted',
+        tripId: id,
+        title: 'Trip saved',
+        body: 'Recording was interrupted, so the trip ends at its last point.',
+      });
+    }
+    return { id, isSaved, distanceKm, trip, lastPoint: kept.at(-1) };
+  }
+
+  async function store() {
+    if (state.trip) await storePoints(state.trip.id);
+    if (state.trip !== storedState) await outbox.withRoom(() => storage.write('trip', state));
+    storedState = state.trip;
+  }
+
+  return {
+    trip: () => state.trip,
+    points: () => points,
+    addPoint: (fix) => points.push(fix),
+    store,
+
+    /** Runs an input of `advanceTrip`, and gives the trip that it ended, if any. */
+    async advance(input) {
+      const canStart = input.type === 'start' || input.isOn;
+      const newTrip = canStart && {
+        id: randomUUID(),
+        utcOffsetMinutes: -new Date(input.at).getTimezoneOffset(),
+      };
+      const next = advanceTrip(state, { ...input, ...newTrip });
+      let ended = null;
+      for (const event of next.events) {
+        if (event.type === 'ended') ended = await finish(event);
+        else
+          await notifier.schedule({
+            type: 'trip',
+            kind: 'standing',
+            title: 'Still on a trip?',
+            body: 'You have not moved for 10 minutes. Stop the trip if it is over.',
+          });
+      }
+      state = next.state;
+      if (ended) await store();
+      return ended;
+    },
+  };
+}

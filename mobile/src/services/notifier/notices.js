@@ -1,0 +1,46 @@
+import { worstFirst } from '@tracker/shared';
+
+const URGENT_KINDS = ['late', 'check'];
+
+/** What an alert is about, which is all that a tap needs to open its screen. */
+export const targetOf = ({ id, type, kind, vehicleId, groupId, userId, tripId }) => ({
+  id,
+  type,
+  kind,
+  vehicleId,
+  groupId,
+  userId,
+  tripId,
+});
+
+const subjectOf = (alert) =>
+  alert.kind === 'check' ? alert.id : (alert.vehicleId ?? alert.userId ?? alert.id);
+
+function leadOf(alerts) {
+  if (alerts[0].type === 'health') return [...alerts].reverse().sort(worstFirst)[0];
+  // Someone still missing matters more than the zones they have passed since.
+  const lastOfJourney = alerts.findLast(({ type }) => type === 'arrival');
+  return lastOfJourney?.kind === 'late' ? lastOfJourney : alerts.at(-1);
+}
+
+/** Alerts that come together become one notice for each person or car, never a burst. */
+export function toNotices(alerts) {
+  const inOrder = [...alerts].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  return [...new Set(inOrder.map(subjectOf))].map((subject) => {
+    const covered = inOrder.filter((alert) => subjectOf(alert) === subject);
+    const lead = leadOf(covered);
+    const others = covered.length - 1;
+    const more = others > 0 ? ` Plus ${others} other ${others === 1 ? 'update' : 'updates'}.` : '';
+    const isUrgent = lead.severity === 'high' || URGENT_KINDS.includes(lead.kind);
+    const notice = {
+      id: lead.id,
+      type: lead.type,
+      kind: lead.kind,
+      title: lead.title,
+      body: lead.body + more,
+      isUrgent,
+      target: targetOf(lead),
+    };
+    return { notice, covered };
+  });
+}

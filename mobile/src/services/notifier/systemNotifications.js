@@ -1,0 +1,84 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const { AndroidImportance } = Notifications;
+
+const CHANNELS = {
+  arrival: { name: 'Arrivals and late alerts', importance: AndroidImportance.HIGH },
+  health: { name: 'Vehicle health', importance: AndroidImportance.HIGH },
+  zone: { name: 'Entering and leaving zones', importance: AndroidImportance.DEFAULT },
+  trip: { name: 'Trips', importance: AndroidImportance.DEFAULT },
+};
+
+// Without a handler, nothing shows while the app is open.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+const toAccess = ({ granted, canAskAgain }) => {
+  if (granted) return 'granted';
+  return canAskAgain ? 'unasked' : 'denied';
+};
+
+async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  for (const [id, channel] of Object.entries(CHANNELS))
+    await Notifications.setNotificationChannelAsync(id, channel);
+}
+
+export const systemNotifications = {
+  /** `granted`, `unasked`, `denied` or `unsupported`. */
+  access: async () => toAccess(await Notifications.getPermissionsAsync()),
+
+  async ask() {
+    // Android 13 shows no prompt until a channel exists.
+    await createChannels();
+    return toAccess(await Notifications.requestPermissionsAsync());
+  },
+
+  /** Gives whether the notification could be seen. */
+  async show({ id, type, title, body, isUrgent, target }) {
+    if (!(await Notifications.getPermissionsAsync()).granted) return false;
+    const channelId = CHANNELS[type] ? type : 'arrival';
+    if (Platform.OS === 'android') {
+      // The user can silence one channel, and the system keeps that choice.
+      const channel = await Notifications.setNotificationChannelAsync(
+        channelId,
+        CHANNELS[channelId],
+      );
+      if (channel?.importance === AndroidImportance.NONE) return false;
+    }
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {
+        title,
+        body,
+        sound: true,
+        data: { target },
+        interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
+      },
+      trigger: Platform.OS === 'android' ? { channelId } : null,
+    });
+    return true;
+  },
+
+  /** Hears of each tap, including the one that launched the app. */
+  onTap(listener) {
+    function hear(response) {
+      const target = response?.notification.request.content.data?.target;
+      if (!target) return;
+      Notifications.clearLastNotificationResponse();
+      listener(target);
+    }
+    hear(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(hear);
+    return () => subscription.remove();
+  },
+
+  clear: () => Notifications.dismissAllNotificationsAsync(),
+};

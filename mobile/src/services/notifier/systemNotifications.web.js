@@ -1,0 +1,8 @@
+// In a browser, alerts show inside the page, and only while its tab is visible.
+export const systemNotifications = {
+  access: async () => 'unsupported',
+  ask: async () => 'unsupported',
+  show: async () => false,
+  onTap: () => () => {},
+  clear: async () => {},
+};

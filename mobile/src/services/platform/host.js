@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+
+export const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+/** Whether the app can go on working while it is not on screen. */
+export const worksInBackground = true;
+
+/** Opens the app's page in the system's settings. Null where there is none. */
+export const openSystemSettings = () => Linking.openSettings();
+
+/** The link that the app was opened with. It is given once. */
+export const takeLaunchLink = async () => null;

@@ -1,0 +1,2 @@
+export const openWebSocket = (url, token) =>
+  new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } });

@@ -1,0 +1,26 @@
+export const privacySections = [
+  {
+    title: 'Where your data is',
+    body: 'On this phone, and on the server you signed in to. Whoever runs that server can read what it stores. There is no company in between, no advertising and no subscription.',
+  },
+  {
+    title: 'Your location',
+    body: 'Only groups that you joined see it, and only from when you agreed. They see your newest position, the last ten minutes of your route, your phone battery, the car you are in, and when you enter or leave their safe zones. They see nothing from a time when you were paused. The server keeps positions for 24 hours (your newest stays) and zone events for 30 days.',
+  },
+  {
+    title: 'Your trips',
+    body: 'They are yours alone. No group sees them, even when you drove a shared car.',
+  },
+  {
+    title: 'Your cars',
+    body: "A car is private until its owner shares it with a group. Then that group sees its health, odometer and readings, which show when it ran. A shared car reports these through any member's phone, also while that member's location is paused.",
+  },
+  {
+    title: 'Maps',
+    body: "On a phone, the map is drawn by Apple or Google, who learn which area you look at. In a browser it comes from the tile server that your server's operator chose, if any.",
+  },
+  {
+    title: 'Crash reports',
+    body: 'They are off unless this copy of the app was built with them. They hold the kind of error and where in the code it happened, and never a position, a message or your sign-in.',
+  },
+];
