@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import FeedbackHost from './src/components/FeedbackHost';
+import { paperIcon } from './src/components/Icon';
+import RootNavigator from './src/navigation/RootNavigator';
+import { useAppearance } from './src/stores/appearance';
+import { themes } from './src/theme';
+
+const paperSettings = { icon: paperIcon };
+
+export default function App() {
+  const isDark = useAppearance((state) => state.isDark);
+  const theme = isDark ? themes.dark : themes.light;
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+      <SafeAreaProvider>
+        <PaperProvider theme={theme} settings={paperSettings}>
+          <StatusBar style={isDark ? 'light' : 'dark'} />
+          <RootNavigator />
+          <FeedbackHost />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { isTroubleCode } from '@tracker/shared';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { formatCostRange, SAFE_TO_DRIVE, SEVERITIES } from '../wording/health';
+import Card from './Card';
+import Line from './Line';
+import Pill from './Pill';
+import Quiet from './Quiet';
+
+/** All that is known about one code: what it means, what to do, the likely fix and its cost. */
+export default function CodeAdvice({ advice, footnote }) {
+  const { code, title, meaning, severity, safeToDrive, fix } = advice;
+  return (
+    <Card>
+      <View>
+        {isTroubleCode(code) && <Quiet variant="labelLarge">{code}</Quiet>}
+        <Text variant="titleLarge">{title}</Text>
+      </View>
+      <Line wrap>
+        <Pill {...SAFE_TO_DRIVE[safeToDrive]} />
+        <Pill {...SEVERITIES[severity]} label={`${SEVERITIES[severity].label} severity`} />
+      </Line>
+      <Text variant="bodyLarge">{meaning}</Text>
+      {/bank \d/.test(title) && (
+        <Quiet>A bank is one side of the engine. Bank 1 has cylinder 1.</Quiet>
+      )}
+      <Section title="What to do">{advice.advice}</Section>
+      <Section title="Likely fix">{fix}</Section>
+      <Estimate {...advice} />
+      {footnote && <Quiet variant="bodySmall">{footnote}</Quiet>}
+    </Card>
+  );
+}
+
+const Section = ({ title, children }) => (
+  <View>
+    <Quiet variant="labelLarge">{title}</Quiet>
+    <Text variant="bodyLarge">{children}</Text>
+  </View>
+);
+
+function Estimate({ partsCostLow, partsCostHigh, laborCostLow, laborCostHigh }) {
+  if (partsCostLow === undefined)
+    return <Section title="Typical cost">It shows once the server has answered.</Section>;
+  if (partsCostLow === null) return <Section title="Typical cost">Estimate unavailable</Section>;
+  return (
+    <View>
+      <Quiet variant="labelLarge">Typical cost, in US dollars</Quiet>
+      <Text variant="headlineSmall">
+        {formatCostRange(partsCostLow + laborCostLow, partsCostHigh + laborCostHigh)}
+      </Text>
+      <Quiet>
+        Parts {formatCostRange(partsCostLow, partsCostHigh)} + labor{' '}
+        {formatCostRange(laborCostLow, laborCostHigh)}
+      </Quiet>
+    </View>
+  );
+}
+
+export const GuidanceNote = () => (
+  <Quiet variant="bodySmall">
+    This is general guidance written by a language model, not a diagnosis. Have a mechanic confirm
+    it before you pay for a repair.
+  </Quiet>
+);

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTracker } from '../stores/live';
+import Notice from './Notice';
+
+function problemWith({ level, isApproximate, needsHttps }, isFailing, purpose) {
+  const stopped =
+    purpose === 'sharing' ? 'Your location is not being shared' : 'Trips cannot be recorded';
+  if (needsHttps) return [stopped, 'A browser gives its location only to a server with HTTPS.'];
+  if (level === 'off') return [stopped, 'The app may not use your location yet.'];
+  if (purpose === 'sharing' && level === 'whileUsing')
+    return [stopped, 'Sharing and safe zones need "Always". "While Using" allows trips only.'];
+  if (isApproximate)
+    return [
+      'Your location is only approximate',
+      'That is too vague for trips and safe zones. Turn on Precise Location.',
+    ];
+  if (isFailing)
+    return [
+      stopped,
+      'The phone would not start location updates. Close the app and open it again.',
+    ];
+  return null;
+}
+
+/** Says so when location is not working for a `purpose`, `sharing` or `trips`, and how to mend it. */
+export default function LocationStatus({ purpose }) {
+  const navigation = useNavigation();
+  const access = useTracker((state) => state.access);
+  const isFailing = useTracker((state) => state.isFailing);
+  const [title, cause] = problemWith(access, isFailing, purpose) ?? [];
+  if (!title) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="map-marker-off"
+      title={title}
+      action={{
+        label: 'Set up location',
+        onPress: () => navigation.navigate('LocationAccess', { purpose }),
+      }}
+    >
+      {cause}
+    </Notice>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { FAB, Text, useTheme } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { space } from '../theme';
+import IconAction from './IconAction';
+
+/**
+ * Every screen's frame: the title with Back and `actions`, then the content, which scrolls unless
+ * it is `fixed`. `fab` is `{label, onPress}` for the floating "+".
+ */
+export default function Screen({ title, actions, fab, fixed = false, children }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const canGoBack = useNavigationState((state) => state.routes[0].key !== key);
+
+  return (
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.header, !canGoBack && styles.rootHeader]}>
+        {canGoBack && <IconAction icon="arrow-left" label="Back" onPress={navigation.goBack} />}
+        <Text
+          role="heading"
+          variant={canGoBack ? 'titleLarge' : 'headlineSmall'}
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, fab && styles.clearOfFab]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </KeyboardAvoidingView>
+      {fab && (
+        <FAB
+          icon="plus"
+          accessibilityLabel={fab.label}
+          onPress={fab.onPress}
+          color={colors.onPrimary}
+          style={[styles.fab, { backgroundColor: colors.primary }]}
+        />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: space.xs,
+    gap: space.xs,
+  },
+  rootHeader: { paddingLeft: space.l, minHeight: 68 },
+  content: { padding: space.l, paddingTop: space.xs, gap: space.m, flexGrow: 1 },
+  clearOfFab: { paddingBottom: 96 },
+  fab: { position: 'absolute', right: space.l, bottom: space.l },
+});

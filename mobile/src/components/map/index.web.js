@@ -1,0 +1,1 @@
+export { KeepCentered, MapCanvas, MapCircle, MapLine, MapPin } from './leafletMap';

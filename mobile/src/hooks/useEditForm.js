@@ -1,0 +1,36 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { confirm } from '../stores/feedback';
+import useSchemaForm from './useSchemaForm';
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  action: 'Discard',
+  refusal: 'Keep editing',
+};
+
+/**
+ * A form that is a screen of its own: saving leaves it, and leaving with changes asks first.
+ * `onSaved(saved)` navigates, if going back is not right. `leave(go)` leaves without asking.
+ */
+export default function useEditForm(schema, initial, save, onSaved) {
+  const navigation = useNavigation();
+  const isFinished = useRef(false);
+
+  function leave(go = () => navigation.goBack()) {
+    isFinished.current = true;
+    go();
+  }
+
+  const form = useSchemaForm(schema, initial, async (...args) => {
+    const saved = await save(...args);
+    leave(onSaved && (() => onSaved(saved)));
+  });
+
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    if (isFinished.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
+  });
+
+  return { ...form, leave };
+}

@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+/** A form under the same rules as the server. `save` gets the values, and also
+ * the fields as typed. A refusal shows beside its field, or else above Save. */
+export default function useSchemaForm(schema, defaultValues, save) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onChange' });
+  const [error, setError] = useState(null);
+  const { errors, isSubmitting, isDirty } = form.formState;
+
+  const submit = form.handleSubmit(async (values) => {
+    setError(null);
+    try {
+      await save(values, form.getValues());
+    } catch (failure) {
+      const named = Object.entries(failure.fields ?? {}).filter(
+        ([name]) => typeof defaultValues[name] === 'string',
+      );
+      named.forEach(([name, message]) => form.setError(name, { message }));
+      if (named.length === 0) setError(failure);
+    }
+  });
+
+  const change = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+
+  return {
+    ...form,
+    change,
+    submit,
+    error,
+    isSubmitting,
+    isDirty,
+    hasErrors: Object.keys(errors).length > 0,
+  };
+}

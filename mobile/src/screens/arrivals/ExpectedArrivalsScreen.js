@@ -1,0 +1,54 @@
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Quiet from '../../components/Quiet';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import { memberOf } from '../../stores/groups';
+import { nameOf } from '../../wording/people';
+import { formatMoment, formatWeekdays } from '../../wording/time';
+import withGroup from '../groups/withGroup';
+
+export default withGroup(function ExpectedArrivalsScreen({ navigation, group }) {
+  const isOrganizer = group.role === 'organizer';
+  const hasDestination = group.zones.some(({ isDestination }) => isDestination);
+  const edit = (arrivalId) =>
+    navigation.navigate('ExpectedArrivalForm', { groupId: group.id, arrivalId });
+  const add = hasDestination
+    ? { label: 'Add an expected arrival', onPress: () => edit() }
+    : {
+        label: 'First add a destination',
+        onPress: () => navigation.navigate('ZoneEditor', { groupId: group.id }),
+      };
+
+  function row({ id, userId, zoneId, time, weekdays, timeZone, nextAt }) {
+    const journey = group.journeys.find(
+      ({ expectedArrivalId, state }) => expectedArrivalId === id && state !== 'late',
+    );
+    return (
+      <Row
+        key={id}
+        icon="calendar-clock"
+        title={`${nameOf(memberOf(group, userId))} at ${group.zones.find((zone) => zone.id === zoneId)?.name} by ${time}`}
+        detail={`${formatWeekdays(weekdays)} · ${timeZone.replace(/_/g, ' ')}`}
+        onPress={isOrganizer ? () => edit(id) : undefined}
+      >
+        <Quiet variant="bodySmall">Next: {formatMoment(journey?.expectBy ?? nextAt)}</Quiet>
+      </Row>
+    );
+  }
+
+  return (
+    <Screen title="Expected Arrivals" fab={isOrganizer && group.expectedArrivals.length > 0 && add}>
+      {group.expectedArrivals.length === 0 ? (
+        <EmptyState
+          icon="calendar-clock"
+          title="None set"
+          message={`With "at School by 08:15, Mon to Fri", you hear if someone has not arrived.${isOrganizer ? '' : ' An organizer can set one.'}`}
+          action={isOrganizer && add}
+        />
+      ) : (
+        <Card flush>{group.expectedArrivals.map(row)}</Card>
+      )}
+    </Screen>
+  );
+});

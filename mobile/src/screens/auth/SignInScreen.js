@@ -1,0 +1,124 @@
+import { codeRequestSchema, findInvite, serverAddressSchema } from '@tracker/shared';
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import logo from '../../../assets/icon.png';
+import Action from '../../components/Action';
+import Card from '../../components/Card';
+import Field from '../../components/Field';
+import Notice, { ErrorNotice } from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import useAction from '../../hooks/useAction';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import {
+  describeServer,
+  enterStandIn,
+  requestCode,
+  suggestedServerUrl,
+  usePendingInvite,
+  useSession,
+} from '../../stores/session';
+import { space } from '../../theme';
+
+const schema = codeRequestSchema.extend({ server: serverAddressSchema });
+
+export default function SignInScreen({ navigation }) {
+  const { last, wasRefused } = useSession((state) => state);
+  const hasInvite = usePendingInvite((state) => state.invite !== null);
+  const [standIn, setStandIn] = useState(null);
+  const demo = useAction();
+
+  const form = useSchemaForm(
+    schema,
+    { server: suggestedServerUrl(), email: last?.user?.email ?? '' },
+    async ({ server: address, email }) => {
+      const server = await describeServer(address);
+      const { sentBy } = await requestCode(server, email);
+      navigation.navigate('Code', { server, email, sentBy });
+    },
+  );
+
+  useEffect(() => {
+    if (!suggestedServerUrl()) return;
+    // Any trouble with the address is told when the form is sent.
+    describeServer(suggestedServerUrl()).then(
+      (server) => setStandIn(server.serverInfo.standIn ? server : null),
+      () => setStandIn(null),
+    );
+  }, []);
+
+  function takeAddress(typed) {
+    const invite = findInvite(typed);
+    if (invite) usePendingInvite.setState({ invite });
+    form.change('server', invite?.serverUrl ?? typed);
+  }
+
+  return (
+    <Screen title="Family Tracker">
+      <View style={styles.welcome}>
+        <Image source={logo} alt="" style={styles.logo} />
+        <Text variant="headlineSmall" style={styles.centered}>
+          Know that the car is fine, and that everyone got there.
+        </Text>
+      </View>
+      {wasRefused && (
+        <Notice tone="warning">
+          Your sign-in has ended. Sign in again, and anything unsent will go then.
+        </Notice>
+      )}
+      {hasInvite && (
+        <Notice icon="account-group">
+          You have an invite to a group. Sign in to see what joining would share.
+        </Notice>
+      )}
+      {standIn && (
+        <Card>
+          <Text variant="titleMedium">This is the demo, with a made-up family</Text>
+          <Action
+            kind="main"
+            busy={demo.busy === 'parent'}
+            onPress={() => demo.run(() => enterStandIn(standIn, 'parent'), 'parent')}
+          >
+            Enter as the parent
+          </Action>
+          <Action
+            kind="soft"
+            busy={demo.busy === 'teen'}
+            onPress={() => demo.run(() => enterStandIn(standIn, 'teen'), 'teen')}
+          >
+            Enter as the teen
+          </Action>
+          <ErrorNotice error={demo.error} />
+        </Card>
+      )}
+      <Field
+        form={form}
+        name="server"
+        label="Server address"
+        hint="Your family's own server, or paste an invite."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={takeAddress}
+      />
+      <Field
+        form={form}
+        name="email"
+        label="E-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+      />
+      <Submit form={form}>Send me a code</Submit>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { alignItems: 'center', gap: space.m, paddingBottom: space.m },
+  logo: { width: 96, height: 96, borderRadius: 24 },
+  centered: { textAlign: 'center' },
+});

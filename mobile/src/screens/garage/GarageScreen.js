@@ -1,0 +1,80 @@
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import IconAction from '../../components/IconAction';
+import Loadable from '../../components/Loadable';
+import NotificationsPrompt from '../../components/NotificationsPrompt';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import useNow from '../../hooks/useNow';
+import useRefresh from '../../hooks/useRefresh';
+import { openIn } from '../../navigation/links';
+import { useGarage } from '../../stores/garage';
+import { useUnreadCount } from '../../stores/inbox';
+import { useProfile } from '../../stores/profile';
+import VehicleCard from './VehicleCard';
+
+function greetingAt(now) {
+  const hour = new Date(now).getHours();
+  if (hour >= 5 && hour < 12) return 'Good morning';
+  return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+export default function GarageScreen({ navigation }) {
+  const vehicles = useGarage((state) => state.vehicles);
+  const request = useRefresh(useGarage((state) => state.load));
+  const name = useProfile((state) => state.user.displayName);
+  const isStandIn = useProfile((state) => state.serverInfo.standIn);
+  const unread = useUnreadCount();
+  const now = useNow();
+  const add = { label: 'Add vehicle', onPress: () => navigation.navigate('VehicleForm', {}) };
+
+  return (
+    <Screen
+      title={`${greetingAt(now)}, ${name}`}
+      actions={
+        <IconAction
+          icon="bell-outline"
+          label={unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'}
+          count={unread}
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      }
+      fab={vehicles?.length > 0 && add}
+    >
+      {vehicles?.some(({ deviceId }) => deviceId) && (
+        <NotificationsPrompt reason="A health alert will show only while the app is open." />
+      )}
+      <Loadable data={vehicles} request={request}>
+        {() =>
+          vehicles.length === 0 ? (
+            <EmptyState
+              icon="car-side"
+              title="Add your first vehicle"
+              message="Log its trips, and pair a plug-in device to hear of trouble before it strands anyone."
+              action={add}
+            />
+          ) : (
+            vehicles.map((vehicle) => (
+              <VehicleCard
+                key={vehicle.id}
+                vehicle={vehicle}
+                now={now}
+                onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })}
+              />
+            ))
+          )
+        }
+      </Loadable>
+      {isStandIn && (
+        <Card flush>
+          <Row
+            icon="flask-outline"
+            title="Demo controls"
+            detail="Play a fault or a drive, or make the server fail."
+            onPress={() => openIn(navigation, 'Settings', 'StandIn')}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}

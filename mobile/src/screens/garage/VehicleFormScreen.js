@@ -1,0 +1,121 @@
+import {
+  fromKm,
+  hasMatchingCheckDigit,
+  tidyVin,
+  vehicleFormSchema,
+  vehicleName,
+} from '@tracker/shared';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '../../components/Choices';
+import DeleteAction from '../../components/DeleteAction';
+import Field from '../../components/Field';
+import Quiet from '../../components/Quiet';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import useEditForm from '../../hooks/useEditForm';
+import useNewId from '../../hooks/useNewId';
+import { useGarage, useVehicle } from '../../stores/garage';
+import { useGroups } from '../../stores/groups';
+import { useUnits } from '../../stores/profile';
+
+const toForm = (vehicle, units) => ({
+  ...Object.fromEntries(
+    ['nickname', 'make', 'model', 'engine', 'vin', 'plate'].map((name) => [
+      name,
+      vehicle?.[name] ?? '',
+    ]),
+  ),
+  year: String(vehicle?.year ?? ''),
+  odometer: vehicle ? String(Math.round(fromKm(vehicle.odometer, units))) : '',
+  groupId: vehicle?.groupId ?? null,
+});
+
+function vinHint(typed) {
+  const vin = tidyVin(typed);
+  const isDoubtful = vin.length === 17 && !hasMatchingCheckDigit(vin);
+  return isDoubtful
+    ? 'Its check digit does not match. That is normal outside North America, but look for a typo.'
+    : null;
+}
+
+export default function VehicleFormScreen({ navigation, route }) {
+  const vehicle = useVehicle(route.params.id);
+  const { add, change, remove } = useGarage((state) => state);
+  const groups = useGroups((state) => state.groups) ?? [];
+  const units = useUnits();
+  const newId = useNewId();
+  const [initial] = useState(() => toForm(vehicle, units));
+
+  function save(values, typed) {
+    if (!vehicle) return add({ ...values, id: newId });
+    // Only what was edited is sent: the device may have moved the odometer, or given the VIN, meanwhile.
+    return change(
+      vehicle.id,
+      Object.fromEntries(Object.entries(values).filter(([name]) => typed[name] !== initial[name])),
+    );
+  }
+  const showSaved = ({ id }) =>
+    vehicle ? navigation.goBack() : navigation.replace('VehicleDetail', { id });
+  const form = useEditForm(
+    vehicleFormSchema(units),
+    { ...initial, vin: route.params.vin ?? initial.vin },
+    save,
+    showSaved,
+  );
+  const [vin, groupId] = useWatch({ control: form.control, name: ['vin', 'groupId'] });
+
+  return (
+    <Screen title={route.params.id ? 'Edit Vehicle' : 'Add Vehicle'}>
+      <Field form={form} name="year" label="Year" inputMode="numeric" />
+      <Field form={form} name="make" label="Make" autoCapitalize="words" />
+      <Field form={form} name="model" label="Model" autoCapitalize="words" />
+      <Field form={form} name="engine" label="Engine (optional)" placeholder="2.5L" />
+      <Field
+        form={form}
+        name="vin"
+        label="VIN (optional)"
+        hint={vinHint(vin)}
+        eager
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Field form={form} name="nickname" label="Nickname (optional)" />
+      <Field form={form} name="odometer" label={`Odometer (${units})`} inputMode="numeric" />
+      <Field
+        form={form}
+        name="plate"
+        label="Plate (optional)"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {groups.length > 0 && (
+        <ChoiceField
+          form={form}
+          name="groupId"
+          label="Share with"
+          options={[
+            { value: null, label: 'Only me' },
+            ...groups.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      )}
+      {groupId && (
+        <Quiet>
+          Its members see its health, and their phones relay its readings. You hear of a fault
+          whoever is driving.
+        </Quiet>
+      )}
+      <Submit form={form} />
+      {vehicle && (
+        <DeleteAction
+          title={`Delete ${vehicleName(vehicle)}?`}
+          message="Its health history and your trips in it are deleted too. This cannot be undone."
+          onDelete={() => remove(vehicle.id).then(() => form.leave(navigation.popToTop))}
+        >
+          Delete vehicle
+        </DeleteAction>
+      )}
+    </Screen>
+  );
+}

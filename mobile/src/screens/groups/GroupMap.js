@@ -1,0 +1,126 @@
+import { DAY, HOUR, MINUTE } from '@tracker/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useShallow } from 'zustand/react/shallow';
+import Avatar from '../../components/Avatar';
+import IconAction from '../../components/IconAction';
+import { KeepCentered, MapCanvas, MapCircle, MapLine, MapPin } from '../../components/map';
+import { MapLabel, MapToken, ZoneMark } from '../../components/map/MapMarks';
+import useNow from '../../hooks/useNow';
+import { useGroups, usePin, useTrail } from '../../stores/groups';
+import { radius, space } from '../../theme';
+import { isStale, nameOf } from '../../wording/people';
+
+/** Each pin watches its own pings, so a ping redraws that pin and never this component. */
+export default function GroupMap({ group, selected, followedId, onSelect }) {
+  const readPin = useGroups((state) => state.readPin);
+  const placedIds = useGroups(
+    useShallow(() =>
+      group.members.map(({ userId }) => userId).filter((userId) => readPin(group.id, userId)),
+    ),
+  );
+  const [reframings, setReframings] = useState(0);
+  const { colors } = useTheme();
+
+  const parkedCars = group.cars.filter(({ isParked }) => isParked);
+  const focus =
+    readPin(group.id, selected.userId) ??
+    parkedCars.find(({ vehicleId }) => vehicleId === selected.vehicleId);
+  const everything = [...placedIds.map((userId) => readPin(group.id, userId)), ...group.zones];
+
+  function showEveryone() {
+    onSelect({});
+    setReframings(reframings + 1);
+  }
+
+  return (
+    <View style={styles.map}>
+      <MapCanvas
+        label="Group map"
+        frame={focus ? [focus] : everything}
+        frameKey={[placedIds, selected.userId, selected.vehicleId, reframings].join()}
+        style={styles.canvas}
+      >
+        {group.zones.map((zone) => (
+          <ZoneMark key={zone.id} zone={zone} />
+        ))}
+        {parkedCars.map((car) => (
+          <MapPin
+            key={car.vehicleId}
+            place={car}
+            label={`${car.name}, parked`}
+            layer={car.vehicleId === selected.vehicleId ? 4 : 1}
+            onPress={() => onSelect({ vehicleId: car.vehicleId })}
+          >
+            <MapToken icon="car" />
+          </MapPin>
+        ))}
+        {group.members.map((member, place) => (
+          <MemberPin
+            key={member.userId}
+            groupId={group.id}
+            member={member}
+            place={place}
+            isSelected={member.userId === selected.userId}
+            isFollowed={member.userId === followedId}
+            onSelect={onSelect}
+          />
+        ))}
+      </MapCanvas>
+      <View style={[styles.reframe, { backgroundColor: colors.background }]}>
+        <IconAction icon="fit-to-screen-outline" label="Show everyone" onPress={showEveryone} />
+      </View>
+    </View>
+  );
+}
+
+function MemberPin({ groupId, member, place, isSelected, isFollowed, onSelect }) {
+  const pin = usePin(groupId, member.userId);
+  const trail = useTrail(groupId, member.userId);
+  const { people } = useTheme();
+  const now = useNow();
+  if (!pin) return null;
+
+  const color = people[place % people.length];
+  const isFresh = now - Date.parse(pin.at) < 2 * MINUTE;
+  return (
+    <>
+      <MapCircle place={pin} radiusM={pin.accuracy} color={color} hasEdge={false} />
+      {isFollowed && trail && <MapLine points={trail} color={color} />}
+      {isFollowed && <KeepCentered place={pin} />}
+      <MapPin
+        place={pin}
+        label={`${nameOf(member)} on the map`}
+        layer={isSelected ? 3 : 2}
+        onPress={() => onSelect({ userId: member.userId })}
+      >
+        <View testID={`pin-${nameOf(member)}`} style={styles.pin}>
+          <MapToken>
+            <Avatar name={nameOf(member)} place={place} size={38} isFaded={isStale(pin, now)} />
+          </MapToken>
+          <MapLabel>
+            {isFresh ? nameOf(member) : `${nameOf(member)} · ${formatShortAge(pin.at, now)}`}
+          </MapLabel>
+        </View>
+      </MapPin>
+    </>
+  );
+}
+
+function formatShortAge(at, now) {
+  const age = now - Date.parse(at);
+  const [unit, name] = [
+    [DAY, 'd'],
+    [HOUR, 'h'],
+  ].find(([length]) => age >= length) ?? [MINUTE, 'min'];
+  return `${Math.floor(age / unit)} ${name}`;
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 0.85 },
+  canvas: { flex: 1 },
+  reframe: { position: 'absolute', top: space.s, right: space.s, borderRadius: radius.pill },
+  // The padding matches the label below, which keeps the avatar itself on the position.
+  pin: { alignItems: 'center', paddingTop: 18 },
+});

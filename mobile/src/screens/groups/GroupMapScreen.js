@@ -1,0 +1,113 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Action from '../../components/Action';
+import Card from '../../components/Card';
+import Disc from '../../components/Disc';
+import IconAction from '../../components/IconAction';
+import LocationStatus from '../../components/LocationStatus';
+import { ErrorNotice } from '../../components/Notice';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import useNow from '../../hooks/useNow';
+import useRefresh from '../../hooks/useRefresh';
+import { memberOf, useGroups } from '../../stores/groups';
+import { useMyId } from '../../stores/profile';
+import { space } from '../../theme';
+import { countOf } from '../../wording/count';
+import { nameOf } from '../../wording/people';
+import { formatAge } from '../../wording/time';
+import JourneyCard from '../arrivals/JourneyCard';
+import GroupMap from './GroupMap';
+import MemberRow from './MemberRow';
+import SharingCard from './SharingCard';
+import useFollowing from './useFollowing';
+import withGroup from './withGroup';
+
+export default withGroup(function GroupMapScreen({ navigation, route, group }) {
+  const { userId, vehicleId } = route.params;
+  const myId = useMyId();
+  const now = useNow();
+  const following = useFollowing(group);
+  useRefresh(useGroups((state) => state.load));
+
+  const open = (screen) => () => navigation.navigate(screen, { groupId: group.id });
+  const select = (subject) =>
+    navigation.setParams({ userId: undefined, vehicleId: undefined, ...subject });
+  const isOrganizer = group.role === 'organizer';
+  const parkedCars = group.cars.filter(({ isParked }) => isParked);
+  const canSetOut =
+    group.members.length > 1 && group.zones.some(({ isDestination }) => isDestination);
+
+  return (
+    <Screen
+      fixed
+      title={group.name}
+      actions={
+        isOrganizer && <IconAction icon="account-plus" label="Invite" onPress={open('Invite')} />
+      }
+    >
+      <GroupMap
+        group={group}
+        selected={{ userId, vehicleId }}
+        followedId={following.userId}
+        onSelect={select}
+      />
+      <ScrollView style={styles.details} contentContainerStyle={styles.content}>
+        {memberOf(group, myId).sharing === 'on' && <LocationStatus purpose="sharing" />}
+        {group.journeys.map((journey) => (
+          <JourneyCard key={journey.id} group={group} journey={journey} now={now} />
+        ))}
+        <ErrorNotice error={following.error} />
+        <Card flush>
+          {group.members.map((member, place) => (
+            <MemberRow
+              key={member.userId}
+              {...{ group, member, place, now, following }}
+              isSelected={member.userId === userId}
+              onSelect={select}
+            />
+          ))}
+          {parkedCars.map((car) => (
+            <Row
+              key={car.vehicleId}
+              left={<Disc icon="car" tone="neutral" size={40} />}
+              title={car.name}
+              detail={`Parked ${formatAge(car.at, now)} by ${nameOf(memberOf(group, car.driverId))}`}
+              right={null}
+              onPress={() => select({ vehicleId: car.vehicleId })}
+            />
+          ))}
+          {isOrganizer && group.members.length === 1 && (
+            <Row icon="plus" title="Invite your family" onPress={open('Invite')} />
+          )}
+        </Card>
+        {canSetOut && (
+          <Action kind="main" icon="navigation-variant" onPress={open('OnMyWay')}>
+            On my way
+          </Action>
+        )}
+        <SharingCard group={group} now={now} />
+        <Card flush>
+          <Row
+            icon="map-marker-radius"
+            title="Safe Zones"
+            detail={countOf(group.zones.length, 'zone')}
+            onPress={open('Zones')}
+          />
+          <Row
+            icon="calendar-clock"
+            title="Expected arrivals"
+            detail={group.expectedArrivals.length > 0 && `${group.expectedArrivals.length} set`}
+            onPress={open('ExpectedArrivals')}
+          />
+          <Row icon="timeline-clock-outline" title="Timeline" onPress={open('Timeline')} />
+          <Row icon="account-multiple" title="Members" onPress={open('Members')} />
+        </Card>
+      </ScrollView>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  details: { flex: 1 },
+  content: { padding: space.l, paddingTop: space.m, gap: space.m },
+});

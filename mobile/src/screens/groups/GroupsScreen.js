@@ -1,0 +1,86 @@
+import { Text } from 'react-native-paper';
+import Action from '../../components/Action';
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Icon from '../../components/Icon';
+import Line, { Grow } from '../../components/Line';
+import Loadable from '../../components/Loadable';
+import LocationStatus from '../../components/LocationStatus';
+import NotificationsPrompt from '../../components/NotificationsPrompt';
+import Pill from '../../components/Pill';
+import Quiet from '../../components/Quiet';
+import Screen from '../../components/Screen';
+import useRefresh from '../../hooks/useRefresh';
+import { memberOf, useGroups } from '../../stores/groups';
+import { useMyId } from '../../stores/profile';
+import { countOf } from '../../wording/count';
+import { nameOf } from '../../wording/people';
+
+export default function GroupsScreen({ navigation }) {
+  const groups = useGroups((state) => state.groups);
+  const request = useRefresh(useGroups((state) => state.load));
+  const myId = useMyId();
+  const isSharingWith = (group) => memberOf(group, myId).sharing === 'on';
+  const create = { label: 'Create a group', onPress: () => navigation.navigate('NewGroup') };
+  const join = <Action onPress={() => navigation.navigate('Join', {})}>Join with a code</Action>;
+
+  return (
+    <Screen title="Groups" fab={groups?.length > 0 && create}>
+      {groups?.some(isSharingWith) && <LocationStatus purpose="sharing" />}
+      {groups?.length > 0 && (
+        <NotificationsPrompt reason="You will hear that someone arrived, or did not, only while the app is open." />
+      )}
+      <Loadable data={groups} request={request}>
+        {() =>
+          groups.length === 0 ? (
+            <EmptyState
+              icon="account-group"
+              title="See who is where"
+              message="A group shares locations among the people who agree to it, and says when they arrive."
+              action={create}
+            >
+              {join}
+            </EmptyState>
+          ) : (
+            <>
+              {groups.map((group) => (
+                <Card
+                  key={group.id}
+                  onPress={() => navigation.navigate('GroupMap', { groupId: group.id })}
+                >
+                  <Line>
+                    <Grow>
+                      <Text variant="titleLarge">{group.name}</Text>
+                      <Quiet>
+                        {countOf(group.members.length, 'member')} ·{' '}
+                        {countOf(group.zones.length, 'safe zone')}
+                      </Quiet>
+                    </Grow>
+                    <Icon name="chevron-right" />
+                  </Line>
+                  <Line wrap gap={6}>
+                    {group.members.map((member, place) => (
+                      <Avatar key={member.userId} name={nameOf(member)} place={place} size={36} />
+                    ))}
+                  </Line>
+                  <Line wrap>
+                    {isSharingWith(group) ? (
+                      <Pill label="Sharing is on" tone="good" icon="map-marker-check" />
+                    ) : (
+                      <Pill label="Sharing paused" tone="neutral" icon="pause-circle" />
+                    )}
+                    {group.journeys.some(({ state }) => state === 'late') && (
+                      <Pill label="Someone is late" tone="danger" icon="clock-alert" />
+                    )}
+                  </Line>
+                </Card>
+              ))}
+              {join}
+            </>
+          )
+        }
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import Action from '../../components/Action';
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import IconAction from '../../components/IconAction';
+import Line from '../../components/Line';
+import { ErrorNotice } from '../../components/Notice';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import useAction from '../../hooks/useAction';
+import { confirm } from '../../stores/feedback';
+import { useGroups } from '../../stores/groups';
+import { useMyId } from '../../stores/profile';
+import { nameOf } from '../../wording/people';
+import withGroup from './withGroup';
+
+export default withGroup(function MembersScreen({ navigation, group }) {
+  const changeMember = useGroups((state) => state.changeMember);
+  const removeMember = useGroups((state) => state.removeMember);
+  const myId = useMyId();
+  const { run, error } = useAction();
+  const isOrganizer = group.role === 'organizer';
+  const wouldEndGroup = !group.members.some(
+    ({ userId, role }) => role === 'organizer' && userId !== myId,
+  );
+
+  async function promote(member) {
+    const message = 'They will be able to invite and remove people, and to change safe zones.';
+    if (
+      await confirm({ title: `Make ${nameOf(member)} an organizer?`, message, action: 'Promote' })
+    )
+      await changeMember(group.id, member.userId, { role: 'organizer' });
+  }
+
+  async function remove(member) {
+    const message = 'You stop seeing each other at once, and the invite code is replaced.';
+    if (await confirm({ title: `Remove ${nameOf(member)}?`, message, action: 'Remove' }))
+      await removeMember(group.id, member.userId);
+  }
+
+  async function leave() {
+    const question = wouldEndGroup
+      ? {
+          title: `End ${group.name}?`,
+          message:
+            'You are its last organizer, so leaving ends it for everyone, with its zones. To keep it, promote someone first.',
+          action: 'End the group',
+        }
+      : {
+          title: `Leave ${group.name}?`,
+          message: 'You stop seeing each other at once. Coming back takes an invite.',
+          action: 'Leave',
+        };
+    if (!(await confirm(question))) return;
+    await removeMember(group.id, myId);
+    navigation.popToTop();
+  }
+
+  const controls = (member) => (
+    <Line gap={0}>
+      {member.role !== 'organizer' && (
+        <IconAction
+          icon="shield-account-outline"
+          label={`Promote ${nameOf(member)}`}
+          onPress={() => run(() => promote(member))}
+        />
+      )}
+      <IconAction
+        icon="account-remove-outline"
+        label={`Remove ${nameOf(member)}`}
+        onPress={() => run(() => remove(member))}
+      />
+    </Line>
+  );
+
+  return (
+    <Screen title="Members">
+      <ErrorNotice error={error} />
+      <Card flush>
+        {group.members.map((member, place) => (
+          <Row
+            key={member.userId}
+            left={<Avatar name={nameOf(member)} place={place} />}
+            title={member.userId === myId ? `${nameOf(member)} (you)` : nameOf(member)}
+            detail={member.role === 'organizer' ? 'Organizer' : 'Member'}
+            right={isOrganizer && member.userId !== myId && controls(member)}
+          />
+        ))}
+        {isOrganizer && (
+          <Row
+            icon="plus"
+            title="Invite someone"
+            onPress={() => navigation.navigate('Invite', { groupId: group.id })}
+          />
+        )}
+      </Card>
+      <Action kind="danger" onPress={() => run(leave)}>
+        Leave group
+      </Action>
+    </Screen>
+  );
+});

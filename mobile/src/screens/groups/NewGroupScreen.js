@@ -1,0 +1,27 @@
+import { groupSchema } from '@tracker/shared';
+import { Text } from 'react-native-paper';
+import Field from '../../components/Field';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import useNewId from '../../hooks/useNewId';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import { useGroups } from '../../stores/groups';
+import WhatIsShared from './WhatIsShared';
+
+export default function NewGroupScreen({ navigation }) {
+  const create = useGroups((state) => state.create);
+  const id = useNewId();
+  const form = useSchemaForm(groupSchema, { name: '' }, async ({ name }) => {
+    await create({ id, name });
+    navigation.replace('GroupMap', { groupId: id });
+  });
+
+  return (
+    <Screen title="New Group">
+      <Field form={form} name="name" label="Group name" placeholder="Our family" />
+      <Text variant="titleMedium">Everyone who joins will see this of you</Text>
+      <WhatIsShared />
+      <Submit form={form}>Create and start sharing</Submit>
+    </Screen>
+  );
+}

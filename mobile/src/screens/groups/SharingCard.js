@@ -1,0 +1,50 @@
+import Card from '../../components/Card';
+import { ErrorNotice } from '../../components/Notice';
+import Row from '../../components/Row';
+import SwitchRow from '../../components/SwitchRow';
+import useAction from '../../hooks/useAction';
+import { worksInBackground } from '../../services/platform/host';
+import { memberOf, useGroups } from '../../stores/groups';
+import { useMyId } from '../../stores/profile';
+import { nameOf } from '../../wording/people';
+
+export default function SharingCard({ group, now }) {
+  const setSharing = useGroups((state) => state.setSharing);
+  const me = memberOf(group, useMyId());
+  const { run, error } = useAction();
+  const isOn = me.sharing === 'on';
+  const others = group.members.filter((member) => member !== me).map(nameOf);
+  const followers = me.followers
+    .filter(({ until }) => Date.parse(until) > now)
+    .map(({ userId }) => nameOf(memberOf(group, userId)));
+
+  const audience =
+    others.length > 0 ? `Seen by ${others.join(', ')}.` : 'Nobody else is in this group yet.';
+  const whileOn = worksInBackground
+    ? audience
+    : `${audience} In a browser, only while this page is open.`;
+  return (
+    <>
+      <Card flush>
+        <SwitchRow
+          icon={isOn ? 'map-marker-check' : 'pause-circle'}
+          tone={isOn ? 'good' : 'neutral'}
+          title="Share my location"
+          detail={
+            isOn ? whileOn : 'They see "Sharing paused". A shared car still reports its readings.'
+          }
+          isOn={isOn}
+          onChange={(turnOn) => run(() => setSharing([group.id], turnOn ? 'on' : 'paused'))}
+        />
+        {followers.length > 0 && (
+          <Row
+            icon="eye"
+            tone="info"
+            title={`${followers.join(', ')} ${followers.length > 1 ? 'are' : 'is'} following you live`}
+          />
+        )}
+      </Card>
+      <ErrorNotice error={error} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+
+const SHARED = [
+  [
+    'map-marker',
+    'Where you are',
+    'Day and night, with how exact and how recent it is. They can follow you live for 10 minutes at a time, and you see when they do.',
+  ],
+  [
+    'car',
+    'Your car and phone battery',
+    'Which car you are in, where you parked it, and how full your battery is.',
+  ],
+  [
+    'map-marker-radius',
+    'Safe zones',
+    "When you enter, leave or arrive at the group's zones, or are late to one.",
+  ],
+];
+
+export default function WhatIsShared() {
+  return (
+    <Card flush>
+      {SHARED.map(([icon, title, detail]) => (
+        <Row key={title} icon={icon} tone="accent" title={title} detail={detail} />
+      ))}
+      <Row
+        icon="lock"
+        tone="good"
+        title="Never shared"
+        detail="Your trip log, and anything from before you join or while you are paused."
+      />
+      <Row
+        icon="pause-circle"
+        tone="good"
+        title="Pause or leave at any time"
+        detail="The group sees that you paused. A car that is shared with the group still reports its readings."
+      />
+    </Card>
+  );
+}

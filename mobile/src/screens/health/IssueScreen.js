@@ -1,0 +1,31 @@
+import { isTroubleCode, vehicleName } from '@tracker/shared';
+import CodeAdvice, { GuidanceNote } from '../../components/CodeAdvice';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { formatMoment } from '../../wording/time';
+import useIssues from './useIssues';
+import withVehicle from './withVehicle';
+
+export default withVehicle(function IssueScreen({ route, vehicle }) {
+  const { code, pastId } = route.params;
+  const { open, past } = useIssues(vehicle);
+  const hasCode = (issue) => issue.code === code;
+  const issue = past.find(({ id }) => id === pastId) ?? open.find(hasCode) ?? past.find(hasCode);
+
+  return (
+    <Screen title={vehicleName(vehicle)}>
+      {(!issue || issue.resolvedAt) && (
+        <Notice tone="good" icon="check-circle" title="Resolved">
+          The car stopped reporting this{issue ? `: ${formatMoment(issue.resolvedAt)}` : ''}.
+        </Notice>
+      )}
+      {issue && (
+        <CodeAdvice
+          advice={issue}
+          footnote={`Found: ${formatMoment(issue.detectedAt)}.${isTroubleCode(code) ? ' It clears after a clean scan, or three drives without it.' : ''}`}
+        />
+      )}
+      <GuidanceNote />
+    </Screen>
+  );
+});

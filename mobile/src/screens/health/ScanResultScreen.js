@@ -1,0 +1,73 @@
+import { vehicleName } from '@tracker/shared';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, Text } from 'react-native-paper';
+import Action from '../../components/Action';
+import CodeAdvice, { GuidanceNote } from '../../components/CodeAdvice';
+import EmptyState from '../../components/EmptyState';
+import Notice, { ErrorNotice } from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { useAccount } from '../../stores/accountStore';
+import { countOf } from '../../wording/count';
+import { formatClock } from '../../wording/time';
+import EmissionsCard from './EmissionsCard';
+import useIssues from './useIssues';
+import withVehicle from './withVehicle';
+
+export default withVehicle(function ScanResultScreen({ vehicle }) {
+  const { devices } = useAccount();
+  const { health, open } = useIssues(vehicle);
+  const [scan, setScan] = useState({ isRunning: true });
+
+  useEffect(() => {
+    if (scan.isRunning)
+      devices.scan(vehicle.id).then(
+        (reading) => setScan({ reading }),
+        (error) => setScan({ error }),
+      );
+  }, [scan, devices, vehicle.id]);
+
+  if (scan.isRunning) {
+    return (
+      <Screen title="Scan Result">
+        <EmptyState
+          icon="magnify-scan"
+          title="Scanning"
+          message="The device is asking the car for its trouble codes."
+        >
+          <ActivityIndicator aria-label="Scanning" />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const again = { label: 'Scan again', onPress: () => setScan({ isRunning: true }) };
+  const codes = scan.reading?.codes;
+  const error =
+    scan.error ??
+    (codes
+      ? null
+      : new Error('The car did not give its codes. Switch the ignition on and try again.'));
+  return (
+    <Screen title="Scan Result">
+      <ErrorNotice error={error} action={again} />
+      {codes && (
+        <Notice
+          tone={codes.length > 0 ? 'warning' : 'good'}
+          icon={codes.length > 0 ? 'engine' : 'check-circle'}
+          title={
+            codes.length > 0 ? `${countOf(codes.length, 'trouble code')} found` : 'No trouble codes'
+          }
+        >
+          {vehicleName(vehicle)}, scanned at {formatClock(scan.reading.at)}.
+        </Notice>
+      )}
+      {error && open.length > 0 && <Text variant="titleMedium">Known from earlier readings</Text>}
+      {open.map((issue) => (
+        <CodeAdvice key={issue.code} advice={issue} />
+      ))}
+      {health && !error && <EmissionsCard vehicle={vehicle} health={health} startsOpen />}
+      {!error && <Action onPress={again.onPress}>{again.label}</Action>}
+      {open.length > 0 && <GuidanceNote />}
+    </Screen>
+  );
+});

@@ -1,0 +1,112 @@
+import { isTroubleCode, vehicleName } from '@tracker/shared';
+import { StyleSheet } from 'react-native';
+import Action from '../../components/Action';
+import FoldCard from '../../components/FoldCard';
+import IconAction from '../../components/IconAction';
+import Line from '../../components/Line';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import useNow from '../../hooks/useNow';
+import { openIn } from '../../navigation/links';
+import { useMyId } from '../../stores/profile';
+import { SEVERITIES } from '../../wording/health';
+import { formatAge } from '../../wording/time';
+import BatteryCard from './BatteryCard';
+import DeviceCard from './DeviceCard';
+import EmissionsCard from './EmissionsCard';
+import useIssues from './useIssues';
+import VehicleFacts from './VehicleFacts';
+import VerdictCard from './VerdictCard';
+import withVehicle from './withVehicle';
+
+export default withVehicle(function VehicleDetailScreen({ navigation, vehicle }) {
+  const { id } = vehicle;
+  const { health, open, past } = useIssues(vehicle);
+  const isOwner = vehicle.ownerId === useMyId();
+  const now = useNow();
+  const pair = () => navigation.navigate('PairDevice', { id });
+
+  const issueRow = (issue, detail) => (
+    <Row
+      key={issue.id ?? issue.code}
+      {...SEVERITIES[issue.severity]}
+      {...(issue.resolvedAt && { icon: 'check', tone: 'neutral' })}
+      title={issue.title}
+      detail={detail}
+      onPress={() =>
+        navigation.navigate('Issue', { id, code: issue.code, pastId: issue.resolvedAt && issue.id })
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={vehicleName(vehicle)}
+      actions={
+        isOwner && (
+          <IconAction
+            icon="pencil"
+            label="Edit vehicle"
+            onPress={() => navigation.navigate('VehicleForm', { id })}
+          />
+        )
+      }
+    >
+      {health ? (
+        <VerdictCard health={health} issues={open} now={now} />
+      ) : (
+        <Notice icon="bluetooth-connect" title="Pair a device">
+          Health, scans and automatic trips need a plug-in device.{' '}
+          {isOwner ? 'Everything else works without one.' : "The car's owner can pair one."}
+        </Notice>
+      )}
+      <Line wrap>
+        {health && (
+          <Action
+            kind="main"
+            icon="magnify-scan"
+            style={styles.action}
+            onPress={() => navigation.navigate('ScanResult', { id })}
+          >
+            Run Scan
+          </Action>
+        )}
+        {!health && isOwner && (
+          <Action kind="main" style={styles.action} onPress={pair}>
+            Pair Device
+          </Action>
+        )}
+        <Action
+          style={styles.action}
+          onPress={() => openIn(navigation, 'Ask', 'Ask', { vehicleId: id })}
+        >
+          Ask about this car
+        </Action>
+      </Line>
+      {open.length > 0 && (
+        <FoldCard icon="engine" title="Open issues" count={open.length} startsOpen>
+          {open.map((issue) =>
+            issueRow(
+              issue,
+              `${SEVERITIES[issue.severity].label} · ${isTroubleCode(issue.code) ? `${issue.code} · ` : ''}found ${formatAge(issue.detectedAt, now)}`,
+            ),
+          )}
+        </FoldCard>
+      )}
+      {health && <BatteryCard vehicle={vehicle} health={health} />}
+      {health && <EmissionsCard vehicle={vehicle} health={health} />}
+      {health && past.length > 0 && (
+        <FoldCard icon="history" title="Past issues" count={past.length}>
+          {past.map((issue) => issueRow(issue, `Resolved ${formatAge(issue.resolvedAt, now)}`))}
+        </FoldCard>
+      )}
+      {health && <DeviceCard vehicle={vehicle} isOwner={isOwner} now={now} onPair={pair} />}
+      <VehicleFacts vehicle={vehicle} now={now} />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,89 @@
+import { Text } from 'react-native-paper';
+import Action from '../../components/Action';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Line from '../../components/Line';
+import { ErrorNotice } from '../../components/Notice';
+import Quiet from '../../components/Quiet';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import useAction from '../../hooks/useAction';
+import { useAccount } from '../../stores/accountStore';
+import { confirm } from '../../stores/feedback';
+import { useOutbox } from '../../stores/live';
+import { countOf } from '../../wording/count';
+
+const NOUNS = {
+  ping: 'position',
+  reading: 'reading',
+  scan: 'scan',
+  sharing: 'sharing change',
+  trip: 'trip',
+  tripChange: 'trip change',
+  tripRemoval: 'trip deletion',
+};
+
+export default function UnsentScreen() {
+  const { outbox } = useAccount();
+  const items = useOutbox((state) => state.items);
+  const { run, busy, error } = useAction();
+
+  const keyOf = ({ kind, problem }) => `${kind} ${problem}`;
+  const piles = [...new Set(items.map(keyOf))].map((key) =>
+    items.filter((item) => keyOf(item) === key),
+  );
+  const nameOfPile = (pile) => countOf(pile.length, NOUNS[pile[0].kind]);
+  const waiting = piles.filter(([{ problem }]) => !problem);
+
+  async function discard(pile) {
+    if (
+      await confirm({
+        title: `Discard ${nameOfPile(pile)}?`,
+        message: 'This cannot be undone.',
+        action: 'Discard',
+      })
+    )
+      await outbox.discard(pile);
+  }
+
+  return (
+    <Screen title="Waiting to send">
+      <ErrorNotice error={error} />
+      {items.length === 0 && (
+        <EmptyState
+          icon="check"
+          tone="good"
+          title="Everything is sent"
+          message="With no signal, trips, readings and positions wait here, and go by themselves later."
+        />
+      )}
+      {piles
+        .filter(([{ problem }]) => problem)
+        .map((pile) => (
+          <Card key={keyOf(pile[0])} tone="warning">
+            <Text variant="titleMedium">The server refused {nameOfPile(pile)}</Text>
+            <Text variant="bodyMedium">{pile[0].problem}</Text>
+            <Line wrap>
+              <Action onPress={() => run(() => outbox.retry(pile))}>Try again</Action>
+              <Action onPress={() => run(() => discard(pile))}>Discard</Action>
+            </Line>
+          </Card>
+        ))}
+      {waiting.length > 0 && (
+        <>
+          <Card flush>
+            {waiting.map((pile) => (
+              <Row key={pile[0].kind} icon="tray-arrow-up" title={nameOfPile(pile)} />
+            ))}
+          </Card>
+          <Quiet>
+            These are safe on this phone, and go in order as soon as the server can be reached.
+          </Quiet>
+          <Action kind="main" busy={busy === 'send'} onPress={() => run(outbox.flush, 'send')}>
+            Send now
+          </Action>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { typedTripFormSchema } from '@tracker/shared';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '../../components/Choices';
+import DatePicker from '../../components/DatePicker';
+import Field from '../../components/Field';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import VehicleChoice from '../../components/VehicleChoice';
+import useEditForm from '../../hooks/useEditForm';
+import useNewId from '../../hooks/useNewId';
+import useNow from '../../hooks/useNow';
+import { useGarage } from '../../stores/garage';
+import { useUnits } from '../../stores/profile';
+import { useTrips } from '../../stores/trips';
+import { toDay } from '../../wording/time';
+import { CATEGORY_CHOICES } from '../../wording/trips';
+
+export default function MissedTripScreen() {
+  const addTypedIn = useTrips((state) => state.addTypedIn);
+  const onlyVehicleId = useGarage(({ vehicles }) =>
+    vehicles?.length === 1 ? vehicles[0].id : null,
+  );
+  const units = useUnits();
+  const id = useNewId();
+  const today = toDay(useNow());
+
+  const initial = {
+    date: today,
+    distance: '',
+    category: 'uncategorized',
+    vehicleId: onlyVehicleId,
+    note: '',
+  };
+  const form = useEditForm(typedTripFormSchema(units), initial, (values) =>
+    addTypedIn({ id, ...values }),
+  );
+  const [date, vehicleId] = useWatch({ control: form.control, name: ['date', 'vehicleId'] });
+
+  return (
+    <Screen title="Add a Missed Trip">
+      <DatePicker
+        label="Date"
+        value={date}
+        max={today}
+        onChange={(day) => form.change('date', day)}
+      />
+      <Field
+        form={form}
+        name="distance"
+        label={`Distance (${units})`}
+        inputMode="decimal"
+        hint="The log marks this trip as typed in."
+      />
+      <ChoiceField form={form} name="category" label="Category" options={CATEGORY_CHOICES} />
+      <VehicleChoice value={vehicleId} onChange={(chosen) => form.change('vehicleId', chosen)} />
+      <Field form={form} name="note" label="Note (optional)" multiline />
+      <Submit form={form} />
+    </Screen>
+  );
+}

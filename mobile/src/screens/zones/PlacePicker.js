@@ -1,0 +1,151 @@
+import { readTypedPlace, tripClock } from '@tracker/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Action from '../../components/Action';
+import { Chip } from '../../components/Choices';
+import { TextBox } from '../../components/Field';
+import Line from '../../components/Line';
+import { MapCanvas, MapCircle, MapPin } from '../../components/map';
+import { MapToken } from '../../components/map/MapMarks';
+import { ErrorNotice } from '../../components/Notice';
+import Quiet from '../../components/Quiet';
+import Sheet from '../../components/Sheet';
+import useAction from '../../hooks/useAction';
+import { useAccount } from '../../stores/accountStore';
+import { useGroups } from '../../stores/groups';
+import { useMyId } from '../../stores/profile';
+import { useTrips } from '../../stores/trips';
+import { radius } from '../../theme';
+import { nameOf } from '../../wording/people';
+import { formatDay } from '../../wording/time';
+
+export default function PlacePicker({ group, place, radiusM, isMissing, onChange }) {
+  const { colors } = useTheme();
+  const { tracker } = useAccount();
+  const readPin = useGroups((state) => state.readPin);
+  const fetchRecentEnds = useTrips((state) => state.fetchRecentEnds);
+  const myId = useMyId();
+  const [jumps, setJumps] = useState(0);
+  const [sheet, setSheet] = useState(null);
+  const { run, error } = useAction();
+
+  const placed = group.members
+    .map((member) => ({ member, pin: readPin(group.id, member.userId) }))
+    .filter(({ pin }) => pin);
+  const frame = place
+    ? [{ ...place, radiusM: radiusM * 1.5 }]
+    : [...placed.map(({ pin }) => pin), ...group.zones];
+
+  // A tap or a drag leaves the view where it is. A place from elsewhere brings the view to it.
+  function jumpTo({ lat, lng }) {
+    onChange({ lat, lng });
+    setJumps((count) => count + 1);
+    setSheet(null);
+  }
+
+  async function jumpToMe() {
+    const { level } = await tracker.askForAccess('whileUsing');
+    const fix = level !== 'off' && (await tracker.currentFix().catch(() => null));
+    if (!fix)
+      throw new Error(
+        'Your position could not be found. Check that the app may use your location.',
+      );
+    jumpTo(fix);
+  }
+
+  return (
+    <>
+      <MapCanvas
+        label="Zone map"
+        frame={frame}
+        frameKey={`${jumps} ${radiusM}`}
+        onPress={onChange}
+        style={styles.map}
+      >
+        {place && <MapCircle place={place} radiusM={radiusM} color={colors.primary} />}
+        {place && (
+          <MapPin place={place} label="The middle of the zone" onDrag={onChange}>
+            <View testID="zone-handle" style={styles.handle}>
+              <MapToken icon="cursor-move" />
+            </View>
+          </MapPin>
+        )}
+      </MapCanvas>
+      <Quiet tone={isMissing ? 'danger' : 'neutral'}>
+        {place
+          ? `At ${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}. Drag the middle to move it.`
+          : 'Place the zone: tap the map, or use one of these.'}
+      </Quiet>
+      <Line wrap>
+        <Chip icon="crosshairs-gps" label="My position" onPress={() => run(jumpToMe)} />
+        {placed
+          .filter(({ member }) => member.userId !== myId)
+          .map(({ member }) => (
+            <Chip
+              key={member.userId}
+              icon="account"
+              label={`Where ${nameOf(member)} is`}
+              onPress={() => jumpTo(readPin(group.id, member.userId) ?? place)}
+            />
+          ))}
+        <Chip
+          icon="flag-checkered"
+          label="A trip's end"
+          onPress={() => run(async () => setSheet({ ends: await fetchRecentEnds() }))}
+        />
+        <Chip icon="content-paste" label="Coordinates" onPress={() => setSheet({})} />
+      </Line>
+      <ErrorNotice error={error} />
+      {sheet &&
+        (sheet.ends ? (
+          <TripEndSheet ends={sheet.ends} onChoose={jumpTo} onDismiss={() => setSheet(null)} />
+        ) : (
+          <CoordinatesSheet onChoose={jumpTo} onDismiss={() => setSheet(null)} />
+        ))}
+    </>
+  );
+}
+
+const TripEndSheet = ({ ends, onChoose, onDismiss }) => (
+  <Sheet title="Where a trip ended" onDismiss={onDismiss}>
+    {ends.length === 0 && <Quiet>You have no recorded trips yet.</Quiet>}
+    {ends.map(({ trip, place }) => (
+      <Action key={trip.id} onPress={() => onChoose(place)}>
+        {`${formatDay(trip.date)}, ${tripClock(trip, trip.endAt)}`}
+      </Action>
+    ))}
+  </Sheet>
+);
+
+function CoordinatesSheet({ onChoose, onDismiss }) {
+  const [typed, setTyped] = useState('');
+  const [isRefused, setRefused] = useState(false);
+  const submit = () => (readTypedPlace(typed) ? onChoose(readTypedPlace(typed)) : setRefused(true));
+  const example = 'Latitude first, like 40.7128, -74.006, or a map link that holds them.';
+  return (
+    <Sheet
+      title="Paste coordinates"
+      onDismiss={onDismiss}
+      action={{ label: 'Use', onPress: submit }}
+    >
+      <TextBox
+        label="Coordinates"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        hint={example}
+        error={isRefused && `No place found in that. ${example}`}
+        maxLength={2000}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 260, borderRadius: radius.card, overflow: 'hidden' },
+  handle: { padding: 6 },
+});

@@ -1,0 +1,84 @@
+import { newZoneSchema } from '@tracker/shared';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import Card from '../../components/Card';
+import { ChoiceField } from '../../components/Choices';
+import DeleteAction from '../../components/DeleteAction';
+import Field from '../../components/Field';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import SwitchRow from '../../components/SwitchRow';
+import useEditForm from '../../hooks/useEditForm';
+import useNewId from '../../hooks/useNewId';
+import { useGroups } from '../../stores/groups';
+import { useMyId } from '../../stores/profile';
+import { nameOf } from '../../wording/people';
+import withGroup from '../groups/withGroup';
+import PlacePicker from './PlacePicker';
+import RadiusSlider from './RadiusSlider';
+
+export default withGroup(function ZoneEditorScreen({ route, group }) {
+  const [zone] = useState(() => group.zones.find(({ id }) => id === route.params.zoneId));
+  const addZone = useGroups((state) => state.addZone);
+  const changeZone = useGroups((state) => state.changeZone);
+  const removeZone = useGroups((state) => state.removeZone);
+  const myId = useMyId();
+  const newId = useNewId();
+
+  const initial = zone ?? {
+    id: newId,
+    name: '',
+    lat: null,
+    lng: null,
+    radiusM: 150,
+    isDestination: true,
+    alertUserIds: [myId],
+  };
+  const form = useEditForm(newZoneSchema, initial, (values) =>
+    zone ? changeZone(group.id, zone.id, values) : addZone(group.id, values),
+  );
+  const { lat, lng, radiusM, isDestination } = useWatch({ control: form.control });
+
+  function place(chosen) {
+    form.change('lng', chosen.lng);
+    form.change('lat', chosen.lat);
+  }
+
+  return (
+    <Screen title={zone ? 'Edit Zone' : 'New Zone'}>
+      <PlacePicker
+        group={group}
+        place={lat === null ? null : { lat, lng }}
+        radiusM={radiusM}
+        isMissing={Boolean(form.formState.errors.lat)}
+        onChange={place}
+      />
+      <RadiusSlider value={radiusM} onChange={(value) => form.change('radiusM', value)} />
+      <Field form={form} name="name" label="Zone name" placeholder="School" />
+      <Card flush>
+        <SwitchRow
+          title="Destination"
+          detail='Says "arrived" when someone stops here. Driving past does not count.'
+          isOn={isDestination}
+          onChange={(value) => form.change('isDestination', value)}
+        />
+      </Card>
+      <ChoiceField
+        form={form}
+        name="alertUserIds"
+        label="Who is told"
+        options={group.members.map((member) => ({ value: member.userId, label: nameOf(member) }))}
+      />
+      <Submit form={form} />
+      {zone && (
+        <DeleteAction
+          title={`Delete ${zone.name}?`}
+          message="Its alerts, its timeline and any expected arrivals there end with it."
+          onDelete={() => removeZone(group.id, zone.id).then(() => form.leave())}
+        >
+          Delete zone
+        </DeleteAction>
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import { MapCanvas } from '../../components/map';
+import { ZoneMark } from '../../components/map/MapMarks';
+import Quiet from '../../components/Quiet';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import { memberOf } from '../../stores/groups';
+import { radius } from '../../theme';
+import { nameOf } from '../../wording/people';
+import withGroup from '../groups/withGroup';
+
+export default withGroup(function ZonesScreen({ navigation, group }) {
+  const isOrganizer = group.role === 'organizer';
+  const edit = (zoneId) => navigation.navigate('ZoneEditor', { groupId: group.id, zoneId });
+  const add = isOrganizer && { label: 'Add a zone', onPress: () => edit() };
+
+  function describe({ radiusM, isDestination, alertUserIds }) {
+    const told = alertUserIds.map((userId) => nameOf(memberOf(group, userId)));
+    return `${isDestination ? 'Destination' : 'Zone'} · ${radiusM} m · tells ${told.join(', ') || 'nobody'}`;
+  }
+
+  return (
+    <Screen title="Safe Zones" fab={group.zones.length > 0 && add}>
+      {group.zones.length === 0 ? (
+        <EmptyState
+          icon="map-marker-radius"
+          title="No safe zones yet"
+          message={`A circle round home or school tells you when someone arrives or leaves.${isOrganizer ? '' : ' An organizer can add one.'}`}
+          action={add}
+        />
+      ) : (
+        <>
+          <MapCanvas
+            label="Map of the zones"
+            frame={group.zones}
+            frameKey={group.zones.length}
+            style={styles.map}
+          >
+            {group.zones.map((zone) => (
+              <ZoneMark key={zone.id} zone={zone} />
+            ))}
+          </MapCanvas>
+          <Card flush>
+            {group.zones.map((zone) => (
+              <Row
+                key={zone.id}
+                icon={zone.isDestination ? 'flag-checkered' : 'map-marker-radius'}
+                title={zone.name}
+                detail={describe(zone)}
+                onPress={isOrganizer ? () => edit(zone.id) : undefined}
+              />
+            ))}
+          </Card>
+          <Quiet>
+            Each zone applies to everyone in the group who is sharing. Nobody is told about
+            themselves.
+          </Quiet>
+        </>
+      )}
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  map: { height: 220, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,177 @@
+import { toIso } from '@tracker/shared';
+import { coalesced } from '../services/concurrency';
+import { accountStore, reloadOn, whenChanged } from './accountStore';
+
+const TRAIL_POINTS = 200;
+
+const pinKey = (groupId, userId) => `${groupId} ${userId}`;
+export const memberOf = (group, userId) => group.members.find((member) => member.userId === userId);
+const mayShow = (member, ping) => member?.sharing === 'on' && ping.at >= member.sharingSince;
+
+/** The group as it will be once the user's own pause or resume has reached the server. */
+function withSharing(group, userId, { groupId, sharing, at }) {
+  if (group.id !== groupId) return group;
+  const changed = {
+    sharing,
+    sharingSince: sharing === 'on' ? at : null,
+    location: null,
+    followers: [],
+  };
+  return {
+    ...group,
+    members: group.members.map((member) =>
+      member.userId === userId ? { ...member, ...changed } : member,
+    ),
+  };
+}
+
+export const useGroups = accountStore('groups', {
+  cached: ({ groups, pins, events }) => ({ groups, pins, events }),
+
+  create({ api, outbox, user }, set, get) {
+    // Pins live apart from the groups, so that a ping redraws its own pin and nothing else.
+    function keep(groups) {
+      const pins = {};
+      for (const group of groups) {
+        for (const member of group.members) {
+          const key = pinKey(group.id, member.userId);
+          const live = get().pins[key];
+          const isNewer = live && mayShow(member, live) && live.at >= (member.location?.at ?? '');
+          pins[key] = isNewer ? live : member.location;
+        }
+      }
+      const events = Object.entries(get().events).filter(([id]) =>
+        groups.some((group) => group.id === id),
+      );
+      const trail = pins[get().trail?.key] ? get().trail : null;
+      set({ groups, pins, trail, events: Object.fromEntries(events) });
+    }
+
+    const load = coalesced(async () => {
+      const groups = await api.groups.list();
+      const unsent = outbox.state
+        .getState()
+        .items.filter(({ kind, problem }) => kind === 'sharing' && !problem);
+      keep(
+        groups.map((group) =>
+          unsent.reduce((changed, { payload }) => withSharing(changed, user.id, payload), group),
+        ),
+      );
+    });
+
+    const thenLoad =
+      (call) =>
+      async (...args) => {
+        const answer = await call(...args);
+        await load();
+        return answer;
+      };
+
+    return {
+      groups: null,
+      pins: {},
+      events: {},
+      trail: null,
+      load,
+
+      /** A pin as it is now, without redrawing when it moves. */
+      readPin: (groupId, userId) => get().pins[pinKey(groupId, userId)],
+
+      hearPing(ping) {
+        const { groups, pins, trail } = get();
+        const keys = (groups ?? [])
+          .filter((group) => mayShow(memberOf(group, ping.userId), ping))
+          .map((group) => pinKey(group.id, ping.userId))
+          .filter((key) => ping.at >= (pins[key]?.at ?? ''));
+        set({
+          pins: { ...pins, ...Object.fromEntries(keys.map((key) => [key, ping])) },
+          trail: keys.includes(trail?.key)
+            ? { ...trail, points: [...trail.points, ping].slice(-TRAIL_POINTS) }
+            : trail,
+        });
+      },
+
+      /** Takes effect on this phone at once, and on the server from this moment whenever it arrives. */
+      async setSharing(groupIds, sharing) {
+        const changes = groupIds.map((groupId) => ({ groupId, sharing, at: toIso(Date.now()) }));
+        for (const change of changes) await outbox.add('sharing', change);
+        keep(
+          get().groups.map((group) =>
+            changes.reduce((changed, change) => withSharing(changed, user.id, change), group),
+          ),
+        );
+      },
+
+      async follow(groupId, userId) {
+        await thenLoad(api.groups.follow)(groupId, userId);
+        set({
+          trail: {
+            key: pinKey(groupId, userId),
+            points: (await api.groups.trail(groupId, userId)).items,
+          },
+        });
+      },
+      async unfollow(groupId, userId) {
+        set({ trail: null });
+        await thenLoad(api.groups.unfollow)(groupId, userId);
+      },
+      async loadEvents(groupId) {
+        const { items } = await api.zones.events(groupId, { limit: 300 });
+        set(({ events }) => ({ events: { ...events, [groupId]: items } }));
+      },
+
+      previewInvite: api.groups.previewInvite,
+      create: thenLoad(api.groups.add),
+      join: thenLoad(api.groups.join),
+      renewInvite: thenLoad(api.groups.renewInvite),
+      changeMember: thenLoad(api.groups.changeMember),
+      removeMember: thenLoad(api.groups.removeMember),
+      addZone: thenLoad(api.zones.add),
+      changeZone: thenLoad(api.zones.change),
+      removeZone: thenLoad(api.zones.remove),
+      startJourney: thenLoad(api.journeys.start),
+      postponeJourney: thenLoad(api.journeys.postpone),
+      cancelJourney: thenLoad(api.journeys.cancel),
+      addExpectedArrival: thenLoad(api.journeys.expect),
+      changeExpectedArrival: thenLoad(api.journeys.changeExpected),
+      removeExpectedArrival: thenLoad(api.journeys.removeExpected),
+    };
+  },
+
+  start(account, store) {
+    const { load, hearPing } = store.getState();
+    reloadOn(account, ['group.changed', 'vehicle.changed'], load);
+    account.connection.on('ping.update', hearPing);
+
+    const me = (group) => memberOf(group, account.user.id);
+    whenChanged(
+      store,
+      ({ groups }) => groups && { sharing: sharingNeeds(groups, me) },
+      account.tracker.configure,
+    );
+    whenChanged(
+      store,
+      ({ groups }) =>
+        groups?.flatMap((group) => me(group).followers.map(({ until }) => until)).sort(),
+      (untils) => account.tracker.setFollowedUntil(untils.at(-1)),
+    );
+  },
+});
+
+function sharingNeeds(groups, me) {
+  const shared = groups.filter((group) => me(group).sharing === 'on');
+  if (shared.length === 0) return null;
+  return {
+    zones: shared.flatMap(({ zones }) =>
+      zones.map(({ id, lat, lng, radiusM }) => ({ id, lat, lng, radiusM })),
+    ),
+    since: Math.max(...shared.map((group) => Date.parse(me(group).sharingSince))),
+  };
+}
+
+export const useGroup = (id) =>
+  useGroups((state) => state.groups?.find((group) => group.id === id));
+export const usePin = (groupId, userId) =>
+  useGroups((state) => state.pins[pinKey(groupId, userId)]);
+export const useTrail = (groupId, userId) =>
+  useGroups(({ trail }) => (trail?.key === pinKey(groupId, userId) ? trail.points : null));

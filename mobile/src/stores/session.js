@@ -1,0 +1,71 @@
+import { createApi, findInvite } from '@tracker/shared';
+import { create, useStore } from 'zustand';
+import { beginSession, currentAccount, endSession, session } from '../services/account/session';
+import { defaultServerUrl, takeLaunchLink } from '../services/platform/host';
+import { unattended } from '../services/unattended';
+import { useGarage } from './garage';
+import { useGroups } from './groups';
+import { useInbox } from './inbox';
+import { useProfile } from './profile';
+import { useTrips } from './trips';
+
+export const useSession = (selector) => useStore(session, selector);
+
+/** An invite that was opened or pasted before signing in, kept until it can be shown. */
+export const usePendingInvite = create(() => ({ invite: null }));
+
+export async function restoreSession() {
+  const invite = findInvite((await takeLaunchLink()) ?? '');
+  if (invite) usePendingInvite.setState({ invite });
+  await currentAccount();
+}
+
+export const suggestedServerUrl = () =>
+  usePendingInvite.getState().invite?.serverUrl ??
+  session.getState().last?.serverUrl ??
+  defaultServerUrl;
+
+const opened = new WeakMap();
+
+/** Loads the account's caches, and then connects. Screens wait only for the first. */
+export function openStores(account) {
+  async function open() {
+    await Promise.all(
+      [useProfile, useGarage, useGroups, useTrips, useInbox].map((store) => store.open(account)),
+    );
+    for (const work of [account.connection.start, account.tracker.wake, account.notifier.wake])
+      unattended(work());
+  }
+  if (!opened.has(account)) opened.set(account, open());
+  return opened.get(account);
+}
+
+/** What a server says of itself, once it is known to be one of ours. */
+export async function describeServer(serverUrl) {
+  const serverInfo = await createApi({ serverUrl })
+    .account.serverInfo()
+    .catch((error) => {
+      if (error.isWorthRetrying) throw error;
+    });
+  if (serverInfo?.product !== 'family-tracker')
+    throw new Error('That address is not a Family Tracker server.');
+  return { serverUrl, serverInfo };
+}
+
+export const requestCode = ({ serverUrl }, email) =>
+  createApi({ serverUrl }).account.requestCode(email);
+
+export async function signInWithCode(server, email, code) {
+  await beginSession({ ...server, ...(await createApi(server).account.checkCode(email, code)) });
+}
+
+export async function enterStandIn(server, role) {
+  await beginSession({ ...server, ...(await createApi(server).standIn.enter(role)) });
+}
+
+/** Signs out on this phone even if the server cannot be told. */
+export async function signOut(account) {
+  const api = createApi({ serverUrl: account.serverUrl, token: await account.readToken() });
+  await endSession(account);
+  await unattended(api.account.signOut());
+}

@@ -1,0 +1,15 @@
+const KINDS = {
+  code: { icon: 'engine', tone: 'warning' },
+  battery: { icon: 'car-battery', tone: 'warning' },
+  charging: { icon: 'car-battery', tone: 'danger' },
+  enter: { icon: 'location-enter', tone: 'info' },
+  exit: { icon: 'location-exit', tone: 'info' },
+  arrived: { icon: 'map-marker-check', tone: 'good' },
+  check: { icon: 'clock-alert', tone: 'warning' },
+  late: { icon: 'clock-alert', tone: 'danger' },
+};
+
+export function lookOfAlert({ kind, severity, isUrgent }) {
+  const look = KINDS[kind] ?? { icon: 'bell', tone: 'info' };
+  return severity === 'high' || (isUrgent && kind !== 'check') ? { ...look, tone: 'danger' } : look;
+}
