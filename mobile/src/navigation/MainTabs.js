@@ -23,7 +23,7 @@ const tabBar = (props) => (
 
 /** `navigation` is null until the container can take a request, as from a tap that launched the app. */
 export default function MainTabs({ navigation }) {
-  const { colors } = useTheme();
+  const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { notifier, serverUrl } = useAccount();
   const markRead = useInbox((state) => state.markRead);
@@ -43,7 +43,7 @@ export default function MainTabs({ navigation }) {
   const screenOptions = {
     headerShown: false,
     tabBarInactiveTintColor: colors.onSurfaceVariant,
-    tabBarLabelStyle: styles.label,
+    tabBarLabelStyle: [fonts.labelMedium, styles.label],
     tabBarLabelPosition: 'below-icon',
     tabBarStyle: { height: BAR_HEIGHT + bottom },
   };
@@ -65,5 +65,5 @@ export default function MainTabs({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { letterSpacing: 0 },
 });

@@ -46,7 +46,7 @@ function AlertBanner({ navigation }) {
   const { notifier } = useAccount();
   const banners = useNotifier((state) => state.banners);
   const markRead = useInbox((state) => state.markRead);
-  const banner = banners.at(-1);
+  const banner = banners.findLast(({ isUrgent }) => isUrgent) ?? banners.at(-1);
   if (!banner) return null;
 
   const dismiss = () => notifier.dismiss(banner.id);

@@ -2,10 +2,13 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
 
 // Found through the package, since tests of the app load this file without `import.meta`.
 const ROOT = process.env.npm_config_local_prefix ?? process.cwd();
 const CLI = path.join(ROOT, 'server/src/cli.js');
+
+const CLOCK = pathToFileURL(path.join(ROOT, 'server/test/support/skippableClock.js')).href;
 
 // Run from the data folder, where no developer's .env can reach it.
 const options = (settings) => ({
@@ -15,9 +18,9 @@ const options = (settings) => ({
 
 /** Runs the server as its own process, so that it can be killed. */
 export async function spawnServer(settings, args = ['serve']) {
-  const child = spawn(process.execPath, [CLI, ...args], {
-    ...options(settings),
-    stdio: ['ignore', 'pipe', 'inherit'],
+  const child = spawn(process.execPath, ['--import', CLOCK, CLI, ...args], {
+    ...options({ ...settings, CLOCK_TAKES_MESSAGES: '1' }),
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');
   const printed = [];
@@ -32,7 +35,8 @@ export async function spawnServer(settings, args = ['serve']) {
     child.kill(signal);
     return (await exited)[0];
   }
-  return { url, printed, stop, pid: child.pid };
+  const skipTime = (ms) => child.send(ms) && once(child, 'message');
+  return { url, printed, stop, skipTime };
 }
 
 export const runCommand = (args, settings) =>

@@ -5,11 +5,7 @@ import { startServer } from '../../src/server.js';
 import { eventually, signIn } from './client.js';
 import { emptyStorage } from './database.js';
 
-const realNow = Date.now;
-let skippedMs = 0;
-Date.now = () => realNow() + skippedMs;
-
-export const skipTime = (ms) => (skippedMs += ms);
+export { skipTime } from './skippableClock.js';
 
 /** A real server on an empty database, for the length of a test file. */
 export function useServer(moreSettings = () => ({})) {

@@ -16,3 +16,11 @@
   width: max-content;
   transform: translate(-50%, -50%);
 }
+
+.map .leaflet-control-scale-line {
+  color: #fff;
+  background: #000a;
+  border: none;
+  border-bottom: 2px solid #fff;
+  text-shadow: none;
+}

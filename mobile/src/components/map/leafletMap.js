@@ -37,7 +37,9 @@ export function MapCanvas({ frame, frameKey, onPress, label, style, children }) 
   const isMetric = useUnits() === 'km';
   return (
     <View role="group" aria-label={label} style={[{ backgroundColor: colors.land }, style]}>
+      {/* With `keyboard`, a press focuses the map and scrolls the page from under a drag. */}
       <MapContainer
+        keyboard={false}
         bounds={boxOf(frame)}
         zoomControl={false}
         zoomSnap={0.25}

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@tracker/shared';
+import { DAY, distanceM, HOUR, MINUTE } from '@tracker/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -12,8 +12,11 @@ import { useGroups, usePin, useTrail } from '../../stores/groups';
 import { radius, space } from '../../theme';
 import { isStale, nameOf } from '../../wording/people';
 
+const TOGETHER_M = 40;
+const PIN_SPACING = 44;
+
 /** Each pin watches its own pings, so a ping redraws that pin and never this component. */
-export default function GroupMap({ group, selected, followedId, onSelect }) {
+export default function GroupMap({ group, selected, followedId, onSelect, children }) {
   const readPin = useGroups((state) => state.readPin);
   const placedIds = useGroups(
     useShallow(() =>
@@ -59,7 +62,7 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
         {group.members.map((member, place) => (
           <MemberPin
             key={member.userId}
-            groupId={group.id}
+            group={group}
             member={member}
             place={place}
             isSelected={member.userId === selected.userId}
@@ -68,6 +71,7 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
           />
         ))}
       </MapCanvas>
+      <View style={styles.corner}>{children}</View>
       <View style={[styles.reframe, { backgroundColor: colors.background }]}>
         <IconAction icon="fit-to-screen-outline" label="Show everyone" onPress={showEveryone} />
       </View>
@@ -75,9 +79,15 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
   );
 }
 
-function MemberPin({ groupId, member, place, isSelected, isFollowed, onSelect }) {
-  const pin = usePin(groupId, member.userId);
-  const trail = useTrail(groupId, member.userId);
+function MemberPin({ group, member, place, isSelected, isFollowed, onSelect }) {
+  const pin = usePin(group.id, member.userId);
+  const shift = useGroups(({ readPin }) =>
+    sidestep(
+      group.members.map(({ userId }) => readPin(group.id, userId)),
+      place,
+    ),
+  );
+  const trail = useTrail(group.id, member.userId);
   const { people } = useTheme();
   const now = useNow();
   if (!pin) return null;
@@ -95,7 +105,13 @@ function MemberPin({ groupId, member, place, isSelected, isFollowed, onSelect })
         layer={isSelected ? 3 : 2}
         onPress={() => onSelect({ userId: member.userId })}
       >
-        <View testID={`pin-${nameOf(member)}`} style={styles.pin}>
+        <View
+          testID={`pin-${nameOf(member)}`}
+          style={[
+            styles.pin,
+            shift > 0 ? { paddingLeft: 2 * shift } : { paddingRight: -2 * shift },
+          ]}
+        >
           <MapToken>
             <Avatar name={nameOf(member)} place={place} size={38} isFaded={isStale(pin, now)} />
           </MapToken>
@@ -106,6 +122,16 @@ function MemberPin({ groupId, member, place, isSelected, isFollowed, onSelect })
       </MapPin>
     </>
   );
+}
+
+/** People in one house would hide each other, so their pins stand side by side. Gives points to shift. */
+function sidestep(pins, place) {
+  const together = pins
+    .map((pin, i) => (pin && pins[place] && distanceM(pin, pins[place]) < TOGETHER_M ? i : null))
+    .filter((i) => i !== null);
+  return together.length > 1
+    ? (together.indexOf(place) - (together.length - 1) / 2) * PIN_SPACING
+    : 0;
 }
 
 function formatShortAge(at, now) {
@@ -120,6 +146,7 @@ function formatShortAge(at, now) {
 const styles = StyleSheet.create({
   map: { flex: 0.85 },
   canvas: { flex: 1 },
+  corner: { position: 'absolute', right: space.s, bottom: space.xl },
   reframe: { position: 'absolute', top: space.s, right: space.s, borderRadius: radius.pill },
   // The padding matches the label below, which keeps the avatar itself on the position.
   pin: { alignItems: 'center', paddingTop: 18 },

@@ -50,8 +50,19 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
         selected={{ userId, vehicleId }}
         followedId={following.userId}
         onSelect={select}
-      />
-      <ScrollView style={styles.details} contentContainerStyle={styles.content}>
+      >
+        {canSetOut && (
+          <Action kind="main" icon="navigation-variant" onPress={open('OnMyWay')}>
+            On my way
+          </Action>
+        )}
+      </GroupMap>
+      {/* A new journey or a late one is at the top, so the list starts over to show it. */}
+      <ScrollView
+        key={group.journeys.map(({ state }) => state).join()}
+        style={styles.details}
+        contentContainerStyle={styles.content}
+      >
         {memberOf(group, myId).sharing === 'on' && <LocationStatus purpose="sharing" />}
         {group.journeys.map((journey) => (
           <JourneyCard key={journey.id} group={group} journey={journey} now={now} />
@@ -80,11 +91,7 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
             <Row icon="plus" title="Invite your family" onPress={open('Invite')} />
           )}
         </Card>
-        {canSetOut && (
-          <Action kind="main" icon="navigation-variant" onPress={open('OnMyWay')}>
-            On my way
-          </Action>
-        )}
+
         <SharingCard group={group} now={now} />
         <Card flush>
           <Row

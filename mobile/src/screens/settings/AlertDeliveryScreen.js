@@ -85,7 +85,8 @@ export default function AlertDeliveryScreen({ navigation }) {
       <Notice title="What a closed app cannot promise">
         No push company stands between your server and this phone, so nothing can wake the app from
         outside. If it is swiped away, or the phone has put it to sleep, an alert can wait for
-        hours. E-mail is the way that always gets through. Do not rely on this app in an emergency.
+        hours. E-mail does not depend on the app, so have it set up. Do not rely on this app in an
+        emergency.
       </Notice>
     </Screen>
   );

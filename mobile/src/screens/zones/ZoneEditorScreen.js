@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import { ChoiceField } from '../../components/Choices';
 import DeleteAction from '../../components/DeleteAction';
 import Field from '../../components/Field';
+import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
 import SwitchRow from '../../components/SwitchRow';
@@ -69,6 +70,9 @@ export default withGroup(function ZoneEditorScreen({ route, group }) {
         label="Who is told"
         options={group.members.map((member) => ({ value: member.userId, label: nameOf(member) }))}
       />
+      {form.formState.errors.lat && (
+        <Quiet tone="danger">Place the zone on the map above first.</Quiet>
+      )}
       <Submit form={form} />
       {zone && (
         <DeleteAction

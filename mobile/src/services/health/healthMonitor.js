@@ -49,7 +49,12 @@ export async function openHealthMonitor({ storage, outbox, notifier }) {
         // Once the server has all that was queued, it knows best: other phones report to it too.
         const isCaughtUp = (healthState.at ?? 0) >= entry.queuedAt;
         if (isCaughtUp && JSON.stringify(healthState) !== entry.adopted) {
-          Object.assign(entry, { health: healthState, adopted: JSON.stringify(healthState) });
+          // Steady readings since then were never sent, and change nothing but the age and the volts.
+          const { at, battery } = entry.health.at > healthState.at ? entry.health : healthState;
+          Object.assign(entry, {
+            health: { ...healthState, at, battery },
+            adopted: JSON.stringify(healthState),
+          });
         }
       }
       show();

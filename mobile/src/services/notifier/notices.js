@@ -44,3 +44,9 @@ export function toNotices(alerts) {
     return { notice, covered };
   });
 }
+
+/** Newer word of someone's journey makes the older untrue, as an arrival does a late alert. */
+export const isOvertakenBy = (older, newer) =>
+  older.type === 'arrival' &&
+  newer.type === 'arrival' &&
+  older.target.userId === newer.target.userId;

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { coalesced } from '../concurrency';
 import { isAppActive } from '../platform/appState';
-import { toNotices } from './notices';
+import { isOvertakenBy, toNotices } from './notices';
 import { systemNotifications } from './systemNotifications';
 
 // The server keeps an alert for 30 days, so it cannot come again after that.
@@ -40,7 +40,9 @@ export async function openNotifier({ api, storage }) {
     if (isClosed) return false;
     if (await systemNotifications.show(notice)) return true;
     if (!isAppActive()) return false;
-    state.setState(({ banners }) => ({ banners: [...banners, notice] }));
+    state.setState(({ banners }) => ({
+      banners: [...banners.filter((banner) => !isOvertakenBy(banner, notice)), notice],
+    }));
     return true;
   }
 

@@ -1,2 +1,2 @@
 export const openWebSocket = (url, token) =>
-  new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } });
+  new WebSocket(url, undefined, { headers: { Authorization: `Bearer ${token}` } });

@@ -23,6 +23,7 @@ export function weighReading(previous, reading) {
     ignition,
     volts,
     band: volts == null ? undefined : `${batteryBand(volts)} ${ignition && isChargingFault(volts)}`,
+    vin: reading.vin ?? last?.vin,
     codes: reading.codes?.join() ?? known.codes,
     monitors: reading.monitors ? JSON.stringify(reading.monitors) : known.monitors,
     flickers: 0,
@@ -32,6 +33,7 @@ export function weighReading(previous, reading) {
   const isFlicker = crossedBand && Math.abs(volts - known.volts) < FLICKER_VOLTS;
   if (
     known !== last ||
+    next.vin !== known.vin ||
     next.codes !== known.codes ||
     next.monitors !== known.monitors ||
     (crossedBand && !isFlicker)

@@ -1,0 +1,88 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './support/fixtures.js';
+
+async function enterAndPlay(standIn, newPhone, role, script) {
+  const phone = await newPhone(standIn);
+  await phone.tap(`Enter as the ${role}`);
+  await phone.tap(/Family Camry/);
+  await phone.sees('Connected to this phone');
+  await phone.tab('Settings');
+  await phone.tap('Demo controls');
+  await phone.tap(script);
+  return phone;
+}
+
+test('the demo opens in one tap, with a drive under way on a map that has streets', async ({
+  demo,
+  newPhone,
+}) => {
+  const phone = await newPhone(demo);
+  await phone.tap('Enter as the parent');
+  await phone.openGroup();
+  await expect(phone.page.locator('.leaflet-town-pane path')).toHaveCount(4);
+  const before = await phone.byId('pin-Riley').boundingBox();
+  await expect.poll(() => phone.byId('pin-Riley').boundingBox()).not.toEqual(before);
+  await expect(phone.byId('member-Riley')).toContainText("In Riley's Civic");
+});
+
+for (const [script, alert] of [
+  [/^Catalyst fault/, 'Family Camry: Catalytic converter'],
+  [/^Flat battery/, 'Family Camry: battery is very low'],
+  [/^Arrives at school/, 'Riley arrived at School'],
+  [/^Runs late/, 'All clear: Riley arrived at School'],
+  [/^Phone dies/, 'Phone battery 1%'],
+]) {
+  test(`the script ${script} ends in "${alert}" within a minute`, async ({ standIn, newPhone }) => {
+    const phone = await enterAndPlay(standIn, newPhone, 'parent', script);
+    await expect(phone.banner).toContainText(alert, { timeout: 60_000 });
+  });
+}
+
+test("driving past is no arrival, and the teen's phone logs the trip by the ignition", async ({
+  standIn,
+  newPhone,
+}) => {
+  const phone = await enterAndPlay(standIn, newPhone, 'teen', /^Drives past/);
+  await phone.tap(/^Recording a trip/);
+  await phone.sees(/^Ignition off/, 70_000);
+  await phone.tap('Stop trip');
+  await expect(phone.button(/^Today.* 1 min · Riley's Civic 2\.\d mi/)).toBeVisible();
+
+  const parent = await standIn.signIn(null, 'parent@example.com');
+  expect((await parent.list('/alerts')).filter(({ title }) => title.includes('School'))).toEqual(
+    [],
+  );
+});
+
+for (const isDark of [true, false]) {
+  test(`the main screens have no serious access problem, ${isDark ? 'dark' : 'light'}`, async ({
+    standIn,
+    newPhone,
+  }) => {
+    const phone = await newPhone(standIn, { isDark, viewport: { width: 360, height: 640 } });
+    const steps = [
+      () => phone.sees(/^This is the demo/),
+      () => phone.tap('Enter as the parent'),
+      () => phone.tap(/Riley's Civic/),
+      () => phone.tap('Run Scan'),
+      () => phone.tab('Trips'),
+      () => phone.byId('trip').first().click(),
+      () => phone.openGroup(),
+      () => phone.tap(/^Safe Zones/),
+      () => phone.tap(/^School/),
+      () => phone.tab('Ask'),
+      () => phone.tab('Settings'),
+    ];
+    for (const step of steps) {
+      await step();
+      await phone.page.waitForTimeout(700);
+      const { violations } = await new AxeBuilder({ page: phone.page })
+        .exclude('[aria-hidden=true]')
+        .analyze();
+      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      expect
+        .soft(serious.map(({ id, nodes }) => `${step}: ${id}: ${nodes[0].html.slice(0, 200)}`))
+        .toEqual([]);
+    }
+  });
+}

@@ -1,0 +1,41 @@
+import { test as base, expect } from '@playwright/test';
+import { createClient, signIn } from '../../server/test/support/client.js';
+import { emptyStorage } from '../../server/test/support/database.js';
+import { spawnServer } from '../../server/test/support/process.js';
+import { openPhone } from './phone.js';
+
+const serverFixture =
+  (args) =>
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async ({}, use) => {
+    const { settings, remove } = await emptyStorage();
+    const server = { settings, ...(await spawnServer(settings, args)) };
+    server.signIn = (name, email) => signIn(server, name, email);
+    server.api = createClient(server);
+    server.restart = async () =>
+      Object.assign(
+        server,
+        await spawnServer({ ...settings, PORT: new URL(server.url).port }, args),
+      );
+    await use(server);
+    await server.stop();
+    await remove();
+  };
+
+export const test = base.extend({
+  server: serverFixture(['serve']),
+  standIn: serverFixture(['demo', '--idle']),
+  demo: serverFixture(['demo']),
+
+  /** Opens phones, and fails the test if any of them met an error. */
+  async newPhone({ browser }, use) {
+    const phones = [];
+    await use(
+      async (server, options) => phones[phones.push(await openPhone(browser, server, options)) - 1],
+    );
+    expect(phones.flatMap(({ faults }) => faults)).toEqual([]);
+    await Promise.all(phones.map(({ context }) => context.close()));
+  },
+});
+
+export { expect };

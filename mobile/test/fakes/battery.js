@@ -1,0 +1,1 @@
+export const getBatteryLevelAsync = async () => 0.5;

@@ -1,0 +1,53 @@
+import { AppState, Platform } from 'react-native';
+import { nativeCalls, phone } from './phone';
+
+export const Accuracy = { Balanced: 3, High: 4 };
+
+const state = () => phone().location;
+
+function permission(granted) {
+  const { isPrecise } = state();
+  const details =
+    Platform.OS === 'ios'
+      ? { ios: { accuracy: isPrecise ? 'full' : 'reduced' } }
+      : { android: { accuracy: isPrecise ? 'fine' : 'coarse' } };
+  return { granted, canAskAgain: true, ...details };
+}
+
+const foreground = () => permission(state().level !== 'off');
+const background = () => permission(state().level === 'always');
+
+export const {
+  getForegroundPermissionsAsync,
+  getBackgroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  requestBackgroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  hasStartedLocationUpdatesAsync,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+} = nativeCalls({
+  getForegroundPermissionsAsync: foreground,
+  getBackgroundPermissionsAsync: background,
+  requestForegroundPermissionsAsync() {
+    if (state().level === 'off' && state().answer !== 'off') state().level = 'whileUsing';
+    return foreground();
+  },
+  requestBackgroundPermissionsAsync() {
+    if (state().level === 'off') throw new Error('Foreground permission comes first');
+    state().level = state().answer;
+    return background();
+  },
+  hasServicesEnabledAsync: () => true,
+  hasStartedLocationUpdatesAsync: () => state().task !== null,
+  startLocationUpdatesAsync(name, options) {
+    if (state().level === 'off') throw new Error('Not authorized to use location services');
+    if (options.foregroundService && AppState.currentState !== 'active')
+      throw new Error('Foreground service cannot be started in the background');
+    state().task = { name, options };
+  },
+  stopLocationUpdatesAsync() {
+    if (!state().task) throw new Error('Task not found');
+    state().task = null;
+  },
+});

@@ -1,0 +1,43 @@
+import { Platform } from 'react-native';
+import { nativeCalls, phone } from './phone';
+
+export const AndroidImportance = { NONE: 2, DEFAULT: 5, HIGH: 6 };
+
+const state = () => phone().notifications;
+const permission = () => ({ granted: state().isAllowed, canAskAgain: true });
+
+export const {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  setNotificationChannelAsync,
+  scheduleNotificationAsync,
+  dismissAllNotificationsAsync,
+} = nativeCalls({
+  getPermissionsAsync: permission,
+  requestPermissionsAsync() {
+    // Android 13 shows no prompt until a channel exists.
+    state().isAllowed = Platform.OS === 'ios' || state().channels.size > 0;
+    return permission();
+  },
+  // An existing channel keeps the importance that the user gave it.
+  setNotificationChannelAsync: (id, channel) =>
+    state()
+      .channels.set(id, { ...channel, ...state().channels.get(id) })
+      .get(id),
+  scheduleNotificationAsync({ content, trigger }) {
+    if (Platform.OS === 'android' && !state().channels.has(trigger?.channelId))
+      throw new Error('No such channel');
+    state().shown.push({ ...content, channelId: trigger?.channelId });
+  },
+  dismissAllNotificationsAsync: () => state().shown.splice(0),
+});
+
+export const setNotificationHandler = (handler) => (state().handler = handler);
+export const getLastNotificationResponse = () => state().lastTap;
+export const clearLastNotificationResponse = () => (state().lastTap = null);
+
+export function addNotificationResponseReceivedListener(listener) {
+  const { tapListeners } = state();
+  tapListeners.add(listener);
+  return { remove: () => tapListeners.delete(listener) };
+}

@@ -1,0 +1,154 @@
+import { HOUR, MINUTE } from '@tracker/shared';
+import { Platform } from 'react-native';
+import { eventually } from '../../server/test/support/client';
+import { ago, familyWithHome, ping } from '../../server/test/support/factories';
+import { phone } from './fakes/phone';
+import { deliverFixes, kill, launch, launchAs, shownTitles } from './support/app';
+import { useWorld } from './support/world';
+
+const world = useWorld();
+const ARRIVED = 'Riley arrived at Home';
+const unconfirmed = (user) => user.list('/alerts/unconfirmed');
+const periodicCheck = () => phone().tasks.get(phone().periodicTask.name)();
+
+async function watching() {
+  const users = await familyWithHome(world, 5000);
+  return { ...users, app: await launchAs(world, users.parent) };
+}
+
+test('an alert on the socket is shown on its channel, and confirmed', async () => {
+  const { parent, teen } = await watching();
+  await teen.post('/pings', ping(0));
+  await eventually(async () =>
+    expect([shownTitles(), await unconfirmed(parent)]).toEqual([[ARRIVED], []]),
+  );
+  expect(phone().notifications.shown[0].channelId).toBe(
+    Platform.OS === 'android' ? 'arrival' : undefined,
+  );
+  expect(await phone().notifications.handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+test("with no socket it comes in a ping's reply, in the minute's check, and in the periodic check", async () => {
+  const { teen } = await watching();
+  launch({ isActive: false });
+  const fixHere = () => deliverFixes([{ lat: 41, lng: -75, at: Date.now() }]);
+  await deliverFixes([]);
+
+  await teen.post('/pings', ping(0));
+  await fixHere();
+  expect(shownTitles()).toEqual([ARRIVED]);
+
+  await teen.post('/pings', [ping(900), ping(900)]);
+  await fixHere();
+  expect(shownTitles()).toHaveLength(1);
+  await world.pass(MINUTE);
+  await fixHere();
+  expect(shownTitles()).toHaveLength(2);
+
+  await teen.post('/pings', ping(0));
+  launch({ isActive: false });
+  await periodicCheck();
+  expect(shownTitles()).toEqual([ARRIVED, 'Riley left Home', ARRIVED]);
+});
+
+test('an alert that was shown but could not be confirmed is not shown again after a restart', async () => {
+  const { parent, teen } = await watching();
+  const account = await launch({ isActive: false }).currentAccount();
+  await teen.post('/pings', ping(0));
+  const alerts = await unconfirmed(parent);
+  world.setSignal(false);
+  await expect(
+    Promise.all([account.notifier.deliver(alerts), account.notifier.deliver(alerts)]),
+  ).rejects.toThrow("Can't reach");
+
+  world.setSignal(true);
+  launch({ isActive: false });
+  await periodicCheck();
+  expect([shownTitles(), await unconfirmed(parent)]).toEqual([[ARRIVED], []]);
+});
+
+test('a backlog is one catch-up notification, whether the watcher was online or not', async () => {
+  const { teen } = await watching();
+  const backlog = async () => {
+    await world.pass(HOUR);
+    await teen.post(
+      '/pings',
+      [0, 900, 900, 0, 900, 900].map((northM, i) => ping(northM, { at: ago((30 - i) * MINUTE) })),
+    );
+  };
+  await backlog();
+  await eventually(() =>
+    expect(phone().notifications.shown).toMatchObject([
+      { title: 'Riley left Home', body: expect.stringMatching(/came late.*Plus 3 other updates/) },
+    ]),
+  );
+  await new Promise((resolve) => setTimeout(resolve, 200));
+
+  kill();
+  await backlog();
+  await launch({ isActive: true }).openStores();
+  await eventually(() => expect(shownTitles()).toHaveLength(2));
+});
+
+test('what could not be shown is not confirmed, so it can still go by e-mail', async () => {
+  const { parent, teen } = await watching();
+  phone().notifications.isAllowed = false;
+  const app = launch({ isActive: false });
+  await teen.post('/pings', ping(0));
+  await periodicCheck();
+  expect([shownTitles(), (await unconfirmed(parent)).length]).toEqual([[], 1]);
+
+  app.setActive(true);
+  await eventually(async () => expect(await unconfirmed(parent)).toEqual([]));
+  expect(app.account().notifier.state.getState().banners).toMatchObject([{ title: ARRIVED }]);
+  await app.account().notifier.register();
+  expect(app.account().notifier.state.getState().access).toBe('granted');
+});
+
+test("a type that is turned off is not shown, even when it is the phone's own alert", async () => {
+  const user = await world.signIn('Dana');
+  await user.put('/account/notifications', { health: false });
+  await launchAs(world, user);
+  const { notifier } = await launch({ isActive: false }).currentAccount();
+  await notifier.schedule(
+    { type: 'health', kind: 'battery', vehicleId: 'car', title: 'Flat', body: '' },
+    { type: 'trip', title: 'Trip', body: '' },
+  );
+  expect(shownTitles()).toEqual(['Trip']);
+});
+
+test('crash reports are off with no DSN, and carry no message, request or breadcrumb', () => {
+  const { startCrashReports } = require('../src/services/platform/crashReports');
+  startCrashReports(undefined);
+  expect(phone().sentry).toBeUndefined();
+
+  startCrashReports('https://key@sentry.example.com/1');
+  expect(phone().sentry).toMatchObject({
+    maxBreadcrumbs: 0,
+    enableNetworkBreadcrumbs: false,
+    sendDefaultPii: false,
+  });
+  const secret = 'lat=40.7128';
+  const exception = {
+    values: [
+      {
+        type: 'TypeError',
+        value: secret,
+        stacktrace: { frames: [{ function: 'ping', vars: { secret } }] },
+      },
+    ],
+  };
+  const report = JSON.stringify(
+    phone().sentry.beforeSend({
+      message: secret,
+      request: { url: secret },
+      breadcrumbs: [{ secret }],
+      extra: { secret },
+      exception,
+    }),
+  );
+  expect([report.includes(secret), /TypeError.*ping/.test(report)]).toEqual([false, true]);
+});

@@ -1,0 +1,133 @@
+import { HOUR, MINUTE, toIso } from '@tracker/shared';
+import { eventually } from '../../server/test/support/client';
+import { CAMRY, family, pairedCar, ping, record } from '../../server/test/support/factories';
+import { phone } from './fakes/phone';
+import { deliverFixes, launch, launchAs } from './support/app';
+import { useWorld } from './support/world';
+
+const world = useWorld();
+
+const typedTrip = (fields) => ({
+  source: 'manual',
+  isTypedIn: true,
+  distance: 5,
+  startAt: Date.now(),
+  endAt: Date.now(),
+  utcOffsetMinutes: 0,
+  ...fields,
+});
+const queued = ({ outbox }) => outbox.state.getState().items;
+
+test('a refused record is set aside with its message, and the trip and ping round it go', async () => {
+  const { teen, seenAs } = await family(world);
+  const car = await pairedCar(teen, { vin: '1M8GDM9AXKP042788' });
+  const account = (await launchAs(world, teen)).account();
+  world.setSignal(false);
+  await account.outbox.add('trip', typedTrip());
+  await account.outbox.add('reading', {
+    deviceId: car.deviceId,
+    record: record({ vin: '1HGCM82633A004352' }),
+  });
+  await account.outbox.add('reading', { deviceId: car.deviceId, record: record() });
+  await account.outbox.add('ping', ping(0));
+  await expect(account.outbox.flush()).rejects.toThrow("Can't reach the server");
+
+  world.setSignal(true);
+  await eventually(account.outbox.flush);
+  expect([
+    (await teen.list('/trips')).length,
+    (await teen.list(`${car.path}/readings`)).length,
+    (await seenAs(teen)).location.lat,
+  ]).toEqual([1, 1, 40]);
+  const relaunched = await launch({ isActive: false }).currentAccount();
+  expect(queued(relaunched)).toMatchObject([
+    { kind: 'reading', problem: expect.stringContaining('pair it again') },
+  ]);
+});
+
+test.each([429, 503])('a %i is tried again, after a wait', async (status) => {
+  launch({ isActive: false });
+  const { ApiProblem } = require('@tracker/shared');
+  const { openOutbox } = require('../src/services/outbox/outbox');
+  const { phoneStorage } = require('../src/services/storage/jsonStorage');
+  const send = jest.fn().mockRejectedValueOnce(new ApiProblem('Busy', { status }));
+  const outbox = await openOutbox(phoneStorage, { note: { send } });
+  await outbox.add('note', 'hello');
+  await new Promise(setImmediate);
+  await outbox.tick();
+  expect([send.mock.calls.length, queued({ outbox })]).toEqual([
+    1,
+    [expect.not.objectContaining({ problem: 'Busy' })],
+  ]);
+
+  await world.pass(MINUTE);
+  await outbox.tick();
+  expect([send.mock.calls, queued({ outbox })]).toEqual([[['hello'], ['hello']], []]);
+});
+
+test('a pause made offline goes ahead of later pings, and hides them', async () => {
+  const { parent, teen, group } = await family(world);
+  const listener = await parent.listen();
+  const { outbox } = (await launchAs(world, teen)).account();
+  world.setSignal(false);
+  await outbox.add('ping', ping(0));
+  await outbox.add('sharing', { groupId: group.id, sharing: 'paused', at: toIso(Date.now()) });
+  await outbox.add('ping', ping(5000));
+  await world.pass(HOUR);
+  world.setSignal(true);
+  await eventually(outbox.flush);
+  await eventually(() => expect(listener.of('ping.update')).toMatchObject([{ lat: 40 }]));
+});
+
+test('a trip whose car was deleted meanwhile is kept', async () => {
+  const user = await world.signIn('Dana');
+  const { id } = await user.post('/vehicles', CAMRY);
+  const { outbox } = (await launchAs(world, user)).account();
+  await user.delete(`/vehicles/${id}`);
+  await outbox.add('trip', typedTrip({ vehicleId: id }));
+  await outbox.flush();
+  expect(await user.list('/trips')).toMatchObject([{ vehicleId: null }]);
+});
+
+test("signing out leaves none of the first person's pins, cache or queue for the next", async () => {
+  const { parent, teen } = await family(world);
+  await parent.post('/pings', ping(0, { lat: 41.23456 }));
+  const app = await launchAs(world, teen);
+  expect([...phone().disk.values()].join()).toContain('41.23456');
+  world.setSignal(false);
+  await app.account().outbox.add('trip', typedTrip());
+  await app.endSession(app.account());
+  expect([[...phone().disk.keys()], phone().keychain.size, phone().location.task]).toEqual([
+    ['phone:session'],
+    0,
+    null,
+  ]);
+
+  world.setSignal(true);
+  const next = await world.signIn('Morgan');
+  expect(queued((await launchAs(world, next)).account())).toEqual([]);
+  expect([await next.list('/trips'), await teen.list('/trips')]).toEqual([[], []]);
+});
+
+test('a 401 in the background signs out and stops the task, and keeps the queue for that account', async () => {
+  const { teen } = await family(world);
+  await launchAs(world, teen);
+  const app = launch({ isActive: false });
+  await teen.post('/auth/sign-out');
+  await deliverFixes([{ lat: 40, lng: -75, at: Date.now() }]);
+  await eventually(() => expect([app.account(), phone().location.task]).toEqual([null, null]));
+
+  const again = await world.signIn(null, teen.email);
+  await launchAs(world, again);
+  await eventually(async () =>
+    expect((await again.list('/groups'))[0].members[1].location.lat).toBe(40),
+  );
+});
+
+test('a token left in the keychain by an earlier install is cleared', async () => {
+  phone().keychain.set('token', { value: 'old' });
+  expect([await launch({ isActive: true }).currentAccount(), phone().keychain.size]).toEqual([
+    null,
+    0,
+  ]);
+});

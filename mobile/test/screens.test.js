@@ -1,0 +1,131 @@
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { toIso } from '@tracker/shared';
+import { AppState, Platform } from 'react-native';
+import { familyWithHome, HOME, pairedCar, record, trip } from '../../server/test/support/factories';
+import App from '../App';
+import { beginSession, currentAccount, endSession } from '../src/services/account/session';
+import { phone } from './fakes/phone';
+import { ScriptedSocket } from './support/scriptedSocket';
+import { useWorld } from './support/world';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+configure({ asyncUtilTimeout: 20_000 });
+
+const world = useWorld();
+let users;
+
+beforeAll(() => {
+  AppState.currentState = 'active';
+  global.WebSocket = ScriptedSocket;
+  // The real server answers whenever it likes, so its updates cannot be wrapped in act().
+  const report = console.error;
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation(
+      (message, ...rest) => /not wrapped in act/.test(message) || report(message, ...rest),
+    );
+});
+
+beforeEach(async () => {
+  users = await familyWithHome(world, 500);
+  const { parent } = users;
+  await parent.post('/pings', { ...HOME, accuracy: 10, at: toIso(Date.now()) });
+  await currentAccount();
+  await beginSession({
+    serverUrl: world.phoneUrl,
+    serverInfo: await parent.get('/info'),
+    token: parent.token,
+    user: await parent.get('/account'),
+  });
+});
+
+afterEach(async () => act(async () => endSession(await currentAccount())));
+
+const find = async (text) => (await screen.findAllByText(text)).at(-1);
+const press = async (text) => fireEvent.press(await find(text));
+const pressIcon = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+
+async function visit(open, expected) {
+  await open;
+  expect(await find(expected)).toBeOnTheScreen();
+  await pressIcon('Back');
+}
+
+test('every screen renders with the native adapters', async () => {
+  const car = await pairedCar(users.parent);
+  await users.parent.post(car.readings, record({ dtc: ['P0420'] }));
+  await users.parent.post('/trips', trip(2, { category: 'school' }));
+  render(<App />);
+
+  await visit(pressIcon(/^Alerts/), /^Camry: Catalytic/);
+  await press('Camry');
+  await visit(press(/P0420 · found/), /^Parts \$/);
+  await visit(press('Run Scan'), /not connected to the car/);
+  await visit(pressIcon('Edit vehicle'), 'Delete vehicle');
+  await press('Device');
+  await visit(press('Pair Device'), 'Find my device');
+  await press('Ask about this car');
+  expect(await find(/^For a 2019 Toyota Camry/)).toBeOnTheScreen();
+
+  await press('Trips');
+  await visit(press('1.2 mi'), 'Delete trip');
+  await visit(pressIcon('Add a missed trip'), 'Date');
+
+  await press('Groups');
+  await visit(pressIcon('Create a group'), 'Create and start sharing');
+  await visit(press('Join with a code'), 'Continue');
+  await press('Family');
+  await visit(pressIcon('Invite'), 'Share the invite');
+  await visit(press('On my way'), 'Best guess');
+  await visit(press('Timeline'), 'Nothing yet');
+  await visit(press('Members'), 'Leave group');
+  await press('Safe Zones');
+  await visit(press(/^Destination · 100 m/), 'Delete zone');
+  await pressIcon('Back');
+  await press('Expected arrivals');
+  await visit(press('Add an expected arrival'), 'Skip today, or some days');
+
+  await press('Settings');
+  await visit(press('Profile'), 'Save');
+  await visit(press('Notifications'), 'Vehicle health');
+  await visit(press('Can alerts reach me?'), /^Running, so the app checks/);
+  await visit(press('Location access'), 'Precise Location');
+  await visit(press('Waiting to send'), 'Everything is sent');
+  await visit(press('Privacy'), 'Your trips');
+});
+
+test('a tap that launched the app opens its screen, and there a ping redraws one pin and not the map', async () => {
+  const target = {
+    id: users.group.id,
+    type: 'arrival',
+    groupId: users.group.id,
+    userId: users.teen.id,
+  };
+  phone().notifications.lastTap = { notification: { request: { content: { data: { target } } } } };
+  render(<App />);
+  expect(await find('Share my location')).toBeOnTheScreen();
+  expect(phone().notifications.lastTap).toBeNull();
+
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  phone().drawn.length = 0;
+  act(() =>
+    ScriptedSocket.play({
+      type: 'ping.update',
+      data: {
+        userId: users.teen.id,
+        lat: 40.01,
+        lng: -75,
+        accuracy: 5,
+        at: toIso(Date.now()),
+        battery: 0.12,
+      },
+    }),
+  );
+  await waitFor(() => expect(screen.getByText(/phone 12%/)).toBeOnTheScreen());
+  // With no Google key, Android must not mount the native map at all.
+  expect(phone().drawn).toEqual(Platform.OS === 'ios' ? ['Riley on the map'] : []);
+});

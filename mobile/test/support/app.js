@@ -1,0 +1,92 @@
+import { eventually } from '../../../server/test/support/client';
+import { newPhone, phone } from '../fakes/phone';
+
+let running = null;
+
+/** Ends the app as the system does: at once, with no chance to tidy up. */
+export function kill() {
+  phone().life++;
+  phone().tasks.clear();
+  running?.timers.mock.results.forEach(({ value }) => clearInterval(value));
+  running?.timers.mockRestore();
+  running?.account()?.connection.close();
+  phone().bluetooth.devices.forEach((device) => (device.link = device.waiting = null));
+  running = null;
+}
+
+beforeEach(() => (global.fakePhone = newPhone()));
+afterEach(kill);
+
+/** Starts the app's code afresh, with no screen: only the entry file's background tasks. */
+export function launch({ isActive }) {
+  kill();
+  jest.resetModules();
+  const timers = jest.spyOn(global, 'setInterval');
+  const { AppState, PermissionsAndroid, Platform } = require('react-native');
+  const listeners = new Set();
+  AppState.currentState = isActive ? 'active' : 'background';
+  AppState.addEventListener = (type, listener) =>
+    listeners.add(listener) && { remove: () => listeners.delete(listener) };
+  if (Platform.OS === 'android') {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    PermissionsAndroid.check = async () => !phone().bluetooth.isDenied;
+    PermissionsAndroid.requestMultiple = async (asked) => (phone().bluetooth.asked = asked);
+  }
+  require('../../src/services/backgroundTasks');
+  const sessions = require('../../src/services/account/session');
+
+  return (running = {
+    timers,
+    ...sessions,
+    account: () => sessions.session.getState().account,
+    setActive(isNowActive) {
+      AppState.currentState = isNowActive ? 'active' : 'background';
+      listeners.forEach((listener) => listener(AppState.currentState));
+    },
+    /** What opening the screens does: the stores load, and tell the services what is needed. */
+    async openStores() {
+      const account = await sessions.currentAccount();
+      const caughtUp = new Promise((resolve) => account.connection.on('open', resolve));
+      await require('../../src/stores/session').openStores(account);
+      await caughtUp;
+      const isCached = (name, field) =>
+        JSON.parse([...phone().disk].find(([key]) => key.endsWith(`cache:${name}`))[1]).state[
+          field
+        ];
+      await eventually(() =>
+        expect([
+          isCached('groups', 'groups'),
+          isCached('garage', 'vehicles'),
+          isCached('profile', 'notifications'),
+        ]).not.toContain(null),
+      );
+      await Promise.all([account.tracker.tick(), account.health.tick()]);
+      return account;
+    },
+  });
+}
+
+/** Launches the app in the foreground and signs this client of the API in. */
+export async function launchAs(world, user) {
+  const app = launch({ isActive: true });
+  await app.currentAccount();
+  await app.beginSession({
+    serverUrl: world.phoneUrl,
+    serverInfo: await user.get('/info'),
+    token: user.token,
+    user: await user.get('/account'),
+  });
+  await app.openStores();
+  return app;
+}
+
+/** The system hands fixes to the location task. It does so only while the task is started and defined. */
+export function deliverFixes(fixes) {
+  const locations = fixes.map(({ lat, lng, at, accuracy = 10, speed = -1 }) => ({
+    timestamp: at,
+    coords: { latitude: lat, longitude: lng, accuracy, speed },
+  }));
+  return phone().tasks.get(phone().location.task.name)({ data: { locations } });
+}
+
+export const shownTitles = () => phone().notifications.shown.map(({ title }) => title);

@@ -1,0 +1,18 @@
+/** Takes the WebSocket's place, and replays whatever frames a test gives it. */
+export class ScriptedSocket {
+  static current = null;
+  readyState = 1;
+
+  constructor() {
+    ScriptedSocket.current = this;
+    setImmediate(() => this.onopen?.());
+  }
+
+  static play(...frames) {
+    for (const frame of frames) ScriptedSocket.current.onmessage({ data: JSON.stringify(frame) });
+  }
+
+  send() {}
+
+  close() {}
+}

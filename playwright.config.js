@@ -1,0 +1,23 @@
+import { execSync } from 'node:child_process';
+
+export const chromium = {
+  executablePath:
+    process.env.CHROMIUM_PATH ||
+    execSync('command -v chromium || command -v chromium-browser').toString().trim(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    '--disable-sync',
+  ],
+};
+
+export default {
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: '50%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { launchOptions: chromium, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+};
