@@ -15,6 +15,7 @@ const ES_MODULES = [
 
 const FAKES = {
   '@react-native-async-storage/async-storage': 'asyncStorage',
+  '@react-native-community/datetimepicker': 'datePicker',
   '@react-native-community/netinfo': 'netInfo',
   '@sentry/react-native': 'sentry',
   'expo-background-task': 'backgroundTask',

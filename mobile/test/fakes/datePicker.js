@@ -1,0 +1,5 @@
+export const DateTimePickerAndroid = { open: () => {} };
+
+export default function DateTimePicker() {
+  return null;
+}
