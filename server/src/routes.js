@@ -13,7 +13,7 @@ import { vehiclesController } from './controllers/vehicles.js';
 import { zonesController } from './controllers/zones.js';
 import { requireSignIn } from './http/authentication.js';
 import { answerErrors } from './http/errors.js';
-import { limitAccounts, protect } from './http/protection.js';
+import { limitAccounts, protect, protectPages } from './http/protection.js';
 import { validateWithZod } from './http/validation.js';
 import { serveWebApp } from './http/webApp.js';
 
@@ -34,7 +34,7 @@ const SIGNED_IN_CONTROLLERS = [
 export async function addRoutes(app, context, extend) {
   answerErrors(app);
   validateWithZod(app);
-  await protect(app, context.config);
+  await protect(app);
   await app.register(websocket, {
     options: {
       maxPayload: LIMITS.socketFrameBytes,
@@ -50,10 +50,13 @@ export async function addRoutes(app, context, extend) {
     limitAccounts(signedIn);
     // Every answer is JSON, also where there is nothing to say.
     signedIn.addHook('onSend', async (request, reply, payload) => {
-      reply.header('cache-control', 'no-store');
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
       return payload ?? (reply.type('application/json') && '{}');
     });
     for (const controller of SIGNED_IN_CONTROLLERS) controller(signedIn, context);
   });
-  await serveWebApp(app);
+  await app.register(async (pages) => {
+    await protectPages(pages, context.config);
+    await serveWebApp(pages);
+  });
 }

@@ -8,6 +8,7 @@ import { loggerOptions } from './http/logging.js';
 import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
 import { addRoutes } from './routes.js';
+import { createAuthenticator } from './services/sessions.js';
 
 /** Starts the whole server. `print` shows a line to whoever runs it. */
 export async function startServer(settings, { print = console.log, logStream, extend } = {}) {
@@ -33,6 +34,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
     log: app.log,
     mailer: createMailer(config),
     transact: createTransactor(db, relay),
+    authenticate: createAuthenticator(db),
   };
 
   let stopJobs;

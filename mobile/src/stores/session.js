@@ -37,7 +37,10 @@ export function openStores(account) {
       unattended(work());
   }
   if (!opened.has(account)) opened.set(account, open());
-  return opened.get(account);
+  return opened.get(account).catch((error) => {
+    opened.delete(account);
+    throw error;
+  });
 }
 
 /** What a server says of itself, once it is known to be one of ours. */

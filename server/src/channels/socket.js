@@ -1,12 +1,11 @@
 import { HEARTBEAT_MS, SILENCE_LIMIT_MS } from '@tracker/shared';
 import { unconfirmedAlerts } from '../services/alerts.js';
-import { authenticate } from '../services/sessions.js';
 import { tokenOf } from '../http/authentication.js';
 import { sendText } from './hub.js';
 
 const TRY_AGAIN_LATER = 1013;
 
-export function socketChannel(app, { db, hub, relay }) {
+export function socketChannel(app, { db, hub, relay, authenticate }) {
   app.get('/socket', { websocket: true }, async (socket, request) => {
     if (!relay.isListening()) return socket.close(TRY_AGAIN_LATER);
     const { session } = request;
@@ -15,7 +14,7 @@ export function socketChannel(app, { db, hub, relay }) {
     keepAlive(socket, () => send('heartbeat', {}));
 
     // A sign-out between the handshake and joining the hub would have missed this socket.
-    await authenticate(db, tokenOf(request));
+    await authenticate(tokenOf(request));
     const alerts = await unconfirmedAlerts(db, [session.id]);
     alerts(session.id).forEach((alert) => send('alert', alert));
   });

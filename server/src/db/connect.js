@@ -3,7 +3,11 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
+import { LruMap } from 'toad-cache';
 import { migrate } from './migrate.js';
+
+// Long statements are big batches, which seldom repeat and would hold a lot of memory.
+const STATEMENTS_KEPT = { count: 500, length: 5000 };
 
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(config) {
@@ -24,7 +28,14 @@ function sqlite(file) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return new SqliteDialect({ database });
+  // Kysely prepares every statement anew, which costs more than running most of them.
+  const statements = new LruMap(STATEMENTS_KEPT.count);
+  function prepare(sql) {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    if (sql.length <= STATEMENTS_KEPT.length) statements.set(sql, statement);
+    return statement;
+  }
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 function postgres(connectionString) {

@@ -1,5 +1,3 @@
-import { authenticate } from '../services/sessions.js';
-
 /** A browser cannot set a header on a socket, so it offers the subprotocols `bearer` and the token. */
 export function tokenOf({ headers }) {
   const match =
@@ -9,11 +7,11 @@ export function tokenOf({ headers }) {
 }
 
 /** Every route of this scope needs a sign-in, and gets `request.session` and `request.userId`. */
-export function requireSignIn(scope, { db }) {
+export function requireSignIn(scope, { authenticate }) {
   scope.decorateRequest('session', null);
   scope.decorateRequest('userId', null);
   scope.addHook('onRequest', async (request) => {
-    request.session = await authenticate(db, tokenOf(request));
+    request.session = await authenticate(tokenOf(request));
     request.userId = request.session.userId;
   });
 }

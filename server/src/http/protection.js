@@ -3,26 +3,9 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { tooFast } from '../refusals.js';
 
-export async function protect(app, { tiles }) {
+export async function protect(app) {
   // The app signs in to whichever server it is given. Tokens are not cookies, so no page can borrow one.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 600 });
-  await app.register(helmet, {
-    // A home server may speak plain HTTP, where upgrading requests would blank the page.
-    strictTransportSecurity: false,
-    // Tile servers ask to know which site is calling.
-    referrerPolicy: { policy: 'strict-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        upgradeInsecureRequests: null,
-        connectSrc: ['http:', 'https:', 'ws:', 'wss:'],
-        imgSrc: [
-          "'self'",
-          'data:',
-          ...(tiles ? [new URL(tiles.url).origin.replace('{s}', '*')] : []),
-        ],
-      },
-    },
-  });
   await app.register(rateLimit, {
     global: false,
     cache: 50_000,
@@ -40,4 +23,25 @@ export function limitAccounts(scope) {
 
 export function limitAddresses(scope) {
   scope.addHook('onRequest', scope.rateLimit({ max: 600, timeWindow: 60_000 }));
+}
+
+/** The headers that matter only where a browser shows a page. */
+export async function protectPages(app, { tiles }) {
+  await app.register(helmet, {
+    // A home server may speak plain HTTP, where upgrading requests would blank the page.
+    strictTransportSecurity: false,
+    // Tile servers ask to know which site is calling.
+    referrerPolicy: { policy: 'strict-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        connectSrc: ['http:', 'https:', 'ws:', 'wss:'],
+        imgSrc: [
+          "'self'",
+          'data:',
+          ...(tiles ? [new URL(tiles.url).origin.replace('{s}', '*')] : []),
+        ],
+      },
+    },
+  });
 }

@@ -2,13 +2,14 @@ import { inChunks } from '../db/queries.js';
 
 export const insertSession = (db, session) => db.insertInto('sessions').values(session).execute();
 
-export const findSession = (db, tokenHash, now) =>
-  db
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+export const findSessions = (db, tokenHashes, now) =>
+  inChunks(tokenHashes, (chunk) =>
+    db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('tokenHash', 'in', chunk)
+      .where('expiresAt', '>', now),
+  );
 
 export const findSessionsOf = (db, userIds) =>
   inChunks(userIds, (chunk) =>

@@ -28,11 +28,20 @@ export const lockVehicle = async (db, id) =>
 export const findVehicles = async (db, ids) =>
   (await inChunks(ids, (chunk) => vehicles(db).where('id', 'in', chunk))).map(fromRow);
 
-/** Call it only on vehicles that this transaction has locked or made. */
-export function saveVehicles(db, changed) {
-  const columns = Object.keys(changed[0] ?? {}).filter((name) => name !== 'id');
-  return upsertRows(db, 'vehicles', changed.map(toRow), { key: ['id'], columns });
-}
+// Call these only on vehicles that this transaction has locked or made.
+
+export const saveVehicle = (db, vehicle) =>
+  upsertRows(db, 'vehicles', [toRow(vehicle)], {
+    key: ['id'],
+    columns: Object.keys(vehicle).filter((name) => name !== 'id'),
+  });
+
+/** Writes only what readings change, which leaves the table's indexes alone. */
+export const saveReadingResults = (db, changed) =>
+  upsertRows(db, 'vehicles', changed.map(toRow), {
+    key: ['id'],
+    columns: ['vin', 'odometer', 'healthState', 'thinning', 'lastScanAt', 'deviceSeenAt'],
+  });
 
 export const unshareVehicles = (db, { groupId, userId }) =>
   db

@@ -9,7 +9,7 @@ import {
 import { distinct } from '../collections.js';
 import { insertIssue, updateOpenIssue } from '../models/issues.js';
 import { scheduleJobs } from '../models/jobs.js';
-import { lockVehicle, saveVehicles } from '../models/vehicles.js';
+import { lockVehicle, saveReadingResults } from '../models/vehicles.js';
 import { raiseAlerts } from './alerts.js';
 import { loadHouseholds } from './vehicleAccess.js';
 
@@ -32,7 +32,7 @@ const ISSUE_CHANGES = {
 /** Stores what the health rules made of some readings: each is `{vehicle, driverId, events}`. */
 export async function storeHealth(tx, results, knowledge) {
   const newest = [...new Map(results.map((result) => [result.vehicle, result])).values()];
-  await saveVehicles(
+  await saveReadingResults(
     tx.db,
     newest.map(({ vehicle }) => vehicle),
   );

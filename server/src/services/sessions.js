@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@tracker/shared';
-import { deleteSession, extendSession, findSession, insertSession } from '../models/sessions.js';
+import DataLoader from 'dataloader';
+import { deleteSession, extendSession, findSessions, insertSession } from '../models/sessions.js';
 import { findUserByEmail, insertUser } from '../models/users.js';
 import { notSignedIn } from '../refusals.js';
 import { userView } from '../views/account.js';
@@ -34,13 +35,28 @@ export async function startSession({ db, now }, email) {
   return { token, user: userView(user) };
 }
 
-export async function authenticate(db, token) {
-  const now = Date.now();
-  const session = token && (await findSession(db, digest(token), now));
-  if (!session) throw notSignedIn();
-  if (now + LASTS_UNUSED - session.expiresAt > HOUR)
-    await extendSession(db, session.id, now + LASTS_UNUSED);
-  return session;
+/** Gives `authenticate(token)`. Requests that arrive together share one query, and none is cached. */
+export function createAuthenticator(db) {
+  const sessions = new DataLoader(
+    async (tokenHashes) => {
+      const found = new Map(
+        (await findSessions(db, tokenHashes, Date.now())).map((session) => [
+          session.tokenHash,
+          session,
+        ]),
+      );
+      return tokenHashes.map((tokenHash) => found.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
+  return async function authenticate(token) {
+    const session = token && (await sessions.load(digest(token)));
+    if (!session) throw notSignedIn();
+    const expiresAt = Date.now() + LASTS_UNUSED;
+    if (expiresAt - session.expiresAt > HOUR) await extendSession(db, session.id, expiresAt);
+    return session;
+  };
 }
 
 export async function endSession(tx, session) {

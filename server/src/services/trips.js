@@ -11,7 +11,7 @@ import {
   totalTrips,
 } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
-import { lockVehicle, saveVehicles } from '../models/vehicles.js';
+import { lockVehicle, saveVehicle } from '../models/vehicles.js';
 import { idTaken, invalid, notFound } from '../refusals.js';
 import { tripView, tripWithRouteView } from '../views/trips.js';
 import { announceVehicleChange, readVehicle } from './vehicleAccess.js';
@@ -92,6 +92,6 @@ async function advanceOdometer(tx, { vehicleId, distance, endAt }, sign) {
   const vehicle = vehicleId && (await lockVehicle(tx.db, vehicleId));
   const odometer = vehicle && odometerAfterTrip(vehicle.odometer, sign * distance, endAt);
   if (!vehicle || odometer === vehicle.odometer) return;
-  await saveVehicles(tx.db, [{ ...vehicle, odometer }]);
+  await saveVehicle(tx.db, { ...vehicle, odometer });
   await announceVehicleChange(tx, vehicle);
 }

@@ -7,7 +7,7 @@ import {
   findVehicles,
   findVehiclesOf,
   lockVehiclesOf,
-  saveVehicles,
+  saveVehicle,
 } from '../models/vehicles.js';
 import { idTaken, invalid } from '../refusals.js';
 import { vehicleView } from '../views/vehicles.js';
@@ -92,7 +92,7 @@ export async function unpairDevice(tx, userId, id) {
 }
 
 async function store(tx, vehicle, before = vehicle) {
-  await saveVehicles(tx.db, [vehicle]);
+  await saveVehicle(tx.db, vehicle);
   await announceVehicleChange(tx, vehicle, before);
   return vehicleView(vehicle);
 }

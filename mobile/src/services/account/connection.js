@@ -44,6 +44,9 @@ export function createConnection(account) {
     stopListening = onNetworkChange(socket.restart);
   }
 
+  // Starting fails if iOS launched the app before the first unlock, so waking makes up for it.
+  const wake = () => (socket ? socket.wake() : unattended(start()));
+
   function close() {
     isClosed = true;
     stopListening?.();
@@ -52,5 +55,5 @@ export function createConnection(account) {
     all.clear();
   }
 
-  return { state, on, off, setReachable, start, close, wake: () => socket?.wake() };
+  return { state, on, off, setReachable, start, close, wake };
 }
