@@ -42,7 +42,15 @@ describe('device records', () => {
     },
   );
 
-  test.each([0.3, 37, '12', null])('a battery of %j was not read', (batt) => {
+  test('values in quotes are read', () => {
+    expect(read({ batt: ' 11.5', ign: 'false', odo: '81234' })).toMatchObject({
+      batteryVolts: 11.5,
+      ignition: false,
+      odometer: 81234,
+    });
+  });
+
+  test.each([0.3, 37, 'n/a', '', null])('a battery of %j was not read', (batt) => {
     expect(read({ batt }).batteryVolts).toBeNull();
   });
 

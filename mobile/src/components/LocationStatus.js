@@ -6,7 +6,7 @@ function problemWith({ level, isApproximate, needsHttps }, isFailing, purpose) {
   const stopped =
     purpose === 'sharing' ? 'Your location is not being shared' : 'Trips cannot be recorded';
   if (needsHttps) return [stopped, 'A browser gives its location only to a server with HTTPS.'];
-  if (level === 'off') return [stopped, 'The app may not use your location yet.'];
+  if (level === 'off') return [stopped, 'The app has no permission to use your location.'];
   if (purpose === 'sharing' && level === 'whileUsing')
     return [stopped, 'Sharing and safe zones need "Always". "While Using" allows trips only.'];
   if (isApproximate)

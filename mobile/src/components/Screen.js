@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 60,
+    paddingVertical: 6,
     paddingHorizontal: space.xs,
     gap: space.xs,
   },

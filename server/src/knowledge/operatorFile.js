@@ -4,8 +4,9 @@ import * as z from 'zod';
 const { requiredText } = fields;
 
 const choice = (options) => z.string().trim().toLowerCase().pipe(z.enum(options));
+const amount = fields.numberOrDigits.pipe(z.number().min(0));
 const range = z
-  .tuple([z.number().min(0), z.number().min(0)], 'must be [low, high]')
+  .tuple([amount, amount], 'must be [low, high]')
   .refine(([low, high]) => low <= high, 'the low figure must come first');
 
 const entrySchema = z
@@ -34,11 +35,21 @@ const entrySchema = z
   .refine(({ parts, laborHours }) => !parts === !laborHours, 'give parts and laborHours together')
   .refine(({ yearFrom, yearTo }) => !(yearFrom > yearTo), 'yearFrom is after yearTo');
 
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new Error(`The file is not valid JSON: ${error.message.replace(/\s+/g, ' ')}`, {
+      cause: error,
+    });
+  }
+}
+
 /** Reads an operator's file of vehicle-specific entries, or throws naming the entries at fault. */
 export function parseKnowledgeFile(text) {
   const { data, error } = z
     .array(entrySchema, 'the file must hold a list of entries')
-    .safeParse(JSON.parse(text));
+    .safeParse(parseJson(text));
   if (error) {
     const describe = ({ path: [index, field], message }) =>
       [index != null && `Entry ${index + 1}`, field, message].filter(Boolean).join(': ');

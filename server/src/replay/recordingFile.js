@@ -1,4 +1,4 @@
-import { byTime } from '@tracker/shared';
+import { byTime, fields } from '@tracker/shared';
 import { XMLParser } from 'fast-xml-parser';
 import moment from 'moment';
 import * as z from 'zod';
@@ -12,10 +12,7 @@ const time = z
   .transform((value) => moment.utc(value.trim(), moment.ISO_8601).valueOf())
   .pipe(z.number('needs a time like 2027-01-31T08:15:00Z'));
 
-const number = z.union(
-  [z.number(), z.string().trim().min(1).pipe(z.coerce.number())],
-  'needs a number',
-);
+const number = fields.numberOrDigits;
 
 const fixSchema = z.object({
   at: time,

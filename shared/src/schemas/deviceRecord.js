@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { isTroubleCode } from '../rules/health/findings.js';
 import { LIMITS } from '../rules/limits.js';
 import { tidyVin, vinProblem } from '../rules/vin.js';
-import { instant } from './fields.js';
+import { instant, numberOrDigits } from './fields.js';
 
 const MONITOR_NAME = /^[a-z][a-z0-9_]{0,31}$/i;
 const MONITOR_RESULTS = ['ready', 'incomplete', 'fail'];
@@ -10,6 +10,8 @@ const MOST_MONITORS = 20;
 
 // One odd field must not cost the rest of the record, so it counts as not read.
 const lenient = (schema) => schema.optional().catch(undefined);
+
+const number = (least, most) => numberOrDigits.pipe(z.number().min(least).max(most));
 
 export const tidyCode = (code) => String(code).trim().toUpperCase();
 
@@ -38,9 +40,9 @@ export const deviceRecordSchema = z
       ),
       t: lenient(instant),
       // Outside this range the contact is loose.
-      batt: lenient(z.number().min(1).max(36)),
-      ign: lenient(z.boolean()),
-      odo: lenient(z.number().min(0).max(LIMITS.odometerKm)),
+      batt: lenient(number(1, 36)),
+      ign: lenient(z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()])),
+      odo: lenient(number(0, LIMITS.odometerKm)),
       dtc: lenient(z.array(z.string().catch('')).transform(tidyCodes)),
       mon: lenient(z.record(z.string(), z.unknown()).transform(tidyMonitors)),
     },

@@ -54,3 +54,9 @@ export const paging = {
   cursor: text('The cursor', 300).optional(),
   limit: z.coerce.number().int().min(1).max(1000).optional(),
 };
+
+/** For files and firmware that write their numbers in quotes. */
+export const numberOrDigits = z.union(
+  [z.number(), z.string().trim().min(1).pipe(z.coerce.number())],
+  'needs a number',
+);

@@ -7,7 +7,7 @@
 /* With no tile server there are no streets, and a grid shows that this is a map all the same. */
 .map-bare.leaflet-container {
   background-image:
-    linear-gradient(#8882 1px, transparent 1px), linear-gradient(90deg, #8882 1px, transparent 1px);
+    linear-gradient(#8881 1px, transparent 1px), linear-gradient(90deg, #8881 1px, transparent 1px);
   background-size: 48px 48px;
 }
 

@@ -45,7 +45,7 @@ export function MapCanvas({ frame, frameKey, onPress, label, style, children }) 
         zoomSnap={0.25}
         maxZoom={19}
         attributionControl={Boolean(tiles)}
-        className={tiles || town ? 'map' : 'map map-bare'}
+        className={tiles ? 'map' : 'map map-bare'}
       >
         {tiles && <TileLayer url={tiles.url} attribution={tiles.credit} maxZoom={19} />}
         {town && <Town town={town} colors={colors} />}

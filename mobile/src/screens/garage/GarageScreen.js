@@ -30,7 +30,7 @@ export default function GarageScreen({ navigation }) {
 
   return (
     <Screen
-      title={`${greetingAt(now)}, ${name}`}
+      title={`${greetingAt(now)}, ${name.split(' ')[0]}`}
       actions={
         <IconAction
           icon="bell-outline"

@@ -16,7 +16,7 @@ const TOGETHER_M = 40;
 const PIN_SPACING = 44;
 
 /** Each pin watches its own pings, so a ping redraws that pin and never this component. */
-export default function GroupMap({ group, selected, followedId, onSelect, children }) {
+export default function GroupMap({ group, selected, followedId, onSelect }) {
   const readPin = useGroups((state) => state.readPin);
   const placedIds = useGroups(
     useShallow(() =>
@@ -71,7 +71,7 @@ export default function GroupMap({ group, selected, followedId, onSelect, childr
           />
         ))}
       </MapCanvas>
-      <View style={styles.corner}>{children}</View>
+
       <View style={[styles.reframe, { backgroundColor: colors.background }]}>
         <IconAction icon="fit-to-screen-outline" label="Show everyone" onPress={showEveryone} />
       </View>
@@ -146,7 +146,7 @@ function formatShortAge(at, now) {
 const styles = StyleSheet.create({
   map: { flex: 0.85 },
   canvas: { flex: 1 },
-  corner: { position: 'absolute', right: space.s, bottom: space.xl },
+
   reframe: { position: 'absolute', top: space.s, right: space.s, borderRadius: radius.pill },
   // The padding matches the label below, which keeps the avatar itself on the position.
   pin: { alignItems: 'center', paddingTop: 18 },

@@ -34,8 +34,13 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
     navigation.setParams({ userId: undefined, vehicleId: undefined, ...subject });
   const isOrganizer = group.role === 'organizer';
   const parkedCars = group.cars.filter(({ isParked }) => isParked);
+  const isUnderWay = group.journeys.some(
+    (journey) => journey.userId === myId && !journey.expectedArrivalId,
+  );
   const canSetOut =
-    group.members.length > 1 && group.zones.some(({ isDestination }) => isDestination);
+    !isUnderWay &&
+    group.members.length > 1 &&
+    group.zones.some(({ isDestination }) => isDestination);
 
   return (
     <Screen
@@ -50,13 +55,7 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
         selected={{ userId, vehicleId }}
         followedId={following.userId}
         onSelect={select}
-      >
-        {canSetOut && (
-          <Action kind="main" icon="navigation-variant" onPress={open('OnMyWay')}>
-            On my way
-          </Action>
-        )}
-      </GroupMap>
+      />
       {/* A new journey or a late one is at the top, so the list starts over to show it. */}
       <ScrollView
         key={group.journeys.map(({ state }) => state).join()}
@@ -67,6 +66,11 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
         {group.journeys.map((journey) => (
           <JourneyCard key={journey.id} group={group} journey={journey} now={now} />
         ))}
+        {canSetOut && (
+          <Action kind="main" icon="navigation-variant" onPress={open('OnMyWay')}>
+            On my way
+          </Action>
+        )}
         <ErrorNotice error={following.error} />
         <Card flush>
           {group.members.map((member, place) => (
