@@ -97,6 +97,17 @@ test("a bad record does not sink its batch, and another car's is refused", async
   expect((await owner.try.post(car.readings, Array(1001).fill(record()))).status).toBe(413);
 });
 
+test('a device gone wild opens a hundred issues at most, and an unknown field of any depth is ignored', async () => {
+  const codes = (page) => Array.from({ length: 100 }, (_, i) => `P${1000 + page * 100 + i}`);
+  await owner.post(
+    car.readings,
+    Array.from({ length: 20 }, (_, page) => record({ dtc: codes(page) })),
+  );
+  expect(await owner.list(`${car.path}/issues?limit=1000`)).toHaveLength(100);
+  const deep = `[{"batt":12.5,"x":${'['.repeat(20_000)}${']'.repeat(20_000)}}]`;
+  expect((await owner.post(car.readings, deep)).rejected).toEqual([]);
+});
+
 test('health alerts that are turned off are not raised', async () => {
   await owner.put('/account/notifications', { health: false });
   await owner.post(car.readings, record({ dtc: ['P0420'] }));

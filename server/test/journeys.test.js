@@ -96,6 +96,41 @@ describe('on my way', () => {
     ]);
   });
 
+  test.each(['one ping outside', 'a pause'])(
+    'is not closed by having been inside before %s',
+    async (since) => {
+      const { parent, teen, path, zone } = await familyWithHome(server, 0);
+      if (since === 'a pause') {
+        for (const sharing of ['paused', 'on']) {
+          await teen.patch(`${path}/members/${teen.id}`, { sharing });
+          skipTime(MINUTE);
+        }
+      } else {
+        await teen.post('/pings', ping(5000));
+      }
+      await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-MINUTE) });
+      await pass(11 * MINUTE);
+      expect(await kindsFor(parent)).toEqual(['late']);
+    },
+  );
+
+  test('arrives when the phone clock runs fast', async () => {
+    const { parent, teen } = await onMyWay();
+    skipTime(MINUTE);
+    await teen.post('/pings', [ping(500, { at: ago(-MINUTE) }), ping(0, { at: ago(-2 * MINUTE) })]);
+    expect(await kindsFor(parent)).toEqual(['arrived']);
+  });
+
+  test('started again after being late is added time', async () => {
+    const { parent, teen, zone } = await onMyWay();
+    await pass(25 * MINUTE);
+    await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-HOUR) });
+    expect([await kindsFor(parent), (await teen.list('/journeys')).length]).toEqual([
+      ['late', 'postponed'],
+      1,
+    ]);
+  });
+
   test("refuses a past time and a stranger's zone", async () => {
     const { teen, zone } = await onMyWay();
     expect(
@@ -161,6 +196,37 @@ describe('an expected arrival', () => {
     expect(nextAt).toBe(toIso(Date.parse(`${today}T08:15Z`) + DAY));
     await pass(HOUR);
     expect(await kindsFor(parent)).toEqual([]);
+  });
+
+  test('is neither dropped nor restarted by an edit that is about other days', async () => {
+    const skip = { from: '2190-07-01', to: '2190-07-31' };
+    const postponed = await expected(5000);
+    await pass(2 * HOUR);
+    await postponed.teen.patch('/journeys', { expectBy: ago(-20 * MINUTE) });
+    await postponed.parent.patch(postponed.arrivalPath, { skip });
+    await pass(HOUR);
+    expect(await kindsFor(postponed.parent)).toEqual(['postponed', 'late']);
+
+    const { parent, teen, arrivalPath } = await expected(5000);
+    await pass(2 * HOUR);
+    await teen.post('/pings', [ping(0), ping(900), ping(900)]);
+    await parent.patch(arrivalPath, { skip });
+    await pass(HOUR);
+    expect((await kindsFor(parent)).sort()).toEqual(['arrived', 'exit']);
+    expect(
+      (await parent.try.patch(arrivalPath, { skip: { ...skip, to: '9999-12-31' } })).status,
+    ).toBe(422);
+  });
+
+  test('that fell due during an outage waits for queued pings', async () => {
+    const { parent, teen } = await expected(5000);
+    await server.close();
+    skipTime(2 * HOUR + 30 * MINUTE);
+    await server.start();
+    await pass(MINUTE);
+    await teen.post('/pings', ping(0, { at: ago(20 * MINUTE) }));
+    await pass(HOUR);
+    expect(await kindsFor(parent)).toEqual(['arrived']);
   });
 
   test('cannot be called off by the member in secret', async () => {

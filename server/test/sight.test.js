@@ -1,7 +1,7 @@
 import { MINUTE, toIso } from '@tracker/shared';
 import fc from 'fast-check';
 import { eventually } from './support/client.js';
-import { CAMRY, family, ping } from './support/factories.js';
+import { CAMRY, family, familyWithHome, ping } from './support/factories.js';
 import { skipTime, useServer } from './support/server.js';
 
 const server = useServer();
@@ -37,6 +37,37 @@ test('a group is told when a permission was lowered', async () => {
   const { teen, seenAs } = await family(server);
   await teen.patch('/account', { locationAccess: 'whileUsing' });
   expect((await seenAs(teen)).locationAccess).toBe('whileUsing');
+});
+
+test('a pause and resume sent again change nothing', async () => {
+  const { parent, teen, path, seenAs } = await family(server);
+  await teen.post('/groups', { name: 'Friends' });
+  const member = `${path}/members/${teen.id}`;
+  async function change(sharing, repeatedAt) {
+    skipTime(MINUTE);
+    const at = repeatedAt ?? toIso(Date.now());
+    await teen.patch(member, { sharing, at });
+    return at;
+  }
+  const [pausedAt, resumedAt] = [await change('paused'), await change('on')];
+  await change('paused');
+  await teen.post('/pings', ping(0));
+  await change('on');
+
+  await change('paused', pausedAt);
+  expect((await seenAs(teen)).sharing).toBe('on');
+  await change('on', resumedAt);
+  expect(await parent.list(`${member}/trail`)).toEqual([]);
+});
+
+test('a pause that reaches back withdraws the alerts from its time, before they are mailed', async () => {
+  const { parent, teen, path } = await familyWithHome(server, 5000);
+  const arriving = ping(0);
+  await teen.post('/pings', arriving);
+  await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused', at: arriving.at });
+  skipTime(2 * MINUTE);
+  await server.settle();
+  expect([await parent.list('/alerts'), await server.mailTo(parent.email)]).toEqual([[], []]);
 });
 
 test('no position reaches anyone who was not entitled to it, by HTTP or socket', async () => {
@@ -109,7 +140,10 @@ test('no position reaches anyone who was not entitled to it, by HTTP or socket',
         await (action === 'leave' ? user : organizer).try.delete(member);
         group[who] = null;
       } else if (action === 'pause' && group[who]?.at(-1)) {
-        await user.patch(member, { sharing: 'paused', at: toIso(times[pastStep] ?? Date.now()) });
+        await user.patch(member, {
+          sharing: 'paused',
+          at: toIso((times[pastStep] ?? Date.now()) - index - 1),
+        });
         group[who].fill(false, pastStep);
       } else if (action === 'resume' && group[who]) {
         await user.patch(member, { sharing: 'on' });

@@ -47,5 +47,5 @@ export * from './schemas/vehicles.js';
 
 export * from './services/api.js';
 export * from './services/backoff.js';
-export { ApiProblem } from './services/http.js';
+export { ApiProblem, SERVER_MARK } from './services/http.js';
 export * from './services/socket.js';

@@ -198,6 +198,12 @@ describe('the odometer', () => {
     });
   });
 
+  test("never falls below a typed figure, nor takes a record from before the owner's correction", () => {
+    const estimated = odometerAfterTrip(typedOdometer(80_000, START), 5, START);
+    expect(after(estimated, [HOUR, 0], [2 * HOUR, 80_006]).km).toBe(80_006);
+    expect(after(typedOdometer(81_234, START + HOUR), [0, 812_339]).km).toBe(81_234);
+  });
+
   test('takes no trip that a typed figure already holds', () => {
     expect(odometerAfterTrip(typedOdometer(1000, START), 50, START - HOUR).km).toBe(1000);
   });

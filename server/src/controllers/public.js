@@ -6,7 +6,6 @@ import { checkDatabase } from '../services/status.js';
 export function publicController(app, context) {
   app.get('/health', () => checkDatabase(context.db));
   app.get('/info', async () => ({
-    product: 'family-tracker',
     tiles: context.config.tiles,
     canMail: context.mailer.isReal,
     ...context.extraInfo,

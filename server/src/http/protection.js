@@ -1,11 +1,16 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import { SERVER_MARK } from '@tracker/shared';
 import { tooFast } from '../refusals.js';
 
 export async function protect(app) {
   // The app signs in to whichever server it is given. Tokens are not cookies, so no page can borrow one.
-  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 600 });
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 600,
+    exposedHeaders: [SERVER_MARK],
+  });
   await app.register(rateLimit, {
     global: false,
     cache: 50_000,

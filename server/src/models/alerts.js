@@ -85,3 +85,8 @@ export const markAlertsRead = (db, userId, ids, readAt) =>
     .where('id', 'in', ids)
     .where('readAt', 'is', null)
     .execute();
+
+export const deleteAlertsOfEvents = (db, userIds, zoneEventIds) =>
+  inChunks(zoneEventIds, (chunk) =>
+    db.deleteFrom('alerts').where('userId', 'in', userIds).where('zoneEventId', 'in', chunk),
+  );

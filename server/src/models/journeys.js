@@ -27,3 +27,6 @@ export const saveJourneys = (db, changed) =>
       columns: ['state', 'expectBy', 'expiresAt'],
     },
   );
+
+export const findJourneysOfArrival = (db, { groupId, id }) =>
+  journeys(db).where('groupId', '=', groupId).where('expectedArrivalId', '=', id).execute();

@@ -19,4 +19,5 @@ export const deleteZoneEventsSince = (db, { groupId, userId }, since) =>
     .where('groupId', '=', groupId)
     .where('userId', '=', userId)
     .where('at', '>=', since)
+    .returning('id')
     .execute();

@@ -29,6 +29,7 @@ export async function raiseAlerts(tx, drafts) {
   const alerts = drafts
     .filter(({ userId, type }) => notificationsView(users.get(userId))[type] !== false)
     .map(({ isUrgent, wordFor, ...draft }) => ({
+      zoneEventId: null,
       ...draft,
       ...wordFor(users.get(draft.userId)),
       id: randomUUID(),

@@ -9,6 +9,7 @@ import {
   saveExpectedArrival,
 } from '../models/expectedArrivals.js';
 import { scheduleJobs } from '../models/jobs.js';
+import { findJourneysOfArrival } from '../models/journeys.js';
 import { idTaken, invalid, notFound } from '../refusals.js';
 import { expectedArrivalView } from '../views/journeys.js';
 import {
@@ -65,17 +66,16 @@ async function reschedule(tx, circle, arrival) {
   if (!isKnownTimeZone(arrival.timeZone))
     throw invalid('Give a time zone like America/Chicago.', 'timeZone');
 
-  // Today's journey, if it has begun, stands only while the new terms still call for it.
+  // A day that has begun, or is done, stands as long as the new terms still call for it.
   let from = tx.now;
-  for (const journey of circle.journeys.filter(
-    ({ expectedArrivalId }) => expectedArrivalId === arrival.id,
-  )) {
+  for (const journey of await findJourneysOfArrival(tx.db, arrival)) {
+    const { userId, zoneId, scheduledFor, state } = journey;
     const stillHolds =
-      journey.userId === arrival.userId &&
-      journey.zoneId === arrival.zoneId &&
-      nextOccurrence(arrival, journey.expectBy - 1) === journey.expectBy;
-    if (stillHolds) from = Math.max(from, journey.expectBy);
-    else await storeJourney(tx, circle, { ...journey, state: 'cancelled' });
+      userId === arrival.userId &&
+      zoneId === arrival.zoneId &&
+      nextOccurrence(arrival, scheduledFor - 1) === scheduledFor;
+    if (!stillHolds) await storeJourney(tx, circle, { ...journey, state: 'withdrawn' });
+    else if (state !== 'withdrawn') from = Math.max(from, scheduledFor);
   }
   return scheduleNext(
     tx,

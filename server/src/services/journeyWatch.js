@@ -1,7 +1,7 @@
 import {
   distanceToZoneM,
   EXPECTED_JOURNEY_TIME,
-  isPaused,
+  isKnownInside,
   MINUTE,
   OPEN_JOURNEY_STATES,
   reviewJourney,
@@ -20,7 +20,9 @@ export async function beginJourney(tx, circle, { id, zoneId, expectBy, expectedA
   const { me } = circle;
   const startDistanceM = me.lastPing && distanceToZoneM(zoneOf(circle, zoneId), me.lastPing);
   // Someone on their way is not there yet, so even their first ping inside is an arrival.
-  if ((me.presence[zoneId]?.side ?? 'unknown') === 'unknown') {
+  const side = me.presence[zoneId]?.side ?? 'unknown';
+  const isDoubtful = side === 'inside' && !expectedArrivalId && !isKnownInside(me, zoneId, tx.now);
+  if (side === 'unknown' || isDoubtful) {
     me.presence[zoneId] = { side: 'outside', at: me.presence[zoneId]?.at ?? null };
     await saveMembers(tx.db, [me]);
   }
@@ -33,7 +35,9 @@ export async function beginJourney(tx, circle, { id, zoneId, expectBy, expectedA
     state: 'underWay',
     expectBy,
     startDistanceM,
-    createdAt: tx.now,
+    scheduledFor: expectedArrivalId && expectBy,
+    // One that starts late, after an outage, still counts from its own time.
+    createdAt: expectedArrivalId ? expectBy - EXPECTED_JOURNEY_TIME : tx.now,
   };
   await storeJourney(tx, circle, journey);
   return journey;
@@ -55,14 +59,11 @@ export async function checkJourney(tx, { id, groupId, userId }, { startedAt }) {
   const circle = await lockSeat(tx.db, groupId, userId);
   const journey = circle?.journeys.find((open) => open.id === id);
   if (!journey) return;
-  const { presence, lastSeenAt, consent } = circle.me;
-  // Where someone was before pausing says nothing about where they are.
-  const whereabouts = {
-    presence: isPaused(consent) ? null : presence[journey.zoneId],
-    lastSeenAt,
-    serverStartedAt: startedAt,
-  };
-  const { state, alerts, reviewAt } = reviewJourney(journey, whereabouts, tx.now);
+  const { state, alerts, reviewAt } = reviewJourney(
+    journey,
+    { member: circle.me, serverStartedAt: startedAt },
+    tx.now,
+  );
   await storeJourney(tx, circle, { ...journey, state }, reviewAt);
   // The traveller may have both said "on my way" and been expected there.
   const isKnownLate = circle.journeys.some(
@@ -85,7 +86,7 @@ export async function closeJourneys(tx, crossings) {
         ({ userId, zoneId }) =>
           event.kind !== 'exit' && userId === member.userId && zoneId === zone.id,
       )
-      .filter((journey) => event.at >= startOf(journey));
+      .filter((journey) => event.at >= journey.createdAt - CLOCK_SLACK);
     circle.journeys = circle.journeys.filter((journey) => !completed.includes(journey));
     for (const journey of completed)
       await storeJourney(tx, circle, { ...journey, state: 'arrived' });
@@ -96,10 +97,3 @@ export async function closeJourneys(tx, crossings) {
   }
   return results;
 }
-
-// An arrival from before the journey belongs to some earlier visit. One that starts late, after an
-// outage, still counts from its own time.
-const startOf = ({ createdAt, expectBy, expectedArrivalId }) =>
-  expectedArrivalId
-    ? Math.min(createdAt, expectBy - EXPECTED_JOURNEY_TIME)
-    : createdAt - CLOCK_SLACK;

@@ -33,10 +33,17 @@ export async function startJourney(tx, userId, { id = randomUUID(), zoneId, expe
     throw invalid('Resume sharing with this group first, or nobody will see you arrive.');
   checkTime(expectBy, tx.now);
 
-  for (const earlier of await findOpenJourneysOf(tx.db, userId)) {
-    if (!earlier.expectedArrivalId) await cancelJourney(tx, userId, earlier.id);
-  }
-  return journeyView(await beginJourney(tx, circle, { id, zoneId, expectBy }));
+  const earlier = (await findOpenJourneysOf(tx.db, userId)).find(
+    ({ expectedArrivalId }) => !expectedArrivalId,
+  );
+  const isRenewed = earlier?.zoneId === zoneId;
+  if (isRenewed) await storeJourney(tx, circle, { ...earlier, state: 'cancelled' });
+  else if (earlier) await cancelJourney(tx, userId, earlier.id);
+
+  const journey = await beginJourney(tx, circle, { id, zoneId, expectBy });
+  if (isRenewed && earlier.state === 'late')
+    await alertAboutJourney(tx, circle, journey, 'postponed');
+  return journeyView(journey);
 }
 
 export function postponeJourney(tx, userId, id, { expectBy }) {

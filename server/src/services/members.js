@@ -1,4 +1,5 @@
-import { changeSharing, isPaused } from '@tracker/shared';
+import { changeSharing } from '@tracker/shared';
+import { deleteAlertsOfEvents } from '../models/alerts.js';
 import { deleteGroup, findGroupsOf, updateGroup } from '../models/groups.js';
 import { deleteMember, saveMembers } from '../models/memberships.js';
 import { deletePingsOf } from '../models/pings.js';
@@ -7,7 +8,13 @@ import { deleteZoneEventsSince } from '../models/zoneEvents.js';
 import { saveZones } from '../models/zones.js';
 import { invalid, notAllowed } from '../refusals.js';
 import { isBeingDriven, memberView } from '../views/groups.js';
-import { announceGroupChange, lockCircle, memberOf, requireOrganizer } from './groupAccess.js';
+import {
+  announceGroupChange,
+  lockCircle,
+  memberIds,
+  memberOf,
+  requireOrganizer,
+} from './groupAccess.js';
 import { newInvite } from './groups.js';
 import { stopWaiting } from './zoneWatch.js';
 
@@ -27,15 +34,17 @@ export async function changeMember(tx, callerId, { groupId, userId }, { sharing,
       throw invalid('A group needs an organizer. Promote someone first.', 'role');
     member.role = role;
   }
-  if (sharing) await setSharing(tx, member, sharing, Math.min(at ?? tx.now, tx.now));
+  if (sharing) await setSharing(tx, circle, sharing, Math.min(at ?? tx.now, tx.now));
   await saveMembers(tx.db, [member]);
   announceGroupChange(tx, circle);
   return memberView(member, circle);
 }
 
-async function setSharing(tx, member, sharing, at) {
-  member.consent = changeSharing(member.consent, sharing, at);
-  if (sharing === 'on' || !isPaused(member.consent)) return;
+async function setSharing(tx, circle, sharing, at) {
+  const member = circle.me;
+  const before = member.consent;
+  member.consent = changeSharing(before, sharing, at);
+  if (sharing === 'on' || member.consent === before) return;
   // A car that was on the move is not parked where it was last seen.
   const parked = Object.entries(member.cars).filter(
     ([id, place]) => place.at < at && !isBeingDriven(member, id),
@@ -44,7 +53,12 @@ async function setSharing(tx, member, sharing, at) {
   member.lastSeenAt &&= Math.min(member.lastSeenAt, at);
   stopWaiting(member);
   // A pause made offline reaches back, over whatever another phone of theirs sent meanwhile.
-  await deleteZoneEventsSince(tx.db, member, at);
+  const events = await deleteZoneEventsSince(tx.db, member, at);
+  await deleteAlertsOfEvents(
+    tx.db,
+    memberIds(circle),
+    events.map(({ id }) => id),
+  );
 }
 
 export async function removeMember(tx, callerId, { groupId, userId }) {

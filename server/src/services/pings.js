@@ -16,8 +16,9 @@ export async function receivePings(tx, requests) {
   const seatsOf = (userId) => seatsByUser.get(userId) ?? [];
 
   const sent = requests.flatMap(({ session, items }) =>
-    items.map(({ value }) => toPing(value, session.userId, now)),
+    items.map(({ value }) => toPing(value, session.userId)),
   );
+  bringToPresent(sent, now);
   // A ping that nobody may see is not kept.
   const wanted = sent.filter(({ userId, at }) =>
     seatsOf(userId).some(({ member }) => coversTime(member.consent, at)),
@@ -53,7 +54,7 @@ export async function receivePings(tx, requests) {
   }));
 }
 
-function toPing(sent, userId, now) {
+function toPing(sent, userId) {
   const {
     id = contentId(sent),
     lat,
@@ -71,12 +72,22 @@ function toPing(sent, userId, now) {
     lat,
     lng,
     accuracy,
-    at: Math.min(at, now),
+    at,
     speed,
     battery,
     vehicleId,
     isParked,
   };
+}
+
+/** Dates pings from the future at the time of receipt, a millisecond apart so that their order holds. */
+function bringToPresent(pings, now) {
+  for (const early of groupBy(
+    pings.filter(({ at }) => at > now),
+    ({ userId }) => userId,
+  ).values()) {
+    early.sort(byTime).forEach((ping, i) => (ping.at = now - (early.length - 1 - i)));
+  }
 }
 
 /** Each user's seats: the circles they are in, and their membership of each. */

@@ -27,7 +27,9 @@ export function routeRecords({ session, items, deviceId, scanOf }, vehicles, now
       continue;
     }
     vehicle.vin ??= reading.vin;
-    accepted.push({ vehicle, reading, sent, driverId: session.userId, isScan: Boolean(scanOf) });
+    // A time that could not be read still tells one record from the next.
+    const content = [value, typeof sent.t === 'object' ? null : sent.t];
+    accepted.push({ vehicle, reading, content, driverId: session.userId, isScan: Boolean(scanOf) });
   }
   return { accepted, rejected };
 }

@@ -36,6 +36,7 @@ export function zoneAlertDrafts(crossings, now) {
       type: event.kind === 'arrived' ? 'arrival' : 'zone',
       kind: event.kind,
       at: event.at,
+      zoneEventId: event.id,
       about: { groupId: zone.groupId, zoneId: zone.id, userId: member.userId },
       isUrgent: event.kind === 'arrived',
       wordFor(watcher) {

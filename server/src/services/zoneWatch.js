@@ -5,6 +5,7 @@ import {
   newPresence,
   presenceAfterPause,
 } from '@tracker/shared';
+import { groupBy } from '../collections.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { saveMembers } from '../models/memberships.js';
 import { insertZoneEvents } from '../models/zoneEvents.js';
@@ -14,13 +15,27 @@ import { lockSeat, memberIds } from './groupAccess.js';
 import { closeJourneys } from './journeyWatch.js';
 import { zoneAlertDrafts } from './zoneAlerts.js';
 
+// Of a long backlog every event is stored, but nobody needs an alert for each.
+const TOLD_OF_A_BACKLOG = 100;
+
 // A `crossing` is a zone rule's event, with the circle, zone and member that it is about.
 
 function advance(circle, member, step) {
   return circle.zones.flatMap((zone) => {
     const { presence, events } = step(member.presence[zone.id] ?? newPresence(zone, null), zone);
     member.presence[zone.id] = presence;
-    return events.map((event) => ({ circle, zone, member, event }));
+    return events.map((event) => ({
+      circle,
+      zone,
+      member,
+      event: {
+        id: randomUUID(),
+        groupId: zone.groupId,
+        zoneId: zone.id,
+        userId: member.userId,
+        ...event,
+      },
+    }));
   });
 }
 
@@ -51,19 +66,18 @@ export async function storeProgress(tx, members, crossings) {
   await saveMembers(tx.db, members);
   await scheduleJobs(tx.db, members.flatMap(silenceJobs));
 
-  const events = crossings.map(({ circle, zone, member, event }) => {
-    const stored = {
-      id: randomUUID(),
-      groupId: zone.groupId,
-      zoneId: zone.id,
-      userId: member.userId,
-      ...event,
-    };
-    tx.publish(memberIds(circle), 'zone.event', zoneEventView(stored));
-    return stored;
-  });
-  await insertZoneEvents(tx.db, events);
-  await raiseAlerts(tx, zoneAlertDrafts(await closeJourneys(tx, crossings), tx.now));
+  await insertZoneEvents(
+    tx.db,
+    crossings.map(({ event }) => event),
+  );
+
+  const byMember = groupBy(await closeJourneys(tx, crossings), ({ member }) => member);
+  const told = [...byMember.values()].flatMap((own) =>
+    own.filter(({ journey }, i) => journey || i >= own.length - TOLD_OF_A_BACKLOG),
+  );
+  for (const { circle, event } of told)
+    tx.publish(memberIds(circle), 'zone.event', zoneEventView(event));
+  await raiseAlerts(tx, zoneAlertDrafts(told, tx.now));
 }
 
 function silenceJobs({ groupId, userId, presence }) {

@@ -1,6 +1,6 @@
 import { toIso } from '@tracker/shared';
 
-export const journeyView = ({ expiresAt: _internal, ...journey }) => ({
+export const journeyView = ({ expiresAt: _expiry, scheduledFor: _occurrence, ...journey }) => ({
   ...journey,
   expectBy: toIso(journey.expectBy),
   createdAt: toIso(journey.createdAt),

@@ -12,5 +12,6 @@ export const LIMITS = {
   socketFrameBytes: 16 * 1024,
   deviceRecordBytes: 4096,
   codesPerRecord: 100,
+  openIssuesPerVehicle: 100,
   odometerKm: 5_000_000,
 };

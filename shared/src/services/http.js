@@ -3,6 +3,10 @@ import axios from 'axios';
 const TIMEOUT_MS = 12_000;
 export const UPLOAD_TIMEOUT_MS = 90_000;
 
+/** On every answer of our server. A Wi-Fi's sign-in page also says 200, and has stored nothing. */
+export const SERVER_MARK = 'x-family-tracker';
+const isOurs = ({ headers }) => Boolean(headers[SERVER_MARK]);
+
 /**
  * The one way to call the server. Calls give the answer's body. `token` may be a function that
  * fetches it. `onRefused` hears of a 401, and `onReachable` whether each call was answered.
@@ -14,18 +18,17 @@ export function createHttp({ serverUrl, token, onRefused, onReachable }) {
     if (bearer) request.headers.Authorization = `Bearer ${bearer}`;
     return request;
   });
-  http.interceptors.response.use(
-    (response) => {
-      onReachable?.(true);
-      return response.data;
-    },
-    (error) => {
-      const problem = toProblem(error);
-      onReachable?.(!problem.isUnreachable);
-      if (problem.status === 401) onRefused?.();
-      throw problem;
-    },
-  );
+  function fail(error) {
+    const problem = toProblem(error);
+    onReachable?.(!problem.isUnreachable);
+    if (problem.status === 401) onRefused?.();
+    throw problem;
+  }
+  http.interceptors.response.use((response) => {
+    if (!isOurs(response)) fail({ response });
+    onReachable?.(true);
+    return response.data;
+  }, fail);
   return http;
 }
 
@@ -36,8 +39,8 @@ export class ApiProblem extends Error {
     this.name = 'ApiProblem';
     this.status = status;
     this.fields = fields;
-    this.isUnreachable = status === null || status === 502 || status === 504;
-    this.isWorthRetrying = status === null || status === 408 || status === 429 || status >= 500;
+    this.isUnreachable = status === null;
+    this.isWorthRetrying = status === null || status === 429 || status >= 500;
   }
 }
 
@@ -45,6 +48,9 @@ function toProblem({ response }) {
   if (!response)
     return new ApiProblem("Can't reach the server. Check your connection and try again.");
   const { status, data } = response;
+  // A proxy's size limit is a real refusal, and retrying would hold up all that waits behind it.
+  if (!isOurs(response) && status !== 413)
+    return new ApiProblem('What answered at that address is not a Family Tracker server.');
   const message =
     typeof data?.message === 'string'
       ? data.message

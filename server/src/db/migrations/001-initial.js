@@ -114,6 +114,7 @@ create table journeys (
   "userId" text not null,
   "expectedArrivalId" text references "expectedArrivals" on delete cascade,
   state text not null,
+  "scheduledFor" bigint,
   "expectBy" bigint not null,
   "startDistanceM" double precision,
   "createdAt" bigint not null,
@@ -210,6 +211,7 @@ create table alerts (
   about text not null,
   at bigint not null,
   "raisedAt" bigint not null,
+  "zoneEventId" text,
   "readAt" bigint,
   "mailDueAt" bigint,
   "expiresAt" bigint not null

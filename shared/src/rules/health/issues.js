@@ -1,4 +1,6 @@
+import { LIMITS } from '../limits.js';
 import { DAY } from '../time.js';
+import { isTroubleCode } from './findings.js';
 
 // These helpers work on a `pass`: one reading's working copy of the state, and the events so far.
 
@@ -13,7 +15,10 @@ export function raiseAlert({ state, events }, alert) {
     ([, at]) => alert.at - at < ALERT_QUIET_TIME,
   );
   if (recent.some(([key]) => key === alertKey(alert))) return;
-  state.alertedAt = { ...Object.fromEntries(recent), [alertKey(alert)]: alert.at };
+  state.alertedAt = {
+    ...Object.fromEntries(recent.slice(-2 * LIMITS.openIssuesPerVehicle)),
+    [alertKey(alert)]: alert.at,
+  };
   events.push({ type: 'alert', ...alert });
 }
 
@@ -21,6 +26,16 @@ export function raiseAlert({ state, events }, alert) {
 export function markShown(pass, code, alert = { kind: 'code' }) {
   const { state, events, at } = pass;
   const open = state.openIssues[code];
+  const isNothingNew =
+    open?.cleanDrives === 0 &&
+    open.cleanInDrive === null &&
+    open.judgedDrive === state.ignition.drive;
+  const isOneTooMany =
+    !open &&
+    isTroubleCode(code) &&
+    Object.keys(state.openIssues).length >= LIMITS.openIssuesPerVehicle;
+  if (isNothingNew || isOneTooMany) return;
+
   const severity = open?.severity ?? pass.severityOf(code);
   setIssue(state, code, {
     severity,
@@ -37,7 +52,7 @@ export function markShown(pass, code, alert = { kind: 'code' }) {
 /** The fault was looked for and not found. That counts only once the drive is over. */
 export function markAbsent({ state }, code) {
   const open = state.openIssues[code];
-  if (open && state.ignition.on)
+  if (open && state.ignition.on && open.cleanInDrive !== state.ignition.drive)
     setIssue(state, code, { ...open, cleanInDrive: state.ignition.drive });
 }
 

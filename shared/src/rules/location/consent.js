@@ -10,7 +10,7 @@ export const isPaused = ({ pauses }) => pauses.at(-1)?.to === null;
 
 /** When the present stretch of sharing began, or null while paused. */
 export const sharingSince = (consent) =>
-  isPaused(consent) ? null : Math.max(consent.from, consent.pauses.at(-1)?.to ?? 0);
+  isPaused(consent) ? null : Math.max(consent.from, ...consent.pauses.map(({ to }) => to));
 
 /** Whether the group may know where the member was at this time. */
 export const coversTime = ({ from, pauses }, at) =>
@@ -18,6 +18,10 @@ export const coversTime = ({ from, pauses }, at) =>
 
 /** Pauses or resumes from `at`, which is in the past when the phone was offline. */
 export function changeSharing(consent, sharing, at) {
+  const isRepeat =
+    sharing === 'paused' && consent.pauses.some(({ from, to }) => from === at && to > at);
+  if (isRepeat) return consent;
+
   const last = consent.pauses.at(-1);
   const earlier = consent.pauses.slice(0, -1);
   if (isPaused(consent)) {
