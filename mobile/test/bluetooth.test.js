@@ -104,8 +104,10 @@ test('starter dips move the badge and notify nobody', async () => {
 test('with no signal and no screen the phone warns of a flat battery, once', async () => {
   const { user, device } = await inPairedCar();
   world.setSignal(false);
-  const { account } = launch({ isActive: false });
+  // Only iOS links from a launch in the background.
+  const { account, setActive } = launch({ isActive: Platform.OS === 'android' });
   await linked(device);
+  setActive(false);
   device.send(record({ batt: 11.4 }));
   await eventually(() => expect(account().outbox.state.getState().items).toHaveLength(1));
   await world.pass(MINUTE);
@@ -204,4 +206,33 @@ test("a member's phone finds a shared car by itself and relays its fault; one th
   await world.pass(MINUTE);
   await account().tick();
   await linked(device);
+});
+
+test('a suspended app leaves a connection pending after each drop, with no timer to help', async () => {
+  const { device, app } = await inPairedCar();
+  app.setActive(false);
+  for (let drop = 0; drop < 2; drop++) {
+    device.setInRange(false);
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    expect(device.waiting).not.toBeNull();
+    device.setInRange(true);
+    await linked(device);
+  }
+});
+
+test('a launch for a task alone links on iOS, and on Android leaves the device free', async () => {
+  await inPairedCar();
+  const { devices } = await launch({ isActive: false }).currentAccount();
+  await devices.tick();
+  expect(devices.state.getState().readiness).toBe(Platform.OS === 'ios' ? 'ready' : 'asleep');
+});
+
+test('a lost end marker does not silence the link', async () => {
+  const { device } = await inPairedCar((plugged) => {
+    const { send } = plugged;
+    plugged.send = (sent) => sent.end || send(sent);
+  });
+  await world.pass(SECOND);
+  device.send(record({ dtc: ['P0217'] }));
+  await eventually(() => expect(shownTitles()).toHaveLength(1));
 });

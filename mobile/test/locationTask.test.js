@@ -208,3 +208,31 @@ test('relaunching all day, far from Home, alerts nobody', async () => {
     40.045,
   ]);
 });
+
+test('switching location off for a while does not end the task', async () => {
+  const { teen, seenAs } = await family(world);
+  const app = await launchAs(world, teen);
+  app.setActive(false);
+  for (const isSwitchedOff of [true, false]) {
+    phone().location.isSwitchedOff = isSwitchedOff;
+    await world.pass(2 * MINUTE);
+    await app.account().tick();
+  }
+  await deliverFixes(await openRoad(world).next(1));
+  expect((await seenAs(teen)).location).not.toBeNull();
+});
+
+test('a notification that fails costs no trip', async () => {
+  const user = await world.signIn('Dana');
+  const { tracker, outbox } = (await launchAs(world, user)).account();
+  await tracker.startTrip();
+  await deliverFixes(await openRoad(world).next(50));
+  world.setSignal(false);
+  phone().notifications.isBroken = true;
+  await world.pass(HOUR);
+  await tracker.tick();
+  await tracker.tick();
+  world.setSignal(true);
+  await eventually(outbox.flush);
+  expect([(await onlyTrip(user)).points.length, phone().crashes.splice(0).length]).toEqual([50, 1]);
+});

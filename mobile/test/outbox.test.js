@@ -2,7 +2,7 @@ import { HOUR, MINUTE, toIso } from '@tracker/shared';
 import { eventually } from '../../server/test/support/client';
 import { CAMRY, family, pairedCar, ping, record } from '../../server/test/support/factories';
 import { phone } from './fakes/phone';
-import { deliverFixes, launch, launchAs } from './support/app';
+import { deliverFixes, launch, launchAs, shownTitles } from './support/app';
 import { useWorld } from './support/world';
 
 const world = useWorld();
@@ -65,6 +65,21 @@ test.each([429, 503])('a %i is tried again, after a wait', async (status) => {
   expect([send.mock.calls, queued({ outbox })]).toEqual([[['hello'], ['hello']], []]);
 });
 
+test.each([200, 401, 404])(
+  "a Wi-Fi sign-in page's %i is no answer from the server",
+  async (status) => {
+    const { teen, group } = await family(world);
+    const app = await launchAs(world, teen);
+    const { outbox } = app.account();
+    world.setSignal(false, `HTTP/1.1 ${status} Hello\r\nConnection: close\r\n\r\n<p>Sign in</p>`);
+    await outbox.add('sharing', { groupId: group.id, sharing: 'paused', at: toIso(Date.now()) });
+    await eventually(() => expect(outbox.flush()).rejects.toThrow('not a Family Tracker server'));
+    expect(queued(app.account())).toEqual([
+      expect.not.objectContaining({ problem: expect.anything() }),
+    ]);
+  },
+);
+
 test('a pause made offline goes ahead of later pings, and hides them', async () => {
   const { parent, teen, group } = await family(world);
   const listener = await parent.listen();
@@ -115,7 +130,13 @@ test('a 401 in the background signs out and stops the task, and keeps the queue 
   const app = launch({ isActive: false });
   await teen.post('/auth/sign-out');
   await deliverFixes([{ lat: 40, lng: -75, at: Date.now() }]);
-  await eventually(() => expect([app.account(), phone().location.task]).toEqual([null, null]));
+  await eventually(() =>
+    expect([app.account(), phone().location.task, shownTitles()]).toEqual([
+      null,
+      null,
+      ['You were signed out'],
+    ]),
+  );
 
   const again = await world.signIn(null, teen.email);
   await launchAs(world, again);

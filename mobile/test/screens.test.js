@@ -1,9 +1,10 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { toIso } from '@tracker/shared';
-import { AppState, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { familyWithHome, HOME, pairedCar, record, trip } from '../../server/test/support/factories';
 import App from '../App';
 import { beginSession, currentAccount, endSession } from '../src/services/account/session';
+import { fakeAndroidPermissions } from './fakes/androidPermissions';
 import { phone } from './fakes/phone';
 import { ScriptedSocket } from './support/scriptedSocket';
 import { useWorld } from './support/world';
@@ -20,6 +21,7 @@ let users;
 
 beforeAll(() => {
   AppState.currentState = 'active';
+  fakeAndroidPermissions({ PermissionsAndroid, Platform });
   global.WebSocket = ScriptedSocket;
   // The real server answers whenever it likes, so its updates cannot be wrapped in act().
   const report = console.error;

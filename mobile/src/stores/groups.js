@@ -47,8 +47,16 @@ export const useGroups = accountStore('groups', {
       set({ groups, pins, trail, events: Object.fromEntries(events) });
     }
 
+    let changesSent = 0;
+    outbox.on('sent', ({ kind }) => kind === 'sharing' && changesSent++);
+
     const load = coalesced(async () => {
-      const groups = await api.groups.list();
+      // An answer that was overtaken by the user's own pause or resume would undo it.
+      let groups, sentBefore;
+      do {
+        sentBefore = changesSent;
+        groups = await api.groups.list();
+      } while (sentBefore !== changesSent);
       const unsent = outbox.state
         .getState()
         .items.filter(({ kind, problem }) => kind === 'sharing' && !problem);

@@ -10,13 +10,14 @@ export const useInbox = accountStore('inbox', {
   cached: ({ alerts }) => ({ alerts }),
 
   create({ api }, set, get) {
-    function merge(fresh) {
+    function merge(fresh, withdrawn = []) {
       const known = new Map((get().alerts ?? []).map((alert) => [alert.id, alert]));
       for (const alert of fresh)
         known.set(alert.id, {
           ...alert,
           isRead: alert.isRead || Boolean(known.get(alert.id)?.isRead),
         });
+      for (const id of withdrawn) known.delete(id);
       set({ alerts: [...known.values()].sort(newestFirst).slice(0, KEPT) });
     }
 
@@ -31,7 +32,12 @@ export const useInbox = accountStore('inbox', {
       alerts: null,
       merge,
       showRead,
-      load: coalesced(async () => merge((await api.alerts.page({ limit: KEPT })).items)),
+      load: coalesced(async () => {
+        const withdrawn = new Set(get().alerts?.map(({ id }) => id));
+        const { items } = await api.alerts.page({ limit: KEPT });
+        items.forEach(({ id }) => withdrawn.delete(id));
+        merge(items, withdrawn);
+      }),
       markRead(ids) {
         showRead({ ids });
         unattended(api.alerts.markRead(ids));

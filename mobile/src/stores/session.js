@@ -48,10 +48,10 @@ export async function describeServer(serverUrl) {
   const serverInfo = await createApi({ serverUrl })
     .account.serverInfo()
     .catch((error) => {
-      if (error.isWorthRetrying) throw error;
+      throw error.status === 404
+        ? new Error('That address is not a Family Tracker server.')
+        : error;
     });
-  if (serverInfo?.product !== 'family-tracker')
-    throw new Error('That address is not a Family Tracker server.');
   return { serverUrl, serverInfo };
 }
 

@@ -92,8 +92,11 @@ export class BleManager {
         Object.assign(link, { onDisconnected: listener }) && subscription,
       discoverAllServicesAndCharacteristics: async () => {},
       readCharacteristicForService: async (service, uuid) => ({ value: base64(values[uuid]) }),
-      monitorCharacteristicForService: (service, uuid, listener) =>
-        Object.assign(link, { onValue: listener }) && subscription,
+      monitorCharacteristicForService: (service, uuid, listener) => {
+        link.onValue = listener;
+        // Removing only cancels the native call, whose failure still reaches the listener.
+        return { remove: () => setImmediate(() => listener(new Error('Operation was cancelled'))) };
+      },
       writeCharacteristicWithResponseForService: async (service, uuid, value) =>
         obey(device, Buffer.from(value, 'base64')[0]),
     };

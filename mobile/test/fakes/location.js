@@ -38,7 +38,7 @@ export const {
     state().level = state().answer;
     return background();
   },
-  hasServicesEnabledAsync: () => true,
+  hasServicesEnabledAsync: () => !state().isSwitchedOff,
   hasStartedLocationUpdatesAsync: () => state().task !== null,
   startLocationUpdatesAsync(name, options) {
     if (state().level === 'off') throw new Error('Not authorized to use location services');

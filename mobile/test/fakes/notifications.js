@@ -25,6 +25,7 @@ export const {
       .channels.set(id, { ...channel, ...state().channels.get(id) })
       .get(id),
   scheduleNotificationAsync({ content, trigger }) {
+    if (state().isBroken) throw new Error('Failed to schedule');
     if (Platform.OS === 'android' && !state().channels.has(trigger?.channelId))
       throw new Error('No such channel');
     state().shown.push({ ...content, channelId: trigger?.channelId });

@@ -1,4 +1,5 @@
 import { eventually } from '../../../server/test/support/client';
+import { fakeAndroidPermissions } from '../fakes/androidPermissions';
 import { newPhone, phone } from '../fakes/phone';
 
 let running = null;
@@ -22,16 +23,12 @@ export function launch({ isActive }) {
   kill();
   jest.resetModules();
   const timers = jest.spyOn(global, 'setInterval');
-  const { AppState, PermissionsAndroid, Platform } = require('react-native');
+  const { AppState } = require('react-native');
   const listeners = new Set();
   AppState.currentState = isActive ? 'active' : 'background';
   AppState.addEventListener = (type, listener) =>
     listeners.add(listener) && { remove: () => listeners.delete(listener) };
-  if (Platform.OS === 'android') {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-    PermissionsAndroid.check = async () => !phone().bluetooth.isDenied;
-    PermissionsAndroid.requestMultiple = async (asked) => (phone().bluetooth.asked = asked);
-  }
+  fakeAndroidPermissions(require('react-native'));
   require('../../src/services/backgroundTasks');
   const sessions = require('../../src/services/account/session');
 

@@ -12,6 +12,8 @@ export function useWorld(args) {
   let storage;
 
   const link = createServer((near) => {
+    if (world.impostor)
+      return near.on('error', () => near.destroy()).once('data', () => near.end(world.impostor));
     if (!world.hasSignal) return near.destroy();
     const far = connect(new URL(world.url).port, '127.0.0.1');
     open.add(near);
@@ -36,8 +38,9 @@ export function useWorld(args) {
         await server.skipTime(ms);
         skipTime(ms);
       },
-      setSignal(hasSignal) {
-        world.hasSignal = hasSignal;
+      /** With no signal, an `impostor` is what something else answers in the server's place. */
+      setSignal(hasSignal, impostor) {
+        Object.assign(world, { hasSignal, impostor });
         if (!hasSignal) open.forEach((socket) => socket.destroy());
       },
     });

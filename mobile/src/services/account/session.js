@@ -1,4 +1,6 @@
 import { createStore } from 'zustand/vanilla';
+import { systemNotifications } from '../notifier/systemNotifications';
+import { isAppActive } from '../platform/appState';
 import { phoneStorage } from '../storage/jsonStorage';
 import { tokenVault } from '../storage/tokenVault';
 import { unattended } from '../unattended';
@@ -12,7 +14,15 @@ export const session = createStore(() => ({
   wasRefused: false,
 }));
 
+const SIGNED_OUT = {
+  id: 'signed-out',
+  title: 'You were signed out',
+  body: 'Location sharing and alerts have stopped. Open the app to sign in again.',
+};
+
 let restoring = null;
+// A sign-in waits for the sign-out before it, which would otherwise clear the new token.
+let ending = null;
 
 /** Opens the stored sign-in, once, for whichever of the screens and the background tasks asks first. */
 export async function currentAccount() {
@@ -45,6 +55,7 @@ async function open({ serverUrl, user, serverInfo }) {
 }
 
 export async function beginSession({ serverUrl, serverInfo, token, user }) {
+  await ending;
   const stored = { serverUrl, serverInfo, user, isSignedIn: true };
   await tokenVault.write(token);
   await phoneStorage.write('session', stored);
@@ -59,8 +70,15 @@ export async function endSession(account, { wasRefused = false } = {}) {
     user: wasRefused ? { email: account.user.email } : null,
   };
   session.setState({ account: null, last, wasRefused });
-  await phoneStorage.write('session', last);
-  await tokenVault.clear();
-  await account.close();
-  await account.storage.removeAll(wasRefused ? 'cache:' : '');
+  // One step's failure must not leave the account running, or its data behind.
+  const steps = [
+    account.close,
+    () => phoneStorage.remove(['session']),
+    tokenVault.clear,
+    () => account.storage.removeAll(wasRefused ? 'cache:' : ''),
+    () => phoneStorage.write('session', last),
+  ];
+  ending = steps.reduce((before, step) => before.then(() => unattended(step())), Promise.resolve());
+  await ending;
+  if (wasRefused && !isAppActive()) await systemNotifications.show(SIGNED_OUT);
 }

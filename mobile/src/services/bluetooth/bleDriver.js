@@ -2,6 +2,7 @@ import { GATT } from '@tracker/shared';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
+import { isAppActive } from '../platform/appState';
 
 // The default of 23 would cut every record. iOS negotiates by itself.
 const LARGEST_MTU = 517;
@@ -14,6 +15,7 @@ const READINESS = {
   [State.Unsupported]: 'unsupported',
 };
 
+let hasBeenOnScreen = false;
 let instance = null;
 // Made on first use, because making it is what shows the iOS prompt. With both options set,
 // iOS relaunches the app when a device connects, and the links then reconnect as at any start.
@@ -61,6 +63,8 @@ function reportToScanners(error, device) {
 /** See docs/device.md for the driver interface, and for the service that this one speaks. */
 export const bleDriver = {
   async prepare({ shouldAsk }) {
+    // Android destroys a runtime that it started for a task alone, and would leave its link open.
+    if (Platform.OS === 'android' && !(hasBeenOnScreen ||= isAppActive())) return 'asleep';
     if (Platform.OS === 'android' && !(await hasAndroidPermissions(shouldAsk))) return 'denied';
     return settledState();
   },
@@ -86,10 +90,17 @@ export const bleDriver = {
 
   async connect(address, { onBytes, signal, waitsForRange }) {
     const subscriptions = [];
-    let markClosed;
-    const closed = new Promise((resolve) => (markClosed = resolve));
-    // Cancelling fails if the link is down already, which is what was wanted.
-    const hangUp = () => manager().cancelDeviceConnection(address).then(markClosed, markClosed);
+    let isOver = false;
+    let resolveClosed;
+    const closed = new Promise((resolve) => (resolveClosed = resolve));
+    function markClosed() {
+      isOver = true;
+      resolveClosed();
+    }
+    // Cancelling goes by address, so once this link is over it would hit the next one. It fails if
+    // the link is down already, which is what was wanted.
+    const hangUp = () =>
+      isOver || manager().cancelDeviceConnection(address).then(markClosed, markClosed);
     signal.addEventListener('abort', hangUp);
     closed.then(() => {
       signal.removeEventListener('abort', hangUp);

@@ -8,6 +8,7 @@ import {
 import { unattended } from '../unattended';
 
 const SCAN_TIMEOUT_MS = 20_000;
+const STORED_SILENCE_MS = 10_000;
 const STORED_A_STEP = 500;
 
 /**
@@ -20,6 +21,7 @@ export function createConversation({ health, tracker }, { getCar, onVin }) {
   let stored = [];
   let isInAnotherCar = false;
   let awaitedScan = null;
+  let beganAt, heardAt;
   let isStoredSafe = Promise.resolve();
 
   function toOwnReading(record) {
@@ -39,19 +41,27 @@ export function createConversation({ health, tracker }, { getCar, onVin }) {
     return isStoredSafe;
   }
 
+  function goLive() {
+    if (stored) keepStored();
+    stored = null;
+    return isStoredSafe;
+  }
+
   async function take(record) {
+    heardAt = Date.now();
     if (record.end) {
-      if (!stored) return;
-      const kept = keepStored();
-      stored = null;
-      // Another car's records stay on the device until it is paired with that car.
-      if (await kept.then(() => !isInAnotherCar))
-        await link.send(DEVICE_COMMANDS.forgetStored).catch(() => false);
+      const mayForget = !isInAnotherCar;
+      await goLive();
+      // Another car's records stay on the device until it is paired with that car. If the link
+      // drops first, the device sends them again, to no effect.
+      if (mayForget) await link.send(DEVICE_COMMANDS.forgetStored).catch(() => false);
       return;
     }
     const reading = toOwnReading(record);
     if (!reading) return;
     const isScan = record.scan === true;
+    // The end marker can be lost, but a record made during this connection is live all the same.
+    if (stored && reading.at > beganAt && reading.at === Date.parse(record.t)) unattended(goLive());
     if (stored && !isScan) {
       if (stored.push(reading) === STORED_A_STEP) await keepStored();
       return;
@@ -66,10 +76,11 @@ export function createConversation({ health, tracker }, { getCar, onVin }) {
     takeBytes: (bytes) => stream.push(bytes).forEach((record) => unattended(take(record))),
     begin(connected) {
       link = connected;
+      beganAt = heardAt = Date.now();
       return link.send(DEVICE_COMMANDS.sendStored);
     },
-    /** What came before the link dropped is kept. The device sends it again, to no effect. */
-    end: async () => stored && keepStored(),
+    end: goLive,
+    tick: () => stored && Date.now() - heardAt > STORED_SILENCE_MS && unattended(goLive()),
 
     scan: () =>
       new Promise((resolve, reject) => {

@@ -1,5 +1,6 @@
 import { backoffMs, MINUTE, SECOND } from '@tracker/shared';
 import { createStore } from 'zustand/vanilla';
+import { isAppActive } from '../platform/appState';
 import { unattended } from '../unattended';
 import { createConversation } from './conversation';
 import { createFinder } from './finder';
@@ -7,6 +8,7 @@ import { createFinder } from './finder';
 // A device talks to one phone. If a shared car runs and this phone goes nowhere, it is someone else's turn.
 const STAYED_BEHIND_AFTER = 45 * SECOND;
 const STAY_AWAY_FOR = MINUTE;
+const RETRIES_IN_BACKGROUND = 3;
 
 /**
  * Keeps a link to each paired car's device whenever it is in range. A car is
@@ -42,7 +44,7 @@ export async function openDeviceLinks(account, driver) {
     const link = await finder.connectTo(deviceId, { signal, onBytes: conversation.takeBytes });
     try {
       await conversation.begin(link);
-      Object.assign(entry, { conversation, failures: 0, connectedAt: Date.now() });
+      Object.assign(entry, { conversation, connectedAt: Date.now() });
       showLink(id, { isConnected: true });
       await link.closed;
     } finally {
@@ -70,9 +72,11 @@ export async function openDeviceLinks(account, driver) {
     attempt.abort();
     entry.attempt = null;
     const hasLasted = wasLinked && Date.now() - entry.connectedAt > 10 * SECOND;
-    if (!hasLasted)
-      entry.retryAt = Math.max(entry.retryAt, Date.now() + backoffMs(entry.failures++, MINUTE));
-    // With the app suspended no timer will come, so the next attempt is left pending with the system now.
+    entry.failures = hasLasted ? 0 : entry.failures + 1;
+    // A suspended app gets no timer, so there the next attempt is left pending with the system now.
+    if (entry.failures > (isAppActive() ? 0 : RETRIES_IN_BACKGROUND)) {
+      entry.retryAt = Math.max(entry.retryAt, Date.now() + backoffMs(entry.failures, MINUTE));
+    }
     await attend(entry);
   }
 
@@ -96,6 +100,7 @@ export async function openDeviceLinks(account, driver) {
     if (entries.size === 0 || (await prepare(false)) !== 'ready') return;
     for (const entry of entries.values()) {
       letGoIfLeftBehind(entry);
+      entry.conversation?.tick();
       unattended(attend(entry));
     }
   }

@@ -35,7 +35,10 @@ export async function openSourceControl({ api }, source, state, onFixes) {
       if (isClosed) return;
       if (Date.now() - checkedAt >= ACCESS_CHECK_INTERVAL) setAccess(await source.access());
       if (hasGroups) report();
-      const mode = state.getState().access.level === 'off' ? 'off' : wanted;
+      const { level, isSwitchedOff } = state.getState().access;
+      // The task is left registered, to go on by itself. Once stopped, it could not start from a pocket.
+      if (isSwitchedOff) return state.setState({ isRunning: false });
+      const mode = level === 'off' ? 'off' : wanted;
       if (mode === runningMode) return;
       runningMode = mode;
       const hasWorked = await unattended(source.run(mode, onFixes));

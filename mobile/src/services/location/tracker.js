@@ -80,7 +80,7 @@ export async function openTracker(account, source) {
   }
 
   async function ping(fix, car) {
-    if (!isSharing() || !fix) return;
+    if (!isSharing() || !fix || fix.at < saved.needs.sharing.since) return;
     const battery = (await unattended(source.batteryLevel())) ?? null;
     await outbox.add('ping', { ...fixForApi(fix), battery, ...car });
   }

@@ -1,6 +1,20 @@
 import { advanceTrip, measureRoute, newTripState, SHORTEST_TRIP_KM } from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
+import { unattended } from '../unattended';
 import { eraseRoute, readRoute, writeRoute } from './routeLog';
+
+const INTERRUPTED = {
+  type: 'trip',
+  kind: 'interrupted',
+  title: 'Trip saved',
+  body: 'Recording was interrupted, so the trip ends at its last point.',
+};
+const FORGOTTEN = {
+  type: 'trip',
+  kind: 'standing',
+  title: 'Still on a trip?',
+  body: 'You have not moved for 10 minutes. Stop the trip if it is over.',
+};
 
 /** Keeps the running trip on disk, and hands a finished one to the outbox. Its caller takes turns. */
 export async function openTripRecorder({ storage, outbox, notifier }) {
@@ -14,7 +28,7 @@ export async function openTripRecorder({ storage, outbox, notifier }) {
     storedCount = points.length;
   }
 
-  async function finish({ trip, endAt, isInterrupted }) {
+  async function finish({ trip, endAt }) {
     const { id, source, vehicleId, startAt, utcOffsetMinutes } = trip;
     const kept = points.filter(({ at }) => at <= endAt);
     const { distanceKm } = measureRoute(kept);
@@ -34,15 +48,6 @@ export async function openTripRecorder({ storage, outbox, notifier }) {
       await eraseRoute(storage, id);
     }
     [points, storedCount] = [[], 0];
-    if (isSaved && isInterrupted) {
-      await notifier.schedule({
-        type: 'trip',
-        kind: 'interrupted',
-        tripId: id,
-        title: 'Trip saved',
-        body: 'Recording was interrupted, so the trip ends at its last point.',
-      });
-    }
     return { id, isSaved, distanceKm, trip, lastPoint: kept.at(-1) };
   }
 
@@ -66,19 +71,18 @@ export async function openTripRecorder({ storage, outbox, notifier }) {
         utcOffsetMinutes: -new Date(input.at).getTimezoneOffset(),
       };
       const next = advanceTrip(state, { ...input, ...newTrip });
-      let ended = null;
-      for (const event of next.events) {
-        if (event.type === 'ended') ended = await finish(event);
-        else
-          await notifier.schedule({
-            type: 'trip',
-            kind: 'standing',
-            title: 'Still on a trip?',
-            body: 'You have not moved for 10 minutes. Stop the trip if it is over.',
-          });
-      }
+      const ending = next.events.find(({ type }) => type === 'ended');
+      const ended = ending ? await finish(ending) : null;
       state = next.state;
       if (ended) await store();
+
+      // Told only now, so that trouble with a notification cannot touch the trip.
+      const isForgotten = next.events.some(({ type }) => type === 'askToStop');
+      const notices = [
+        ended?.isSaved && ending.isInterrupted && INTERRUPTED,
+        isForgotten && FORGOTTEN,
+      ].filter(Boolean);
+      if (notices.length > 0) await unattended(notifier.schedule(...notices));
       return ended;
     },
   };
