@@ -7,7 +7,7 @@ export const TRIP_WRITES = ['trip', 'tripChange', 'tripRemoval'];
 export const listKey = ({ from, to, category, sort }) => [from, to, category, sort].join();
 
 /** A trip in the outbox, as the server will give it back. */
-export const unsentTrip = (summary) => ({
+const unsentTrip = (summary) => ({
   ...{ category: 'uncategorized', note: null, ...summary, isUnsent: true },
   ...{
     startAt: toIso(summary.startAt),

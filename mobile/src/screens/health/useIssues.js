@@ -8,12 +8,11 @@ export default function useIssues(vehicle) {
   const health = useHealthState(vehicle);
   const fetched = useReport(vehicle.id, 'issues');
   const loadIssues = useGarage((state) => state.loadIssues);
-  const request = useRefresh(() => loadIssues(vehicle.id), {
+  useRefresh(() => loadIssues(vehicle.id), {
     key: Object.keys(vehicle.healthState.openIssues).join(),
   });
   return {
     health,
-    request,
     open: health ? openIssuesOf(health, fetched) : [],
     past: fetched?.filter(({ status }) => status === 'resolved') ?? [],
   };

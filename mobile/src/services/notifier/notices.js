@@ -3,7 +3,7 @@ import { worstFirst } from '@tracker/shared';
 const URGENT_KINDS = ['late', 'check'];
 
 /** What an alert is about, which is all that a tap needs to open its screen. */
-export const targetOf = ({ id, type, kind, vehicleId, groupId, userId }) => ({
+const targetOf = ({ id, type, kind, vehicleId, groupId, userId }) => ({
   id,
   type,
   kind,

@@ -6,7 +6,7 @@ import { unattended } from '../unattended';
 
 const PREFIX = 'outbox:';
 // More than a week of ordinary use. Nothing but pings is ever dropped to make room.
-export const MOST_PINGS = 5000;
+const MOST_PINGS = 5000;
 const PINGS_DROPPED_WHEN_FULL = 500;
 
 /**

@@ -1,7 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
 /** Keeps the kind of error and its place in the code. Messages can quote anything, so they go. */
-export function scrubReport({
+function scrubReport({
   event_id,
   timestamp,
   platform,

@@ -4,7 +4,7 @@ import { isUsableFix } from './fixes.js';
 import { sideOfZone } from './zones.js';
 
 export const FOLLOW_TIME = 10 * MINUTE;
-export const PING_INTERVAL = { followed: 5 * SECOND, moving: MINUTE, still: 15 * MINUTE };
+const PING_INTERVAL = { followed: 5 * SECOND, moving: MINUTE, still: 15 * MINUTE };
 
 const MOVING_FROM_MPS = 3;
 const MOVED_BEYOND_M = 50;
