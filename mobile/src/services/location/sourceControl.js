@@ -31,9 +31,12 @@ export async function openSourceControl({ api }, source, state, onFixes) {
   setAccess(await source.access());
 
   return {
+    async checkAccess() {
+      const isDue = Date.now() - checkedAt >= ACCESS_CHECK_INTERVAL;
+      if (isDue || state.getState().access.isSwitchedOff) setAccess(await source.access());
+    },
     async run(wanted, { hasGroups }) {
       if (isClosed) return;
-      if (Date.now() - checkedAt >= ACCESS_CHECK_INTERVAL) setAccess(await source.access());
       if (hasGroups) report();
       const { level, isSwitchedOff } = state.getState().access;
       // The task is left registered, to go on by itself. Once stopped, it could not start from a pocket.

@@ -58,6 +58,7 @@ export async function openTracker(account, source) {
   /** Every change takes its turn, is stored, and then shows. The system can call the task twice at once. */
   const change = (work) =>
     serially(async () => {
+      await unattended(control.checkAccess());
       const result = await work();
       await recorder.store();
       const text = JSON.stringify({ needs: saved.needs, cadence: saved.cadence });
