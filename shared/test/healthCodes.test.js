@@ -155,7 +155,8 @@ describe('issues', () => {
     const step = fc.record({
       gap: fc.constantFrom(0, 1000, 61_000, 6 * MINUTE, 2 * HOUR, DAY),
       batteryVolts: fc.constantFrom(null, 11.2, 11.9, 12.6, 14.2, 16),
-      ignition: fc.boolean(),
+      ignition: fc.option(fc.boolean()),
+      isScan: fc.constantFrom(false, false, false, true),
       codes: fc.option(fc.subarray(['P0300', 'P0420'])),
       monitors: fc.constantFrom(null, { catalyst: 'fail' }, { catalyst: 'ready' }),
       repeat: fc.nat(),
@@ -169,7 +170,7 @@ describe('issues', () => {
         const doubled = readings.flatMap((next, i) => [next, readings[steps[i].repeat % (i + 1)]]);
         expect(run(doubled).events).toEqual(run(readings).events);
       }),
-      { numRuns: 300 },
+      { numRuns: 1000 },
     );
   });
 });

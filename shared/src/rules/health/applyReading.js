@@ -5,16 +5,13 @@ import { alertLowBattery, checkLowBattery, lowBatteryDueAt } from './lowBattery.
 import { isOutdated } from './state.js';
 import { checkWeakening } from './weakening.js';
 
-const REMEMBERED_AT_ONE_INSTANT = 20;
+const MOST_REMEMBERED = 20;
 
 function checkBattery(pass, { batteryVolts }) {
   const { state, at } = pass;
-  if (
-    batteryVolts == null ||
-    isOutdated(at, state.battery?.at) ||
-    isOutdated(at, state.ignition.at)
-  )
+  if (batteryVolts == null || isOutdated(at, state.voltsAt) || isOutdated(at, state.ignition.at))
     return;
+  state.voltsAt = at;
   for (const check of [checkLowBattery, checkCharging, checkWeakening]) check(pass, batteryVolts);
 }
 
@@ -27,16 +24,18 @@ const STEPS = [startDrive, checkCodes, endDrive, checkBattery];
 export function applyReading(previous, reading, { receivedAt, severityOf, isScan = false }) {
   const { at, batteryVolts, ignition, codes, monitors } = reading;
   const content = JSON.stringify([batteryVolts, ignition, codes, monitors, isScan]);
-  const sameInstant = at === previous.at ? previous.appliedAtThatTime : [];
-  if (sameInstant.includes(content)) return { state: previous, events: [] };
+  if (previous.applied.some((known) => known.at === at && known.content === content))
+    return { state: previous, events: [] };
 
-  const state = { ...previous };
-  if (!isOutdated(at, state.at)) {
-    state.at = at;
-    state.appliedAtThatTime = [...sameInstant, content].slice(-REMEMBERED_AT_ONE_INSTANT);
-  }
+  const state = { ...previous, at: Math.max(previous.at ?? at, at) };
   const pass = { state, events: [], at, receivedAt, severityOf, isScan };
   for (const step of STEPS) step(pass, reading);
+
+  // A repeat of anything older is late for every part, and needs no remembering.
+  const newest = [state.ignition.at, state.codesAt, state.monitorsAt, state.voltsAt];
+  state.applied = [...previous.applied, { at, content }]
+    .filter((known) => newest.includes(known.at))
+    .slice(-MOST_REMEMBERED);
   return { state, events: pass.events };
 }
 

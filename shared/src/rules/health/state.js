@@ -1,11 +1,12 @@
 /** What the health rules remember about one vehicle. It is stored as JSON, on server and phone. */
 export const newHealthState = () => ({
-  // The newest reading's time, and what was already applied at that very instant.
+  // The newest reading's time, and the readings that a repeat could not be told from by time alone.
   at: null,
-  appliedAtThatTime: [],
+  applied: [],
 
   ignition: { on: false, at: null, lastRunningAt: null, drive: 0, offAt: null },
 
+  voltsAt: null,
   battery: null,
   lowSpell: null,
   chargingSpell: null,
