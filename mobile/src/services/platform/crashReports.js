@@ -1,31 +1,25 @@
 import * as Sentry from '@sentry/react-native';
 
+const HARMLESS_FIELDS = [
+  'event_id',
+  'timestamp',
+  'platform',
+  'level',
+  'release',
+  'dist',
+  'sdk',
+  'debug_meta',
+];
+
 /** Keeps the kind of error and its place in the code. Messages can quote anything, so they go. */
-function scrubReport({
-  event_id,
-  timestamp,
-  platform,
-  level,
-  release,
-  dist,
-  sdk,
-  debug_meta,
-  exception,
-}) {
-  const values = exception?.values?.map(({ type, stacktrace, mechanism }) => ({
+function scrubReport(report) {
+  const values = report.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
     type,
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: { frames: stacktrace?.frames?.map(({ vars: _vars, ...frame }) => frame) },
   }));
   return {
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    sdk,
-    debug_meta,
+    ...Object.fromEntries(HARMLESS_FIELDS.map((name) => [name, report[name]])),
     exception: { values },
   };
 }
