@@ -131,3 +131,26 @@ test('a tap that launched the app opens its screen, and there a ping redraws one
   // With no Google key, Android must not mount the native map at all.
   expect(phone().drawn).toEqual(Platform.OS === 'ios' ? ['Riley on the map'] : []);
 });
+
+test('a ping that comes before the news of a resume still shows its pin', async () => {
+  const { teen, path } = users;
+  await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused' });
+  render(<App />);
+  await press('Groups');
+  await press('Family');
+  await find(/^Sharing paused · last seen/);
+
+  await teen.patch(`${path}/members/${teen.id}`, { sharing: 'on' });
+  const ping = {
+    userId: teen.id,
+    lat: 40.01,
+    lng: -75,
+    accuracy: 5,
+    at: toIso(Date.now()),
+    battery: 0.34,
+  };
+  act(() =>
+    ScriptedSocket.play({ type: 'ping.update', data: ping }, { type: 'group.changed', data: {} }),
+  );
+  expect(await find(/phone 34%/)).toBeOnTheScreen();
+});

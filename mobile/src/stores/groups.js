@@ -29,13 +29,16 @@ export const useGroups = accountStore('groups', {
   cached: ({ groups, pins, events }) => ({ groups, pins, events }),
 
   create({ api, outbox, user }, set, get) {
+    // A ping can come before the news that its member joined or resumed, so each one's newest is held.
+    const heard = new Map();
+
     // Pins live apart from the groups, so that a ping redraws its own pin and nothing else.
     function keep(groups) {
       const pins = {};
       for (const group of groups) {
         for (const member of group.members) {
           const key = pinKey(group.id, member.userId);
-          const live = get().pins[key];
+          const live = heard.get(member.userId);
           const isNewer = live && mayShow(member, live) && live.at >= (member.location?.at ?? '');
           pins[key] = isNewer ? live : member.location;
         }
@@ -86,6 +89,7 @@ export const useGroups = accountStore('groups', {
       readPin: (groupId, userId) => get().pins[pinKey(groupId, userId)],
 
       hearPing(ping) {
+        if (ping.at >= (heard.get(ping.userId)?.at ?? '')) heard.set(ping.userId, ping);
         const { groups, pins, trail } = get();
         const keys = (groups ?? [])
           .filter((group) => mayShow(memberOf(group, ping.userId), ping))
