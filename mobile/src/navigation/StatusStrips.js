@@ -1,4 +1,4 @@
-import { formatDistance } from '@tracker/shared';
+import { formatDistance, isOwnTrip } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import Icon from '../components/Icon';
@@ -77,10 +77,7 @@ function AlertBanner({ navigation }) {
 
 function LiveTripStrip({ onPress }) {
   const units = useUnits();
-  // A car that merely started nearby is not this person's trip.
-  const distanceKm = useTracker(({ trip, distanceKm: km }) =>
-    trip && (trip.source === 'manual' || trip.travelledAt) ? km : null,
-  );
+  const distanceKm = useTracker(({ trip, distanceKm: km }) => (isOwnTrip(trip) ? km : null));
   if (distanceKm === null) return null;
   return (
     <Strip

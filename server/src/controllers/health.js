@@ -2,8 +2,7 @@ import {
   deviceIdSchema,
   deviceRecordSchema,
   fields,
-  FINDINGS,
-  isTroubleCode,
+  isIssueCode,
   tidyCode,
   ymmeOf,
 } from '@tracker/shared';
@@ -26,10 +25,7 @@ import { ids, paging } from './params.js';
 const code = z
   .string('Give a trouble code like P0420.')
   .overwrite(tidyCode)
-  .refine(
-    (value) => isTroubleCode(value) || Object.values(FINDINGS).includes(value),
-    'Give a trouble code like P0420.',
-  );
+  .refine(isIssueCode, 'Give a trouble code like P0420.');
 
 const estimateQuery = z.object({
   code,

@@ -1,4 +1,4 @@
-import { fields, FINDINGS, isTroubleCode, tidyCode } from '@tracker/shared';
+import { fields, isIssueCode, tidyCode } from '@tracker/shared';
 import * as z from 'zod';
 
 const { requiredText } = fields;
@@ -11,13 +11,7 @@ const range = z
 
 const entrySchema = z
   .strictObject({
-    code: z
-      .string()
-      .overwrite(tidyCode)
-      .refine(
-        (code) => isTroubleCode(code) || Object.values(FINDINGS).includes(code),
-        'must be a trouble code like P0420',
-      ),
+    code: z.string().overwrite(tidyCode).refine(isIssueCode, 'must be a trouble code like P0420'),
     make: requiredText('The make', 40),
     model: requiredText('The model', 60).optional(),
     engine: requiredText('The engine', 40).optional(),

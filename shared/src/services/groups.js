@@ -2,7 +2,6 @@ import { getAll } from './http.js';
 
 export const groupsApi = (http) => ({
   list: () => getAll(http, '/groups'),
-  read: (id) => http.get(`/groups/${id}`),
   add: (group) => http.post('/groups', group),
   renewInvite: (id) => http.post(`/groups/${id}/invite`, {}),
   previewInvite: (code) => http.post('/groups/preview', { code }),

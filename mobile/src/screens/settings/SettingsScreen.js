@@ -1,3 +1,4 @@
+import { isOwnTrip } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Avatar from '../../components/Avatar';
@@ -26,7 +27,7 @@ export default function SettingsScreen({ navigation }) {
   const groups = useGroups((state) => state.groups) ?? [];
   const setSharing = useGroups((state) => state.setSharing);
   const unsentCount = useOutbox(({ items }) => items.length);
-  const isOnTrip = useTracker(({ trip }) => trip?.source === 'manual' || trip?.travelledAt != null);
+  const isOnTrip = useTracker(({ trip }) => isOwnTrip(trip));
   const { run, error } = useAction();
   useRefresh(load);
 

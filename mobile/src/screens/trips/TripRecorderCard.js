@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDistance, MINUTE, SHORTEST_TRIP_KM, vehicleName } from '@tracker/shared';
+import { formatDistance, isOwnTrip, MINUTE, SHORTEST_TRIP_KM, vehicleName } from '@tracker/shared';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
@@ -54,7 +54,7 @@ export default function TripRecorderCard() {
   return (
     <>
       {needsLocation && <LocationStatus purpose="trips" />}
-      {trip && (trip.source === 'manual' || trip.travelledAt) ? (
+      {isOwnTrip(trip) ? (
         <Card tone="accent">
           <Text variant="titleMedium">{statusOf(trip)}</Text>
           <Facts

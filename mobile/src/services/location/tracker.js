@@ -4,7 +4,7 @@ import {
   isRecording,
   isUsableFix,
   measureRoute,
-  newTracking,
+  newCadence,
   SECOND,
   trackFix,
   vehicleBeingDriven,
@@ -29,7 +29,7 @@ export async function openTracker(account, source) {
   const { storage, outbox } = account;
   const saved = {
     needs: { sharing: null, hasDevice: false },
-    ...newTracking(),
+    cadence: newCadence(),
     ...(await storage.read('tracker')),
   };
   const recorder = await openTripRecorder(account);
@@ -61,9 +61,8 @@ export async function openTracker(account, source) {
       await unattended(control.checkAccess());
       const result = await work();
       await recorder.store();
-      const text = JSON.stringify({ needs: saved.needs, cadence: saved.cadence });
-      if (text !== storedText)
-        await outbox.withRoom(() => storage.write('tracker', JSON.parse(text)));
+      const text = JSON.stringify(saved);
+      if (text !== storedText) await outbox.withRoom(() => storage.write('tracker', saved));
       storedText = text;
       showTrip();
       await control.run(modeNeeded(), { hasGroups: saved.needs.sharing !== null });
@@ -128,7 +127,7 @@ export async function openTracker(account, source) {
     change(async () => {
       // A fix from the future, as after the clock is set back, would silence all that follow it.
       const now = Date.now();
-      if (saved.cadence.pingedAt > now) saved.cadence = newTracking().cadence;
+      if (saved.cadence.pingedAt > now) saved.cadence = newCadence();
       for (const fix of [...fixes].sort(byTime))
         await takeFix({ ...fix, at: Math.min(fix.at, now) });
     });

@@ -6,3 +6,6 @@ export const FINDINGS = {
 };
 
 export const isTroubleCode = (code) => /^[PBCU][0-3][0-9A-F]{3}$/.test(code);
+
+/** Anything that an issue can be open under. */
+export const isIssueCode = (code) => isTroubleCode(code) || Object.values(FINDINGS).includes(code);

@@ -134,6 +134,10 @@ function end({ state, events }, endAt, details) {
 /** Walking away after the ignition is off adds nothing. */
 export const isRecording = (trip) => trip != null && trip.ignitionOffAt == null;
 
+/** A car that merely started nearby is not this person's trip. */
+export const isOwnTrip = (trip) =>
+  trip != null && (trip.source === 'manual' || trip.travelledAt != null);
+
 /** The car that the phone is surely in. One that is merely within range of it does not count. */
 export function vehicleBeingDriven(trip, now) {
   if (!isRecording(trip) || trip.travelledAt == null) return null;
