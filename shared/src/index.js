@@ -1,6 +1,7 @@
 export * from './content/guidance.js';
 export * from './content/healthAlerts.js';
 export * from './content/privacy.js';
+export * from './content/warningLights/index.js';
 
 export * from './rules/device/protocol.js';
 export * from './rules/device/reading.js';
@@ -18,6 +19,7 @@ export { newHealthState } from './rules/health/state.js';
 export * from './rules/health/volts.js';
 export { activityAt } from './rules/health/weakening.js';
 export * from './rules/invites.js';
+export * from './rules/lightSearch.js';
 export * from './rules/limits.js';
 export * from './rules/location/cadence.js';
 export * from './rules/location/consent.js';
@@ -26,6 +28,7 @@ export * from './rules/location/tracking.js';
 export * from './rules/location/zones.js';
 export * from './rules/location/journeys.js';
 export * from './rules/location/typedPlace.js';
+export * from './rules/money.js';
 export * from './rules/time.js';
 export * from './rules/trips/mileageLog.js';
 export * from './rules/trips/tripState.js';
