@@ -11,6 +11,7 @@ export default [
     advice:
       'Tighten the gas cap. If the car drives normally, have the trouble code read within a few days. Stop if it shakes, loses power or runs hot.',
     words: [
+      'engine light',
       'steady',
       'solid',
       'cel',
