@@ -5,7 +5,8 @@ import { firstOf, KEYS, quoted, tagKey, tagsOf } from './tags.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED_FOR_HEADER = 50;
-const DECIMAL = /^[-+]?\d+([.,]\d+)?$/;
+// A short scientific form, such as 4.13E+01, has been rounded by kilometres.
+const DECIMAL = /^[-+]?\d+([.,]\d+|[.,]\d{5,}E[-+]?\d+)?$/i;
 const LONGEST_POSITION = 500;
 
 /** Each row under the header as `{where, tags, osmId, place}`, or as `{where, problem}`. */
@@ -49,7 +50,7 @@ function findHeader(text) {
     return { delimiter, index, keys: rows[index] };
   }
   throw new Error(
-    'No header row names the columns for name, latitude and longitude. Start the file with a line like: name,lat,lng,phone,email,address',
+    'No header row names the columns for name, latitude and longitude. Start GeoJSON with {, or a CSV with a line like: name,lat,lng,phone,email,address',
   );
 }
 
@@ -57,7 +58,8 @@ function findHeader(text) {
 function columnKeys(cells) {
   const keys = cells.map(tagKey);
   const hasName = keys.some((key) => key.endsWith('name') && KEYS.name.includes(key));
-  return keys.map((key) => (key === 'shop' && !hasName ? 'shopname' : key));
+  const isExtract = keys.some((key) => key.startsWith('@'));
+  return keys.map((key) => (key === 'shop' && !hasName && !isExtract ? 'shopname' : key));
 }
 
 function isHeader(keys) {
@@ -90,8 +92,10 @@ function readRow(cells, keys) {
   return { tags, osmId: readOsmId(tags), place, problem };
 }
 
+const asciiDigits = (cell) => cell?.replace(/[\uFF0B-\uFF19]/g, (wide) => wide.normalize('NFKC'));
+
 function readPlace(tags) {
-  const pair = [firstOf(tags, KEYS.lat), firstOf(tags, KEYS.lng)];
+  const pair = [KEYS.lat, KEYS.lng].map((keys) => asciiDigits(firstOf(tags, keys)));
   if (pair.every((part) => DECIMAL.test(part))) {
     const [lat, lng] = pair.map((part) => Number(part.replace(',', '.')));
     return { place: { lat, lng } };

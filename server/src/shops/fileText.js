@@ -22,7 +22,9 @@ export function fileText(bytes, encoding = 'utf-8') {
   if (damageAt >= 0) {
     const line = text.slice(0, damageAt).split('\n').length;
     throw new Error(
-      `Line ${line} is not valid ${encoding} text. Save the file as "CSV UTF-8", or name its encoding, such as --encoding windows-1252.`,
+      text[damageAt] === '\0'
+        ? `Line ${line} has a NUL character. Remove it, or if the file is UTF-16, pass --encoding utf-16le.`
+        : `Line ${line} is not valid ${encoding} text. Save the file as "CSV UTF-8", or name its encoding, such as --encoding windows-1252.`,
     );
   }
   if (!text.trim()) throw new Error('The file is empty. Export the shops again.');

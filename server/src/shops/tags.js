@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 // Column headings and GeoJSON properties alike, as `tagKey` spells them, the best first.
 export const KEYS = {
   name: [
@@ -63,7 +65,11 @@ const NO_VALUE = /^([-–—?]*|#?n\/a|na|nan|null|none|unknown|\\N)$/i;
 /** A value as one line of text, or null where it is blank or stands for "none". */
 export function tidy(value) {
   if (typeof value !== 'string' && typeof value !== 'number') return null;
-  const line = String(value).replace(UNPRINTABLE, ' ').trim().toWellFormed().normalize();
+  const line = stripVTControlCharacters(String(value))
+    .replace(UNPRINTABLE, ' ')
+    .trim()
+    .toWellFormed()
+    .normalize();
   return NO_VALUE.test(line) ? null : line;
 }
 
