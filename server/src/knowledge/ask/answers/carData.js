@@ -1,0 +1,199 @@
+import {
+  batteryBand,
+  DAY,
+  emissionReadiness,
+  FLAT_BATTERY_ADVICE,
+  formatDollars,
+  formatVolts,
+} from '@tracker/shared';
+import { hasCost, issueName, openIssuesNote, riskiestFirst } from './issues.js';
+import { bold, bullets, escaped, paragraphs, sentences } from './markdown.js';
+import {
+  age,
+  COST_NOTE,
+  counted,
+  distance,
+  firstFew,
+  modelOf,
+  nameOf,
+  recordLine,
+  reminderLine,
+  totalCost,
+  VERDICTS,
+} from './wording.js';
+
+const OLD_AFTER = 3 * DAY;
+const BATTERY_BANDS = {
+  good: 'which is good.',
+  low: 'which is low. Drive for half an hour or more, or put it on a charger.',
+  flat: `which is very low, so the car may not start. ${FLAT_BATTERY_ADVICE}`,
+};
+const READINESS = {
+  ready:
+    'looks ready for an emissions test: it has no engine codes, and enough self-tests are complete.',
+  incomplete:
+    'is not ready for an emissions test: its self-tests are incomplete. Drive it for a few days.',
+  failing:
+    'would probably fail an emissions test. Have the fault fixed, then drive for a few days first.',
+  unknown: 'has not reported its emissions self-tests yet. Run a scan with the ignition on.',
+};
+
+/** Why nothing can be said of the car's state, if that is so. */
+function withoutReadings(car) {
+  if (!car.vehicle.deviceId)
+    return `${nameOf(car)} has no device paired, so I can’t see its trouble codes or battery. Pair a device, or tell me what you notice.`;
+  return (
+    !car.vehicle.lastReadingAt &&
+    `The device in ${nameOf(car)} has sent no reading yet, so I can’t tell. Run a scan with the ignition on.`
+  );
+}
+
+const staleNote = (at, car) =>
+  car.now - new Date(at) > OLD_AFTER && 'That is old, so run a scan for a new one.';
+
+const readingAge = (car) =>
+  sentences(
+    `The last reading was ${age(car.vehicle.lastReadingAt, car)}.`,
+    staleNote(car.vehicle.lastReadingAt, car),
+  );
+
+export function batteryNote(car) {
+  const battery = car.vehicle.deviceId && car.vehicle.healthState?.battery;
+  if (!battery) return null;
+  const { volts, at } = battery;
+  return sentences(
+    `The battery read ${bold(formatVolts(volts))} ${age(at, car)}, ${BATTERY_BANDS[batteryBand(volts)]}`,
+    staleNote(at, car),
+  );
+}
+
+function health(car, { intents }) {
+  const [worst, ...others] = riskiestFirst(car.issues);
+  if (!worst) {
+    return (
+      withoutReadings(car) ||
+      paragraphs(
+        sentences(`${bold('No open issues')} on ${nameOf(car)}.`, readingAge(car)),
+        batteryNote(car),
+        'The device can’t check tires, brake wear or leaks, so tell me if you notice anything.',
+      )
+    );
+  }
+  const line = (issue) => issueName(issue) + (hasCost(issue) ? `, ${totalCost(issue)} to fix` : '');
+  return paragraphs(
+    sentences(
+      VERDICTS[worst.safeToDrive],
+      `${nameOf(car)} has ${counted(car.issues.length, 'open issue')}:`,
+    ),
+    bullets(firstFew([worst, ...others], line)),
+    sentences(escaped(worst.advice), !intents.driving && `Likely fix: ${escaped(worst.fix)}`),
+    withoutReadings(car) || sentences(readingAge(car), !intents.cost && batteryNote(car)),
+    car.issues.some(hasCost) && COST_NOTE,
+  );
+}
+
+const battery = (car) =>
+  paragraphs(
+    batteryNote(car) || withoutReadings(car) || 'The device has not reported the battery yet.',
+    openIssuesNote(
+      car,
+      car.issues.filter(({ title }) => /batter|charg|voltage/i.test(title)),
+    ),
+    'At rest, about 12.6 V is full and 12.2 V or less is low. Only a load test shows how much life is left.',
+  );
+
+const STATE_ORDER = ['overdue', 'due', 'upcoming'];
+
+function reminders(car) {
+  if (car.reminders.length === 0)
+    return `${nameOf(car)} has no reminders. Add them under Reminders, or ask me how often a service is needed.`;
+  const soonest = [...car.reminders].sort(
+    (a, b) => STATE_ORDER.indexOf(a.state) - STATE_ORDER.indexOf(b.state),
+  );
+  return paragraphs(
+    `Reminders for ${nameOf(car)}:`,
+    bullets(firstFew(soonest, (reminder) => reminderLine(reminder, car))),
+  );
+}
+
+function registration(car, { intents }) {
+  const reminder = car.reminders.find(
+    ({ type, title }) => type === 'registration' || /registration/i.test(title),
+  );
+  return paragraphs(
+    reminder
+      ? `${reminderLine(reminder, car)}.`
+      : `${nameOf(car)} has no registration reminder. The date is on its registration card, and you can add it under Reminders.`,
+    (intents.cost || intents.howTo) && 'Your local motor vehicle office has the fee and the steps.',
+  );
+}
+
+const noRecords = (car) => `${nameOf(car)} has no maintenance records yet. Add them under Records.`;
+
+function records(car) {
+  if (car.records.length === 0) return noRecords(car);
+  return paragraphs(
+    `The latest work on ${nameOf(car)}:`,
+    bullets(firstFew(car.records, (record) => recordLine(record, car))),
+  );
+}
+
+function spending(car) {
+  if (car.records.length === 0) return noRecords(car);
+  const sum = (list) =>
+    formatDollars(list.reduce((cents, { cost }) => cents + Math.round((cost ?? 0) * 100), 0) / 100);
+  const year = car.today.slice(0, 4);
+  const thisYear = car.records.filter(({ date }) => date.startsWith(year));
+  return paragraphs(
+    `You have recorded ${bold(sum(car.records))} in ${counted(car.records.length, 'record')}, ${sum(thisYear)} of it in ${year}.`,
+    records(car),
+  );
+}
+
+function odometer(car) {
+  const { odometer: km, odometerIsEstimate } = car.vehicle;
+  return `The odometer of ${nameOf(car)} is at ${odometerIsEstimate ? 'about ' : ''}${bold(distance(km, car))}.`;
+}
+
+function emissions(car) {
+  const { healthState, year } = car.vehicle;
+  const codes = car.issues.map(({ code }) => code);
+  const readiness = emissionReadiness({ monitors: healthState?.monitors, codes, year });
+  return (
+    withoutReadings(car) ||
+    paragraphs(
+      `${nameOf(car)} ${READINESS[readiness]}`,
+      openIssuesNote(car),
+      `${readingAge(car)} Local rules differ.`,
+    )
+  );
+}
+
+function identity(car) {
+  const { plate, vin } = car.vehicle;
+  return paragraphs(
+    `${nameOf(car)} is a ${bold(modelOf(car))}.`,
+    bullets([
+      `Plate: ${plate ? escaped(plate) : 'not saved'}`,
+      `VIN: ${vin ? escaped(vin) : 'not saved. It is at the foot of the windshield and in the driver’s door jamb.'}`,
+    ]),
+  );
+}
+
+const device = (car) =>
+  withoutReadings(car) || `${nameOf(car)} has a device paired. ${readingAge(car)}`;
+
+const ANSWERS = {
+  health,
+  battery,
+  reminders,
+  registration,
+  records,
+  spending,
+  odometer,
+  emissions,
+  identity,
+  device,
+};
+
+export const answerFromCar = ({ id }, car, question) => ANSWERS[id](car, question);

@@ -1,0 +1,29 @@
+import { batteryNote } from './carData.js';
+import { openIssuesNote } from './issues.js';
+import { bold, bullets, numbered, paragraphs, sentences } from './markdown.js';
+import { repairCosts } from './parts.js';
+import { VERDICTS } from './wording.js';
+
+const CAR_NOTES = { battery: batteryNote, issues: openIssuesNote };
+
+export function answerSymptom(symptom, car, { intents }) {
+  const { name, safeToDrive, advice, causes, repairs = [], shows } = symptom;
+  return paragraphs(
+    sentences(VERDICTS[safeToDrive], advice),
+    causes && [`${name} usually comes from:`, bullets(causes)],
+    CAR_NOTES[shows]?.(car),
+    intents.cost && repairCosts(repairs, car),
+  );
+}
+
+export function answerHowTo({ name, steps, note, part, shows }, car, { intents }) {
+  return paragraphs(
+    bold(`${name}:`),
+    numbered(steps),
+    note,
+    CAR_NOTES[shows]?.(car),
+    intents.cost && part && repairCosts([part], car),
+  );
+}
+
+export const answerFact = ({ text }) => text;

@@ -1,0 +1,69 @@
+import { formatCostRange, formatDollars, fromKm, vehicleName, ymmeOf } from '@tracker/shared';
+import moment from 'moment';
+import { bold, escaped } from './markdown.js';
+
+const MOST_LISTED = 5;
+
+export const STOP = bold('Stop driving.');
+export const VERDICTS = {
+  no: STOP,
+  caution: bold('Drive with care.'),
+  yes: bold('Safe to drive.'),
+};
+
+export const nameOf = ({ vehicle }) => escaped(vehicleName(vehicle));
+export const modelOf = ({ vehicle }) => escaped(ymmeOf(vehicle));
+
+export const wholeNumber = (value) => Math.round(value).toLocaleString('en-US');
+export const distance = (km, { units }) => `${wholeNumber(fromKm(km, units))} ${units}`;
+export const day = (date) => moment.utc(date).format('MMM D, YYYY');
+export const age = (at, { now }) => moment(Math.min(moment(at).valueOf(), now)).from(now);
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** The first few, and how many more there are. */
+export function firstFew(items, describe) {
+  const more = items.length - MOST_LISTED;
+  return [...items.slice(0, MOST_LISTED).map(describe), ...(more > 0 ? [`and ${more} more`] : [])];
+}
+
+export const totalCost = ({ partsCostLow, partsCostHigh, laborCostLow, laborCostHigh }) =>
+  formatCostRange(partsCostLow + laborCostLow, partsCostHigh + laborCostHigh);
+
+/** The total, split into parts and labor where there are both. */
+export function costInFull(costs) {
+  const { partsCostLow, partsCostHigh, laborCostLow, laborCostHigh } = costs;
+  const split = ` (parts ${formatCostRange(partsCostLow, partsCostHigh)}, labor ${formatCostRange(laborCostLow, laborCostHigh)})`;
+  return bold(totalCost(costs)) + (partsCostHigh > 0 && laborCostHigh > 0 ? split : '');
+}
+
+export const COST_NOTE = 'Costs are typical ranges in US dollars, not a quote.';
+
+export function recordLine({ service, date, odometer, cost, shopName }, car) {
+  const details = [
+    day(date),
+    odometer != null && `at ${distance(odometer, car)}`,
+    cost != null && formatDollars(cost),
+    shopName && escaped(shopName),
+  ];
+  return `${escaped(service)}: ${details.filter(Boolean).join(', ')}`;
+}
+
+function byDate(dueDate, car) {
+  const days = moment.utc(dueDate).diff(moment.utc(car.today), 'days');
+  const away = days > 0 ? `in ${counted(days, 'day')}` : `${counted(-days, 'day')} ago`;
+  return `on ${day(dueDate)} (${days === 0 ? 'today' : away})`;
+}
+
+function byDistance(dueOdometer, car) {
+  const left = dueOdometer - car.vehicle.odometer;
+  return `at ${distance(dueOdometer, car)} (${distance(Math.abs(left), car)} ${left < 0 ? 'ago' : 'to go'})`;
+}
+
+export function reminderLine({ title, dueDate, dueOdometer, state }, car) {
+  const limits = [
+    dueDate && byDate(dueDate, car),
+    dueOdometer != null && byDistance(dueOdometer, car),
+  ];
+  const due = state === 'overdue' ? `${bold('overdue')}, due` : 'due';
+  return `${escaped(title)}: ${due} ${limits.filter(Boolean).join(' or ')}`;
+}

@@ -1,0 +1,78 @@
+import { answerFromCar } from './answers/carData.js';
+import { smallTalk, unknown } from './answers/conversation.js';
+import { answerFact, answerHowTo, answerSymptom } from './answers/guidance.js';
+import { answerCodes, answerLikeCode, issueName } from './answers/issues.js';
+import { answerLight, answerLights, answerSomeLight } from './answers/lights.js';
+import { escaped, paragraphs } from './answers/markdown.js';
+import { answerPart } from './answers/parts.js';
+import { modelOf, nameOf, STOP, VERDICTS } from './answers/wording.js';
+import { mentions } from './language/reading.js';
+import { wordsOf } from './language/words.js';
+import { namesCarThing } from './matching/relevance.js';
+import { understand } from './matching/understand.js';
+import { hasPowertrain } from './powertrain.js';
+
+export { codesIn } from './language/codes.js';
+
+const WRITERS = {
+  codes: answerCodes,
+  likeCode: answerLikeCode,
+  light: answerLight,
+  lights: answerLights,
+  someLight: answerSomeLight,
+  symptom: answerSymptom,
+  howTo: answerHowTo,
+  fact: answerFact,
+  part: answerPart,
+  car: answerFromCar,
+};
+
+function lacksPart({ safeToDrive }, car) {
+  if (hasPowertrain(car.vehicle, 'engine'))
+    return `Your ${modelOf(car)} is a diesel, so it has no spark plugs or ignition coils.`;
+  const why = `Your ${modelOf(car)} is electric, so it has no engine, fuel or exhaust, and needs no oil changes.`;
+  return safeToDrive === 'no'
+    ? `${STOP} ${why} Pull over safely, get out and call roadside assistance.`
+    : `${why} Its tires, brakes, brake fluid and cabin filter still need care. Have any odd noise, leak or smell checked.`;
+}
+
+function write({ kind, entry }, car, question) {
+  return hasPowertrain(car.vehicle, entry.needs)
+    ? WRITERS[kind](entry, car, question)
+    : lacksPart(entry, car);
+}
+
+/** An open issue that makes the car unsafe is said whatever was asked. */
+function standingWarning(car) {
+  const issue = car.issues.find(({ safeToDrive }) => safeToDrive === 'no');
+  return (
+    issue &&
+    `${STOP} ${nameOf(car)} has an open issue. ${issueName(issue)}. ${escaped(issue.advice)}`
+  );
+}
+
+/** The answer in Markdown, from the knowledge base and this car's own data. */
+export function answerQuestion(text, car) {
+  const reply = smallTalk(text, car);
+  if (reply) return reply;
+
+  const { nickname, make, model } = car.vehicle;
+  const carNames = wordsOf([nickname, make, model].join(' '));
+  const { subjects, intents, tokens } = understand(text, car.previousQuestion, carNames);
+  const warning = standingWarning(car);
+  if (subjects.length === 0)
+    return paragraphs(unknown(namesCarThing(tokens) || intents.driving), warning);
+
+  const reportsFault =
+    mentions(tokens, 'broken', 'dead', 'leak', 'canDrive') && !mentions(tokens, 'signs');
+  const answer = paragraphs(
+    subjects.map((subject) => write(subject, car, { intents, reportsFault })),
+  );
+  if (!warning || answer.startsWith(STOP)) return answer;
+  return paragraphs(
+    warning,
+    answer
+      .replaceAll(VERDICTS.yes, 'This in itself is no danger.')
+      .replaceAll(`${VERDICTS.caution} `, ''),
+  );
+}

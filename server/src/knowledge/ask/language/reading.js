@@ -1,0 +1,82 @@
+import { groupBy } from '../../../collections.js';
+import { BROADER, CONCEPTS, DENIABLE } from '../content/words/index.js';
+import { FILLER } from '../content/words/plainWords.js';
+import { isKnownWord, respell } from './spelling.js';
+import { stemOf, wordsOf } from './words.js';
+
+// Bounds the time that a page of nonsense can take.
+const MOST_RESPELLINGS = 10;
+const DENIAL_GAP = new Set(['is', 'see', 'seeing', 'hear', 'be', 'visible', 'other', 'of', 'sign']);
+
+const PHRASES_BY_FIRST_STEM = groupBy(
+  Object.entries(CONCEPTS)
+    .flatMap(([concept, phrases]) =>
+      phrases.split(',').map((phrase) => ({ concept, stems: wordsOf(phrase).map(stemOf) })),
+    )
+    .sort((a, b) => b.stems.length - a.stems.length),
+  ({ stems }) => stems[0],
+);
+
+function conceptsAt(stems, at) {
+  const fitting = (PHRASES_BY_FIRST_STEM.get(stems[at]) ?? []).filter((phrase) =>
+    phrase.stems.every((stem, offset) => stem === stems[at + offset]),
+  );
+  const length = fitting[0]?.stems.length ?? 1;
+  const named = fitting.filter((phrase) => phrase.stems.length === length);
+  return { length, named: named.map(({ concept }) => concept) };
+}
+
+function toTokens(words) {
+  const stems = words.map(stemOf);
+  const tokens = [];
+  for (let at = 0; at < words.length;) {
+    const { length, named } = conceptsAt(stems, at);
+    const word = words.slice(at, at + length).join(' ');
+    tokens.push({
+      word,
+      stems: stems.slice(at, at + length),
+      named,
+      concepts: [...named, ...named.flatMap((concept) => BROADER[concept] ?? [])],
+      isFiller: FILLER.has(word) || /^\d/.test(word) || named.includes('aside'),
+      isForeign: named.length === 0 && !isKnownWord(word),
+    });
+    at += length;
+  }
+  return tokens;
+}
+
+function withoutDenials(tokens) {
+  const denied = new Set();
+  tokens.forEach((token, at) => {
+    if (!token.concepts.includes('not')) return;
+    const sign = tokens.slice(at + 1, at + 4).find(({ word }) => !DENIAL_GAP.has(word));
+    if (sign?.concepts.some((concept) => DENIABLE.has(concept))) denied.add(token).add(sign);
+  });
+  return tokens.filter((token) => !denied.has(token));
+}
+
+/** Text as it stands, in tokens: each a word or phrase, with the concepts that it means. */
+export const readLabel = (text) => toTokens(wordsOf(text));
+
+/** A question in tokens, with typos put right. `carNames` are words that stand for this car. */
+export function readQuestion(text, carNames) {
+  let respellings = 0;
+  const words = wordsOf(text).flatMap((word) =>
+    isKnownWord(word) || carNames.includes(word) || ++respellings > MOST_RESPELLINGS
+      ? word
+      : wordsOf(respell(word).join(' ')),
+  );
+  return withoutDenials(toTokens(words)).map((token) =>
+    carNames.includes(token.word)
+      ? {
+          ...token,
+          concepts: [...token.concepts, 'car'],
+          isCarName: token.isForeign,
+          isForeign: false,
+        }
+      : token,
+  );
+}
+
+export const mentions = (tokens, ...concepts) =>
+  tokens.some((token) => token.concepts.some((concept) => concepts.includes(concept)));

@@ -1,0 +1,74 @@
+import { listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
+import MiniSearch from 'minisearch';
+import { distinct } from '../../../collections.js';
+import { facts } from '../content/facts.js';
+import { howTos } from '../content/howTos.js';
+import { parts } from '../content/parts/index.js';
+import { symptoms } from '../content/symptoms/index.js';
+import { CONCEPTS } from '../content/words/index.js';
+import { EVERYDAY, FILLER, OTHER_MACHINES, OTHER_SUBJECTS } from '../content/words/plainWords.js';
+import { stemOf, wordsOf } from './words.js';
+
+const wordsIn = (content) => distinct(wordsOf(JSON.stringify(content).replaceAll('\\n', ' ')));
+
+const cues = [...symptoms, ...howTos, ...facts].map((topic) =>
+  topic.cues.replace(/\S*[A-Z]\S*/g, ''),
+);
+// In order of preference, where a typo is as near to one as to another.
+const TARGETS = wordsIn([Object.values(CONCEPTS), cues, [...FILLER]]);
+const TARGET_RANKS = new Map(TARGETS.map((word, rank) => [word, rank]));
+
+const KNOWN_STEMS = new Set(
+  [
+    ...TARGETS,
+    ...wordsIn([symptoms, howTos, facts, parts, WARNING_LIGHTS, listedGuidance()]),
+    ...EVERYDAY,
+    ...OTHER_SUBJECTS,
+    ...OTHER_MACHINES,
+  ].map(stemOf),
+);
+
+const dictionary = new MiniSearch({ fields: ['word'], idField: 'word' });
+dictionary.addAll(
+  distinct(
+    TARGETS.flatMap((word) =>
+      word.length > 3 && !word.endsWith('s')
+        ? [word, `${word}s`, `${word.replace(/e$/, '')}ing`]
+        : [word],
+    ),
+  ).map((word) => ({ word })),
+);
+
+export const isKnownWord = (word) => /^\d/.test(word) || KNOWN_STEMS.has(stemOf(word));
+
+const swapsOf = (word) =>
+  [...word.slice(1)].map((next, at) => word.slice(0, at) + next + word[at] + word.slice(at + 2));
+
+const rankOf = (word) => TARGET_RANKS.get(word) ?? TARGETS.length;
+
+function nearest(word, edits) {
+  const near = dictionary.search(word, { fuzzy: edits }).map(({ id }) => id);
+  // A typo seldom changes the first letter, and a short word with one letter changed is another word.
+  const isPlausible = (target) =>
+    target[0] === word[0] && (word.length > 4 || target.length !== word.length);
+  return near.filter(isPlausible).sort((a, b) => rankOf(a) - rankOf(b))[0];
+}
+
+function splitOf(word) {
+  for (let at = 3; at <= word.length - 3; at++) {
+    const halves = [word.slice(0, at), word.slice(at)];
+    if (halves.every((half) => TARGET_RANKS.has(half))) return halves;
+  }
+  return null;
+}
+
+/** The word or words that an unknown one was meant to be, or itself. */
+export function respell(word) {
+  if (word.length < 3 || word.length > 20) return [word];
+  const meant =
+    swapsOf(word).find((swap) => dictionary.has(swap)) ??
+    nearest(word, 1) ??
+    splitOf(word) ??
+    (word.length >= 7 ? nearest(word, 2) : null);
+  return [meant ?? word].flat();
+}

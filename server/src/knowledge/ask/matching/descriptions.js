@@ -1,0 +1,69 @@
+import { isTroubleCode, listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
+import MiniSearch from 'minisearch';
+import { distinct } from '../../../collections.js';
+import { FILLER } from '../content/words/plainWords.js';
+import { mentions } from '../language/reading.js';
+import { stemOf, wordsOf } from '../language/words.js';
+import { isSubject, namesCarThing } from './relevance.js';
+
+const MOST_TERMS = 12;
+// A light that scores this near to the best is offered too.
+const NEARLY_AS_GOOD = 0.8;
+const COLORS = {
+  red: 'red',
+  amber: 'amber',
+  yellow: 'amber',
+  orange: 'amber',
+  green: 'green',
+  blue: 'blue',
+};
+
+function indexOf(documents) {
+  const index = new MiniSearch({
+    fields: ['text'],
+    tokenize: (text) => wordsOf(text).filter((word) => !FILLER.has(word) || word === 'off'),
+    processTerm: stemOf,
+  });
+  index.addAll(documents.map((text, id) => ({ id, text })));
+  return index;
+}
+
+const codes = listedGuidance().filter(({ code }) => isTroubleCode(code));
+const codeIndex = indexOf(codes.map(({ title }) => title));
+const lightIndex = indexOf(WARNING_LIGHTS.map(({ name, words }) => [name, ...words].join(' ')));
+
+const queryOf = (tokens) =>
+  distinct(tokens.map(({ word }) => word))
+    .slice(0, MOST_TERMS)
+    .join(' ');
+
+export const colorIn = (tokens) =>
+  COLORS[tokens.find(({ word }) => Object.hasOwn(COLORS, word))?.word];
+
+/** The warning lights that fit a description such as "a yellow horseshoe", best first. */
+export function lightsDescribed(tokens) {
+  const color = colorIn(tokens);
+  const describes = (token) =>
+    isSubject(token) && !colorIn([token]) && !mentions([token], 'light', 'dashboard', 'flashing');
+  const shape = tokens.filter(describes);
+  const hits = lightIndex
+    .search(queryOf(shape), {
+      boostDocument: (id) => (WARNING_LIGHTS[id].color === color ? 2 : 1),
+    })
+    // Half of what was said must be in the light's description.
+    .filter(({ queryTerms }) => queryTerms.length * 2 >= shape.length);
+  return hits
+    .filter(({ score }) => score >= hits[0].score * NEARLY_AS_GOOD)
+    .slice(0, 3)
+    .map(({ id }) => WARNING_LIGHTS[id]);
+}
+
+/** The trouble code whose title has every subject word of the question, as for "purge valve". */
+export function codeDescribed(tokens) {
+  const subjects = tokens.filter((token) => isSubject(token) && !token.named.includes('code'));
+  const isSpecific =
+    mentions(subjects, 'codeTerm') || (subjects.length > 1 && namesCarThing(tokens));
+  if (!isSpecific) return undefined;
+  const [hit] = codeIndex.search(queryOf(subjects), { combineWith: 'AND' });
+  return hit && codes[hit.id].code;
+}

@@ -1,0 +1,105 @@
+import { codesIn } from '../language/codes.js';
+import { intentsOf } from '../language/intents.js';
+import { mentions, readQuestion } from '../language/reading.js';
+import { isExplainedAway } from './cues.js';
+import { codeDescribed, colorIn, lightsDescribed } from './descriptions.js';
+import { isAboutSomethingElse, isBelievable, isSubject, namesCarThing } from './relevance.js';
+import { matchTopics } from './topics.js';
+
+const POINTS_BACK = new Set(['it', 'that', 'this', 'them', 'those', 'they', 'one']);
+
+const isDanger = ({ entry }) => entry.safeToDrive === 'no';
+const isLoose = ({ kind, entry }) =>
+  ['part', 'someLight'].includes(kind) || entry.isVague || entry.isBroad;
+
+/** A light that no cue names: found by its shape, or else known only by its color. */
+function unnamedLight(tokens, best) {
+  const isUnexplained = (token, at) => token.concepts.includes('light') && !best?.used.includes(at);
+  const isShape =
+    tokens.some(({ word }) => word === 'exclamation') || mentions(tokens, 'dashboard');
+  if (!(tokens.some(isUnexplained) || isShape) || (best && !isLoose(best))) return undefined;
+  if (best && !tokens.some(isUnexplained) && best.kind !== 'car') return undefined;
+
+  const lights = lightsDescribed(tokens);
+  if (lights.length === 1) return { kind: 'light', entry: lights[0] };
+  if (lights.length > 1) return { kind: 'lights', entry: { lights } };
+  const isPlain =
+    namesCarThing(tokens) ||
+    tokens.every((token) => !isSubject(token) || token.concepts.length > 0 || colorIn([token]));
+  return isPlain && !best && tokens.some(isUnexplained)
+    ? { kind: 'someLight', entry: { color: colorIn(tokens) } }
+    : undefined;
+}
+
+/** What the question is about: any danger first, then the best of the rest. */
+function subjectsOf({ tokens, codes }, intents) {
+  const named = codes.length > 0 && { kind: 'codes', entry: { codes } };
+  if (!named && isAboutSomethingElse(tokens)) return [];
+
+  const matches = matchTopics(tokens, intents).filter(
+    (match) => named || isBelievable(match, tokens, intents),
+  );
+  const [best] = matches;
+  const danger = matches.find((match) => isDanger(match) && !isExplainedAway(match, matches));
+  if (named) return danger ? [danger, named] : [named];
+  if (danger) return best.kind === 'howTo' ? [danger, best] : [danger];
+
+  const code =
+    !best || best.entry.isVague || mentions(tokens, 'codeTerm') ? codeDescribed(tokens) : undefined;
+  const subject =
+    unnamedLight(tokens, best) ?? (code ? { kind: 'likeCode', entry: { code } } : best);
+  return subject ? [subject] : [];
+}
+
+const read = (text, carNames) => ({ tokens: readQuestion(text, carNames), codes: codesIn(text) });
+
+/** "How much will that cost?" names nothing, and takes its subject from the question before. */
+function leansOnPrevious({ tokens, codes }) {
+  if (codes.length > 0 || tokens.some(isSubject)) return false;
+  const pointsBack = tokens.some(({ word }) =>
+    word.split(' ').some((part) => POINTS_BACK.has(part)),
+  );
+  const asksOfCar =
+    mentions(tokens, 'car', 'wrong', 'broken', 'spent', 'due') && !mentions(tokens, 'canDrive');
+  const asks = tokens.some(({ concepts }) => concepts.length > 0);
+  return asks && (pointsBack || !asksOfCar);
+}
+
+/** "It's flashing now" adds a detail, and the two questions are read as one. */
+function withDetail(question, previous, intents) {
+  if (question.codes.length > 0 || question.tokens.some(({ isForeign }) => isForeign)) return [];
+  if (isAboutSomethingElse(question.tokens)) return [];
+  const tokens = [...previous.tokens, ...question.tokens];
+  const isNew = (at) => at >= previous.tokens.length;
+  return subjectsOf({ tokens, codes: [] }, intents).filter(
+    ({ used, kind }) => kind !== 'car' && used?.some(isNew) && !used.every(isNew),
+  );
+}
+
+/** `{subjects, intents, tokens}` for a question. With no subjects, it is not understood. */
+export function understand(text, previousText, carNames) {
+  const question = read(text, carNames);
+  const { tokens } = question;
+  const intents = intentsOf(tokens);
+  const subjects = subjectsOf(question, intents);
+  if (!previousText) return { subjects, intents, tokens };
+
+  const previous = read(previousText, carNames);
+  const previousIntents = intentsOf(previous.tokens);
+  if (leansOnPrevious(question)) {
+    const earlier = subjectsOf(previous, previousIntents);
+    // After a fault that was not understood, "no issues found" would be false comfort.
+    const isLost =
+      earlier.length === 0 && namesCarThing(previous.tokens) && previous.tokens.some(isSubject);
+    if (earlier.length > 0 || isLost) return { subjects: earlier, intents, tokens };
+  } else if (subjects.every(isLoose)) {
+    const asksNothing = !Object.values(intents).includes(true);
+    const isSwitch =
+      asksNothing && subjects.length > 0 && /^\W*(and|(what|how) about)\b/i.test(text);
+    if (isSwitch) return { subjects, intents: previousIntents, tokens };
+    const mayAddDetail = asksNothing || intents.driving || subjects.length === 0;
+    const detailed = mayAddDetail ? withDetail(question, previous, intents) : [];
+    if (detailed.length > 0) return { subjects: detailed, intents, tokens };
+  }
+  return { subjects, intents, tokens };
+}
