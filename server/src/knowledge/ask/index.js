@@ -4,6 +4,7 @@ import { answerFact, answerHowTo, answerSymptom } from './answers/guidance.js';
 import { answerCodes, answerLikeCode, issueName } from './answers/issues.js';
 import { answerLight, answerLights, answerSomeLight } from './answers/lights.js';
 import { escaped, paragraphs } from './answers/markdown.js';
+import { answerFromOwnEntries } from './answers/ownEntries.js';
 import { answerPart } from './answers/parts.js';
 import { modelOf, nameOf, STOP, VERDICTS } from './answers/wording.js';
 import { mentions } from './language/reading.js';
@@ -60,14 +61,13 @@ export function answerQuestion(text, car) {
   const carNames = wordsOf([nickname, make, model].join(' '));
   const { subjects, intents, tokens } = understand(text, car.previousQuestion, carNames);
   const warning = standingWarning(car);
-  if (subjects.length === 0)
-    return paragraphs(unknown(namesCarThing(tokens) || intents.driving), warning);
-
   const reportsFault =
     mentions(tokens, 'broken', 'dead', 'leak', 'canDrive') && !mentions(tokens, 'signs');
-  const answer = paragraphs(
-    subjects.map((subject) => write(subject, car, { intents, reportsFault })),
-  );
+  const answer =
+    paragraphs(subjects.map((subject) => write(subject, car, { intents, reportsFault }))) ||
+    answerFromOwnEntries(car, { tokens, intents });
+
+  if (!answer) return paragraphs(unknown(namesCarThing(tokens) || intents.driving), warning);
   if (!warning || answer.startsWith(STOP)) return answer;
   return paragraphs(
     warning,

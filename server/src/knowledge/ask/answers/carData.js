@@ -16,6 +16,7 @@ import {
   firstFew,
   modelOf,
   nameOf,
+  OWNER_ONLY,
   recordLine,
   reminderLine,
   totalCost,
@@ -62,7 +63,7 @@ export function batteryNote(car) {
   if (!battery) return null;
   const { volts, at } = battery;
   return sentences(
-    `The battery read ${bold(formatVolts(volts))} ${age(at, car)}, ${BATTERY_BANDS[batteryBand(volts)]}`,
+    `The car’s 12-volt battery read ${bold(formatVolts(volts))} ${age(at, car)}, ${BATTERY_BANDS[batteryBand(volts)]}`,
     staleNote(at, car),
   );
 }
@@ -104,7 +105,8 @@ const battery = (car) =>
 
 const STATE_ORDER = ['overdue', 'due', 'upcoming'];
 
-function reminders(car) {
+export function reminders(car) {
+  if (car.isOwner === false) return OWNER_ONLY;
   if (car.reminders.length === 0)
     return `${nameOf(car)} has no reminders. Add them under Reminders, or ask me how often a service is needed.`;
   const soonest = [...car.reminders].sort(
@@ -117,6 +119,7 @@ function reminders(car) {
 }
 
 function registration(car, { intents }) {
+  if (car.isOwner === false) return OWNER_ONLY;
   const reminder = car.reminders.find(
     ({ type, title }) => type === 'registration' || /registration/i.test(title),
   );
@@ -128,9 +131,12 @@ function registration(car, { intents }) {
   );
 }
 
-const noRecords = (car) => `${nameOf(car)} has no maintenance records yet. Add them under Records.`;
+const noRecords = (car) =>
+  car.isOwner === false
+    ? OWNER_ONLY
+    : `${nameOf(car)} has no maintenance records yet. Add them under Records.`;
 
-function records(car) {
+export function records(car) {
   if (car.records.length === 0) return noRecords(car);
   return paragraphs(
     `The latest work on ${nameOf(car)}:`,
@@ -138,7 +144,7 @@ function records(car) {
   );
 }
 
-function spending(car) {
+export function spending(car) {
   if (car.records.length === 0) return noRecords(car);
   const sum = (list) =>
     formatDollars(list.reduce((cents, { cost }) => cents + Math.round((cost ?? 0) * 100), 0) / 100);

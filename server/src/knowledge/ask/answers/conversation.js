@@ -14,8 +14,9 @@ const EXAMPLES = bullets([
 const THANKS =
   /^(thanks?|thx|thanx|ty|cheers|appreciated?|great|perfect|awesome|cool|helpful|ok|okay)$/;
 const GREETING = /^(hi+|hello+|hey+|hiya|howdy|yo|greetings|morning|afternoon|evening)$/;
-const FAREWELL = /^(bye|goodbye)$/;
+const FAREWELL = /^(bye|goodbye|goodnight|night)$/;
 const PLEASANTRY = /^(good|there|lot|lots|bot|helps|helped|again|buddy|mate)$/;
+const ASKS_IF_OK = /\b(is (it|this|that|everything)|can i|should i|how much)\b|\b(ok|okay|good)\?/i;
 const ASKS_FOR_HELP =
   /^(help( me)?|what (else )?(can|do) (you|u|i) (do|ask|help|know)( \w+){0,3}|(who|what) are you|how does this work)$/;
 
@@ -31,8 +32,8 @@ export function smallTalk(text, car) {
   }
   const isPolite = (word) =>
     [THANKS, GREETING, FAREWELL, PLEASANTRY].some((pattern) => pattern.test(word));
-  const asks = /\b(is it|can i|should i|how much|everything)\b/i.test(text);
-  if (asks || !words.every((word) => FILLER.has(word) || isPolite(word))) return null;
+  if (ASKS_IF_OK.test(text) || !words.every((word) => FILLER.has(word) || isPolite(word)))
+    return null;
   if (said(GREETING)) return `Hello! What would you like to know about ${nameOf(car)}?`;
   if (said(FAREWELL)) return 'Goodbye, and drive safely.';
   return said(THANKS) ? 'You’re welcome. Ask me any time.' : null;
@@ -41,7 +42,8 @@ export function smallTalk(text, car) {
 export const unknown = (isAboutCar) =>
   paragraphs(
     "I don't know the answer to that.",
-    isAboutCar && 'If the car feels unsafe, pull over and call a shop or roadside assistance.',
+    isAboutCar &&
+      'Pull over and call for help if the brakes, steering or tires feel wrong, a red light shows, or there is smoke or a smell of fuel.',
     'You can ask me about:',
     EXAMPLES,
   );

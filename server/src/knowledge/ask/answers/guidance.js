@@ -10,7 +10,7 @@ export function answerSymptom(symptom, car, { intents }) {
   const { name, safeToDrive, advice, causes, repairs = [], shows } = symptom;
   return paragraphs(
     sentences(VERDICTS[safeToDrive], advice),
-    causes && [`${name} usually comes from:`, bullets(causes)],
+    causes && [`${name}. The usual causes:`, bullets(causes)],
     CAR_NOTES[shows]?.(car),
     intents.cost && repairCosts(repairs, car),
   );

@@ -4,7 +4,7 @@ import { bold, bullets, paragraphs, sentences } from './markdown.js';
 import { repairCosts } from './parts.js';
 import { STOP, VERDICTS } from './wording.js';
 
-const LIBRARY_HINT = 'Tell me its shape, or find it under Warning Lights.';
+const LIBRARY_HINT = 'Tell me its shape, or find it under Warning lights.';
 
 function codesBehind(car, wantsCost) {
   const issues = car.issues.filter(({ code }) => isTroubleCode(code));
@@ -33,16 +33,17 @@ export function answerLight({ id, name, color, meaning, safeToDrive, advice }, c
 }
 
 export function answerLights({ lights }) {
+  const stops = lights.filter(({ safeToDrive }) => safeToDrive === 'no');
   const line = ({ name, color, meaning, safeToDrive }) =>
     `${name} (${color}): ${meaning} ${VERDICTS[safeToDrive]}`;
   return paragraphs(
-    lights.every(({ safeToDrive }) => safeToDrive === 'no') && STOP,
-    lights.some(({ safeToDrive }) => safeToDrive === 'no') &&
-      lights.some(({ safeToDrive }) => safeToDrive !== 'no') &&
-      `${bold('Stop driving')} if the light is red.`,
+    stops.length > 0 &&
+      (stops.length === lights.length
+        ? STOP
+        : `${bold('Stop driving')} if the light is red or flashing.`),
     'It could be one of these:',
     bullets(lights.map(line)),
-    'Compare the pictures under Warning Lights.',
+    'Compare the pictures under Warning lights.',
   );
 }
 

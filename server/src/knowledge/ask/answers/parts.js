@@ -1,13 +1,14 @@
 import { partById } from '../content/parts/index.js';
 import { isAboutPart } from '../matching/topics.js';
 import { hasPowertrain } from '../powertrain.js';
-import { batteryNote } from './carData.js';
+import { batteryNote, records, reminders, spending } from './carData.js';
 import { bold, bullets, paragraphs, sentences } from './markdown.js';
 import {
   COST_NOTE,
   costInFull,
   distance,
   modelOf,
+  OWNER_ONLY,
   recordLine,
   reminderLine,
   STOP,
@@ -63,12 +64,8 @@ function interval(part, car) {
 
 const signsOf = ({ signs }) => signs && `Signs of trouble: ${signs}.`;
 
-const isAnyService = ({ id }) => id === 'service';
-
 function lastRecord(part, car) {
-  const record = car.records.find(
-    ({ service }) => isAnyService(part) || isAboutPart(service, part),
-  );
+  const record = car.records.find(({ service }) => isAboutPart(service, part));
   if (!record) return null;
   const since = record.odometer == null ? 0 : car.vehicle.odometer - record.odometer;
   return sentences(
@@ -78,7 +75,7 @@ function lastRecord(part, car) {
 }
 
 function nextReminder(part, car) {
-  const ownType = { service: 'service', inspection: 'emission' }[part.id];
+  const ownType = part.id === 'inspection' && 'emission';
   const reminder = car.reminders.find(
     ({ type, title }) => type === ownType || isAboutPart(title, part),
   );
@@ -86,6 +83,11 @@ function nextReminder(part, car) {
 }
 
 export function answerPart(part, car, { intents, reportsFault }) {
+  // "Service" is any work at all, so every record and reminder counts.
+  if (part.id === 'service' && intents.history) return intents.cost ? spending(car) : records(car);
+  if (part.id === 'service' && !intents.cost)
+    return paragraphs(reminders(car), interval(part, car));
+
   const cost = `${part.name}: about ${costInFull(car.estimate(part))} for your ${modelOf(car)}. ${COST_NOTE}`;
   const last = lastRecord(part, car);
   const next = nextReminder(part, car);
@@ -95,7 +97,10 @@ export function answerPart(part, car, { intents, reportsFault }) {
     `${STOP} If this part has failed, have the car towed.`;
 
   if (intents.history) {
-    const none = `I have no record of that for this car (${part.name}). Add it under Records.`;
+    const none =
+      car.isOwner === false
+        ? OWNER_ONLY
+        : `I have no record of that for this car (${part.name}). Add it under Records.`;
     return paragraphs(
       stop,
       last ?? none,
@@ -120,7 +125,7 @@ export function answerPart(part, car, { intents, reportsFault }) {
       `${bold(part.name)}.`,
       part.about,
       signsOf(part),
-      !stop && IF_FAULTY[part.safeIfFaulty],
+      !stop && (part.warning ?? IF_FAULTY[part.safeIfFaulty]),
     ),
     (part.miles || part.months) && `Typically due every ${intervalOf(part, car)}.`,
     part.id === 'battery' && batteryNote(car),

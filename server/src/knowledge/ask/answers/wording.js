@@ -36,16 +36,16 @@ export function costInFull(costs) {
   return bold(totalCost(costs)) + (partsCostHigh > 0 && laborCostHigh > 0 ? split : '');
 }
 
+export const OWNER_ONLY = 'Only the car’s owner can see its reminders and records.';
 export const COST_NOTE = 'Costs are typical ranges in US dollars, not a quote.';
 
 export function recordLine({ service, date, odometer, cost, shopName }, car) {
   const details = [
-    day(date),
     odometer != null && `at ${distance(odometer, car)}`,
     cost != null && formatDollars(cost),
     shopName && escaped(shopName),
   ];
-  return `${escaped(service)}: ${details.filter(Boolean).join(', ')}`;
+  return [`${escaped(service)} on ${day(date)}`, ...details.filter(Boolean)].join(', ');
 }
 
 function byDate(dueDate, car) {
@@ -64,6 +64,6 @@ export function reminderLine({ title, dueDate, dueOdometer, state }, car) {
     dueDate && byDate(dueDate, car),
     dueOdometer != null && byDistance(dueOdometer, car),
   ];
-  const due = state === 'overdue' ? `${bold('overdue')}, due` : 'due';
-  return `${escaped(title)}: ${due} ${limits.filter(Boolean).join(' or ')}`;
+  const due = state === 'overdue' ? `${bold('overdue')}. It was due` : 'due';
+  return `${escaped(title)} is ${due} ${limits.filter(Boolean).join(' or ')}`;
 }

@@ -3,12 +3,15 @@ export const carTopics = [
   {
     id: 'health',
     isBroad: true,
-    cues: `wrong|broken|code|canDrive|roadTrip, car|engine|everything|it fine, howIs car|engine|it,
-      fine whatIs|check, fix need|whatIs|should, car check, need attention, cost|howMuch fix, device say|find|found|result`,
+    cues: `wrong|broken|code|canDrive|roadTrip, car|engine|everything|it fine,
+      howIs car|engine|it, fine whatIs|check, fix need|whatIs|should, car check, need attention,
+      cost|howMuch fix, device say|find|found|result, cost|howMuch it|that|this,
+      roadTrip fine|prepare|canI, whatIs|about car about, whatIs code mean|car, fine report`,
   },
   {
     id: 'battery',
-    cues: `volts, battery volts, battery fine|howIs|level|low|weak|check|reading|charge|test -light -keyFob -howTo,
+    cues: `volts, battery volts,
+      battery fine|howIs|level|low|weak|check|reading|charge|test -light -keyFob -howTo,
       battery howMuch charge|left`,
   },
   {
@@ -36,7 +39,9 @@ export const carTopics = [
   {
     id: 'identity',
     isBroad: true,
-    cues: 'plate, vin, whatIs|which car is|have|this, whatIs|which year|model|engine, engine size',
+    cues: `plate, vin,
+      whatIs|which car is|have|this -code -wrong -broken -fine -due -reminder -record -service,
+      whatIs|which year|model|engine, engine size`,
   },
   { id: 'device', isBroad: true, cues: 'device, device past|latest|connected|paired|pair' },
 ];

@@ -1,12 +1,14 @@
 // General guidance written by a model. Figures that differ from car to car are never given.
 export const facts = [
   {
-    cues: 'oil which|howMuch -cost -light -oilChange -mean, oil which use|need|take, oilGrade, oil oilGrade, oil capacity, oil howMuch need|take|hold',
+    cues: `oil which|howMuch -cost -light -oilChange -mean, oil which use|need|take,
+      oilGrade, oil oilGrade, oil capacity, oil howMuch need|take|hold`,
     needs: 'engine',
     text: '**The oil grade and amount are in the owner’s manual**, and the grade is often on the oil filler cap. I don’t have them for this engine. Synthetic oil of the right grade is fine in almost any car, and can be mixed with conventional.',
   },
   {
-    cues: 'coolant|brakeFluid|transmissionFluid|powerSteeringFluid which|capacity, coolant|brakeFluid|transmissionFluid whatIs use|need|take',
+    cues: `coolant|brakeFluid|transmissionFluid|powerSteeringFluid which|capacity|mix,
+      coolant|brakeFluid|transmissionFluid whatIs use|need|take`,
     text: '**The right fluid is named in the owner’s manual**, and often on the reservoir’s cap. I don’t have it for this car. Types do not always mix, so match the specification and not the color.',
   },
   {
@@ -23,7 +25,8 @@ export const facts = [
     text: '**The size and type are in the owner’s manual**, or on the old part. I don’t have them for this car, but a parts store can look them up.',
   },
   {
-    cues: 'specification, towing capacity|howMuch|canI|weight -cost -truck, fuelTank|trunk size|capacity|hold|big, lugNut torque, sparkPlug gap, timingBelt chain',
+    cues: `specification, towing capacity|howMuch|canI|weight -cost -truck,
+      fuelTank|trunk size|capacity|hold|big, lugNut torque, sparkPlug gap, timingBelt chain`,
     text: 'I don’t know that for this car. Look in the owner’s manual, or ask a dealer with the VIN.',
   },
   {
@@ -53,5 +56,29 @@ export const facts = [
   {
     cues: 'mechanic find|near|recommend|book|good|where, appointment',
     text: 'Use **Find Shop** on an issue or a scan result to see shops nearby and ask for an appointment. Get a written estimate before any work starts.',
+  },
+  {
+    cues: 'drivetrain whatIs|mean|difference -light',
+    text: '**Front-wheel and rear-wheel drive** power one axle. **All-wheel drive** powers both by itself, and **four-wheel drive** is switched on for snow or rough ground. None of them helps the car stop.',
+  },
+  {
+    cues: 'winterTire, winterTire due|when|should|need',
+    text: '**Winter tires** are worth it where it often snows or stays below 45 °F (7 °C). Fit all four. All-season tires do for mild winters.',
+  },
+  {
+    cues: 'towTruck',
+    text: '**A short local tow** is typically $75–$150 in US dollars, and more by the mile. Check first whether your insurance includes roadside assistance.',
+  },
+  {
+    cues: 'spare where, spare tire where',
+    text: '**The spare and jack** are usually under the trunk floor, or under the rear of a truck or van. Many newer cars have a sealant kit instead.',
+  },
+  {
+    cues: 'emergency|emergencies kit|constant|carry|car -noStart',
+    text: '**Worth keeping in the car:** jumper cables, a tire gauge, a flashlight, a first aid kit, a warning triangle, water and a phone charger. In winter, add a blanket and a scraper.',
+  },
+  {
+    cues: 'rust car|under|door -brake -exhaust',
+    text: '**Surface rust** can be sanded and painted before it spreads. Have flaking rust underneath checked, since it weakens brake lines and the frame. Washing off road salt slows it.',
   },
 ];

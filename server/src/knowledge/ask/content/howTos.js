@@ -2,7 +2,8 @@
 export const howTos = [
   {
     name: 'To jump start a car',
-    cues: 'jumpStart, jumpStart battery|dead|howTo, jumpStart battery dead|flat, jumpStart howTo battery dead|flat',
+    cues: `jumpStart, jumpStart battery|dead|howTo, jumpStart battery dead|flat,
+      jumpStart howTo battery dead|flat`,
     steps: [
       'Park both cars close, in Park and switched off.',
       'Clamp the red cable to the flat battery’s positive (+) terminal, then to the good battery’s.',
@@ -14,7 +15,8 @@ export const howTos = [
   },
   {
     name: 'To check tire pressure',
-    cues: 'tire pressure, tire pressure check|howTo|which|when, tire air|inflate, tire air add|howMuch|check, psi, inflate',
+    cues: `tire pressure, tire pressure check|howTo|which|when, tire air|inflate,
+      tire air add|howMuch|check, psi, inflate`,
     steps: [
       'Find the right pressure on the sticker in the driver’s door jamb, or in the owner’s manual. The figure on the tire is only its maximum.',
       'With the tires cold, press a gauge onto each valve.',
@@ -24,7 +26,8 @@ export const howTos = [
   },
   {
     name: 'To check the oil',
-    cues: 'oil check|level|low -light -pressure, oil check|level howTo|when, dipstick, oil add, oil add howTo',
+    cues: `oil check|level|low -light -pressure, oil check|level howTo|when, dipstick,
+      oil add, oil add howTo`,
     needs: 'engine',
     steps: [
       'Park on level ground, switch off and wait five minutes.',
@@ -32,7 +35,7 @@ export const howTos = [
       'The oil should be between the two marks.',
       'If it is low, add a little at the filler cap and check again. The grade is on the cap or in the owner’s manual.',
     ],
-    note: 'Check once a month. Some cars show the level on the dashboard instead.',
+    note: 'Check once a month, and never drive with it below the low mark. Some cars show the level on the dashboard instead.',
   },
   {
     name: 'To change the oil',
@@ -49,7 +52,8 @@ export const howTos = [
   },
   {
     name: 'To change a flat tire',
-    cues: 'tire|flatTire replace howTo, flatTire howTo, tire flat replace howTo, spare howTo, flat replace -battery, jack howTo|where',
+    cues: `tire|flatTire replace howTo, flatTire howTo, tire flat replace howTo,
+      spare howTo, flat replace -battery, jack howTo|where`,
     part: 'tireRepair',
     steps: [
       'Park on firm, level ground well away from traffic, with the hazard lights and parking brake on.',
@@ -72,7 +76,8 @@ export const howTos = [
   },
   {
     name: 'To check and top up coolant',
-    cues: 'coolant check|add|level -light, coolant check|add|level howTo|where, water add radiator|coolant, water coolant instead|use',
+    cues: `coolant check|add|level -light, coolant check|add|level howTo|where,
+      water add radiator|coolant, water coolant instead|use`,
     steps: [
       'Wait until the engine is cold. Never open the cap while it is hot.',
       'The level in the clear reservoir should be between MIN and MAX.',
@@ -140,7 +145,8 @@ export const howTos = [
   },
   {
     name: 'To clean battery terminals',
-    cues: 'battery corrosion|clean, terminal corrosion|clean|white, battery terminal corrosion|clean|white',
+    cues: `battery corrosion|clean, terminal corrosion|clean|white,
+      battery terminal corrosion|clean|white`,
     steps: [
       'Switch off, and wear gloves and eye protection.',
       'Undo the negative cable, then the positive.',
@@ -150,7 +156,8 @@ export const howTos = [
   },
   {
     name: 'To charge or test the battery',
-    cues: 'battery charge|recharge|test|check howTo, battery charger, battery charge|recharge driving|howLong',
+    cues: `battery charge|recharge|test|check howTo, battery charger,
+      battery charge|recharge driving|howLong`,
     steps: [
       'Measure it after some hours at rest. About 12.6 V is full, and 12.2 V or less is low.',
       'Drive for half an hour or more, or leave it on a smart charger overnight.',
@@ -189,7 +196,8 @@ export const howTos = [
   },
   {
     name: 'To reset a service or tire reminder',
-    cues: 'reset oil|oilChange|service|tire|tpms, reset light oil|oilChange|service|tire|tpms, reset light tire pressure',
+    cues: `reset oil|oilChange|service|tire|tpms,
+      reset light oil|oilChange|service|tire|tpms, reset light tire pressure`,
     steps: [
       'Do the service, or set the tire pressures, first.',
       'Look for the reset in the dashboard’s settings menu. The owner’s manual has the steps for this car.',

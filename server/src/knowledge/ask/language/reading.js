@@ -6,6 +6,9 @@ import { stemOf, wordsOf } from './words.js';
 
 // Bounds the time that a page of nonsense can take.
 const MOST_RESPELLINGS = 10;
+// The printer in "my printer is smoking", but not the concert in "after the concert".
+const OWNER =
+  /(?<!\b(?:to|at|from|after|before|near|by|during|for|with) )\b(?:my|our|the|his|her|your) (\w+)/g;
 const DENIAL_GAP = new Set(['is', 'see', 'seeing', 'hear', 'be', 'visible', 'other', 'of', 'sign']);
 
 const PHRASES_BY_FIRST_STEM = groupBy(
@@ -66,7 +69,12 @@ export function readQuestion(text, carNames) {
       ? word
       : wordsOf(respell(word).join(' ')),
   );
-  return withoutDenials(toTokens(words)).map((token) =>
+  const owners = [...text.toLowerCase().matchAll(OWNER)].map(([, word]) => word);
+  const tokens = withoutDenials(toTokens(words)).map((token) => ({
+    ...token,
+    isOwner: owners.includes(token.word),
+  }));
+  return tokens.map((token) =>
     carNames.includes(token.word)
       ? {
           ...token,

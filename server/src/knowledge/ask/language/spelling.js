@@ -6,7 +6,13 @@ import { howTos } from '../content/howTos.js';
 import { parts } from '../content/parts/index.js';
 import { symptoms } from '../content/symptoms/index.js';
 import { CONCEPTS } from '../content/words/index.js';
-import { EVERYDAY, FILLER, OTHER_MACHINES, OTHER_SUBJECTS } from '../content/words/plainWords.js';
+import {
+  DESCRIBING,
+  EVERYDAY,
+  FILLER,
+  OTHER_MACHINES,
+  OTHER_SUBJECTS,
+} from '../content/words/plainWords.js';
 import { stemOf, wordsOf } from './words.js';
 
 const wordsIn = (content) => distinct(wordsOf(JSON.stringify(content).replaceAll('\\n', ' ')));
@@ -23,21 +29,28 @@ const KNOWN_STEMS = new Set(
     ...TARGETS,
     ...wordsIn([symptoms, howTos, facts, parts, WARNING_LIGHTS, listedGuidance()]),
     ...EVERYDAY,
+    ...DESCRIBING,
     ...OTHER_SUBJECTS,
     ...OTHER_MACHINES,
   ].map(stemOf),
 );
 
+function formsOf(word) {
+  if (word.length < 4 || word.endsWith('s')) return [];
+  const roots = [
+    word.replace(/e$/, ''),
+    ...(/[^aeiou][aeiou][bgmnp]$/.test(word) ? [word + word.at(-1)] : []),
+  ];
+  return [`${word}s`, ...roots.map((root) => `${root}ing`)];
+}
+
+// Each spelling that a typo may be near, and the listed word that it stands for.
+const SPELLINGS = new Map([
+  ...TARGETS.flatMap((word) => formsOf(word).map((form) => [form, word])),
+  ...TARGETS.map((word) => [word, word]),
+]);
 const dictionary = new MiniSearch({ fields: ['word'], idField: 'word' });
-dictionary.addAll(
-  distinct(
-    TARGETS.flatMap((word) =>
-      word.length > 3 && !word.endsWith('s')
-        ? [word, `${word}s`, `${word.replace(/e$/, '')}ing`]
-        : [word],
-    ),
-  ).map((word) => ({ word })),
-);
+dictionary.addAll([...SPELLINGS.keys()].map((word) => ({ word })));
 
 export const isKnownWord = (word) => /^\d/.test(word) || KNOWN_STEMS.has(stemOf(word));
 
@@ -66,9 +79,9 @@ function splitOf(word) {
 export function respell(word) {
   if (word.length < 3 || word.length > 20) return [word];
   const meant =
-    swapsOf(word).find((swap) => dictionary.has(swap)) ??
+    swapsOf(word).find((swap) => SPELLINGS.has(swap)) ??
     nearest(word, 1) ??
     splitOf(word) ??
-    (word.length >= 7 ? nearest(word, 2) : null);
-  return [meant ?? word].flat();
+    (word.length >= 8 ? nearest(word, 2) : null);
+  return [meant ?? word].flat().map((spelling) => SPELLINGS.get(spelling) ?? spelling);
 }

@@ -9,7 +9,7 @@ const SHORT_FORMS = /\b(what|when|how|where|that|there|who)s\b/g;
 export function wordsOf(text) {
   const plain = text
     .toLowerCase()
-    .replace(/['’`]/g, '')
+    .replace(/['’`]|(?<=\d),(?=\d)/g, '')
     .replace(/\ba[/.]c\b/g, 'ac')
     .replace(NEGATIVES, 'not')
     .replace(SHORT_FORMS, '$1 is')

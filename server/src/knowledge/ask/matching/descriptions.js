@@ -1,6 +1,7 @@
 import { isTroubleCode, listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
 import MiniSearch from 'minisearch';
 import { distinct } from '../../../collections.js';
+import { LIGHT_CUES } from '../content/lightCues.js';
 import { FILLER } from '../content/words/plainWords.js';
 import { mentions } from '../language/reading.js';
 import { stemOf, wordsOf } from '../language/words.js';
@@ -9,6 +10,7 @@ import { isSubject, namesCarThing } from './relevance.js';
 const MOST_TERMS = 12;
 // A light that scores this near to the best is offered too.
 const NEARLY_AS_GOOD = 0.8;
+const COMMON_LIGHT_BOOST = 1.25;
 const COLORS = {
   red: 'red',
   amber: 'amber',
@@ -29,7 +31,17 @@ function indexOf(documents) {
 }
 
 const codes = listedGuidance().filter(({ code }) => isTroubleCode(code));
-const codeIndex = indexOf(codes.map(({ title }) => title));
+// The titles spell out in plain words what mechanics shorten.
+const JARGON = {
+  evap: /vapor/i,
+  egr: /recirculation/i,
+  vvt: /valve timing/i,
+  ecu: /engine computer/i,
+  dpf: /particulate/i,
+};
+const withJargon = (title) =>
+  [title, ...Object.keys(JARGON).filter((term) => JARGON[term].test(title))].join(' ');
+const codeIndex = indexOf(codes.map(({ title }) => withJargon(title)));
 const lightIndex = indexOf(WARNING_LIGHTS.map(({ name, words }) => [name, ...words].join(' ')));
 
 const queryOf = (tokens) =>
@@ -46,12 +58,15 @@ export function lightsDescribed(tokens) {
   const describes = (token) =>
     isSubject(token) && !colorIn([token]) && !mentions([token], 'light', 'dashboard', 'flashing');
   const shape = tokens.filter(describes);
-  const hits = lightIndex
+  const found = lightIndex
     .search(queryOf(shape), {
-      boostDocument: (id) => (WARNING_LIGHTS[id].color === color ? 2 : 1),
+      boostDocument: (id) => (WARNING_LIGHTS[id].id in LIGHT_CUES ? COMMON_LIGHT_BOOST : 1),
     })
     // Half of what was said must be in the light's description.
     .filter(({ queryTerms }) => queryTerms.length * 2 >= shape.length);
+  const inColor = found.filter(({ id }) => WARNING_LIGHTS[id].color === color);
+  // A red light is never passed off as a milder one of the same shape.
+  const hits = inColor.length > 0 || color === 'red' ? inColor : found;
   return hits
     .filter(({ score }) => score >= hits[0].score * NEARLY_AS_GOOD)
     .slice(0, 3)

@@ -1,5 +1,10 @@
 import { asking, carThings, LIKELY_ABOUT_CARS } from '../content/words/index.js';
-import { OTHER_MACHINES, OTHER_SUBJECTS } from '../content/words/plainWords.js';
+import {
+  CIRCUMSTANCES,
+  DESCRIBING,
+  OTHER_MACHINES,
+  OTHER_SUBJECTS,
+} from '../content/words/plainWords.js';
 import { mentions } from '../language/reading.js';
 
 const SAYS_NOTHING_NEW = new Set([
@@ -24,10 +29,17 @@ export const namesCarThing = (tokens) =>
 
 export function isAboutSomethingElse(tokens) {
   if (mentions(tokens, 'car')) return false;
+  if (mentions(tokens, 'elsewhere')) return true;
+  // In "it smells like a wet dog" the dog is not the subject.
+  const simile = tokens.findIndex(({ word }, at) => at > 0 && word === 'like');
+  const stated = simile < 0 ? tokens : tokens.slice(0, simile);
   const names = (list) =>
-    tokens.some(({ word }) => list.has(word) || list.has(word.replace(/s$/, '')));
+    stated.some(({ word }) => list.has(word) || list.has(word.replace(/s$/, '')));
   return names(OTHER_MACHINES) || (names(OTHER_SUBJECTS) && !namesCarThing(tokens));
 }
+
+const describes = ({ word }) => DESCRIBING.has(word) || /(y|ish|ful|ous)$/.test(word);
+const isForeignThing = (token) => token.isForeign && !describes(token);
 
 function isOtherPart({ used }, tokens, intents) {
   const next = tokens[Math.max(...used) + 1];
@@ -38,29 +50,38 @@ function isOtherPart({ used }, tokens, intents) {
   );
 }
 
-/** Whether the words that a match leaves over still let it be believed. */
-export function isBelievable(match, tokens, intents) {
-  const { kind, entry, used } = match;
-  const leftOver = tokens.filter((token, at) => !used.includes(at) && isSubject(token));
-  if (entry.isBroad) return leftOver.every((token) => isCircumstance(token));
-  if (kind === 'part' && isOtherPart(match, tokens, intents)) return false;
-  if (namesCarThing(tokens)) return true;
+const leftOverBy = ({ used }, tokens) =>
+  tokens.filter((token, at) => !used.includes(at) && isSubject(token));
 
-  // Nothing says that this is about a car, so "my printer won't start" must not pass.
-  const hasOtherOwner = tokens.slice(0, Math.min(...used)).some(({ isForeign }) => isForeign);
-  const foreign = leftOver.filter(({ isForeign }) => isForeign).length;
-  if (hasOtherOwner || foreign >= used.length + 1) return false;
+/** With no word for a car in it, "my printer won't start" must not pass where "won't start" does. */
+function suggestsCar(match, tokens) {
+  const { used } = match;
+  const leftOver = leftOverBy(match, tokens);
+  const foreign = leftOver.filter(isForeignThing).length;
+  const first = Math.min(...used);
+  const hasOtherOwner = tokens.some(
+    (token, at) =>
+      isForeignThing(token) && at < first && (token.isOwner || at === 0 || at === first - 1),
+  );
+  // A danger gets more benefit of the doubt.
+  const allowed = used.length + (match.entry.safeToDrive === 'no' ? 2 : 0);
+  if (hasOtherOwner || foreign > allowed) return false;
   const isTelling =
     used.length > 1 || tokens[used[0]].concepts.some((concept) => LIKELY_ABOUT_CARS.has(concept));
-  return isTelling || leftOver.every(({ concepts }) => concepts.length > 0);
+  return isTelling || leftOver.every((token) => token.concepts.length > 0 || describes(token));
 }
 
-const CIRCUMSTANCES = new Set(
-  `work home school tomorrow tonight week weekend month year far trip long miles money time number
-  service maintenance record reminder code device highSpeed roadTrip mechanic odometer`.split(
-    /\s+/,
-  ),
-);
+/** The matches that can still be believed, given the words that they leave over. */
+export function believable(matches, tokens, intents) {
+  const fitting = matches.filter((match) => {
+    if (match.entry.isBroad) return leftOverBy(match, tokens).every(isCircumstance);
+    return match.kind !== 'part' || !isOtherPart(match, tokens, intents);
+  });
+  const isAboutCar =
+    namesCarThing(tokens) ||
+    fitting.some((match) => match.entry.isBroad || suggestsCar(match, tokens));
+  return isAboutCar ? fitting : [];
+}
 
 const isCircumstance = ({ word, named }) =>
   [word, ...named].some((name) => CIRCUMSTANCES.has(name));

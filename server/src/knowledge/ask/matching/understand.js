@@ -3,7 +3,7 @@ import { intentsOf } from '../language/intents.js';
 import { mentions, readQuestion } from '../language/reading.js';
 import { isExplainedAway } from './cues.js';
 import { codeDescribed, colorIn, lightsDescribed } from './descriptions.js';
-import { isAboutSomethingElse, isBelievable, isSubject, namesCarThing } from './relevance.js';
+import { believable, isAboutSomethingElse, isSubject, namesCarThing } from './relevance.js';
 import { matchTopics } from './topics.js';
 
 const POINTS_BACK = new Set(['it', 'that', 'this', 'them', 'those', 'they', 'one']);
@@ -12,22 +12,26 @@ const isDanger = ({ entry }) => entry.safeToDrive === 'no';
 const isLoose = ({ kind, entry }) =>
   ['part', 'someLight'].includes(kind) || entry.isVague || entry.isBroad;
 
+const SHAPE_WORDS = /^(exclamation|squiggl|wavy|triangle|picture|horseshoe)/;
+const LIT_WORDS = new Set(['on', 'came', 'warning', 'lit', 'mean', 'symbol', 'icon']);
+
 /** A light that no cue names: found by its shape, or else known only by its color. */
 function unnamedLight(tokens, best) {
-  const isUnexplained = (token, at) => token.concepts.includes('light') && !best?.used.includes(at);
-  const isShape =
-    tokens.some(({ word }) => word === 'exclamation') || mentions(tokens, 'dashboard');
-  if (!(tokens.some(isUnexplained) || isShape) || (best && !isLoose(best))) return undefined;
-  if (best && !tokens.some(isUnexplained) && best.kind !== 'car') return undefined;
+  if (best && !isLoose(best)) return undefined;
+  const saysLight =
+    mentions(tokens, 'light') || (!best && mentions(tokens, 'dashboard', 'flashing'));
+  if (!saysLight && !tokens.some(({ word }) => SHAPE_WORDS.test(word))) return undefined;
 
   const lights = lightsDescribed(tokens);
   if (lights.length === 1) return { kind: 'light', entry: lights[0] };
   if (lights.length > 1) return { kind: 'lights', entry: { lights } };
-  const isPlain =
-    namesCarThing(tokens) ||
-    tokens.every((token) => !isSubject(token) || token.concepts.length > 0 || colorIn([token]));
-  return isPlain && !best && tokens.some(isUnexplained)
-    ? { kind: 'someLight', entry: { color: colorIn(tokens) } }
+
+  const color = colorIn(tokens);
+  const isLit =
+    color || mentions(tokens, 'flashing') || tokens.some(({ word }) => LIT_WORDS.has(word));
+  const isOnCar = namesCarThing(tokens) || !tokens.some(({ isForeign }) => isForeign);
+  return mentions(tokens, 'light') && isLit && isOnCar && (!best || best.kind === 'car')
+    ? { kind: 'someLight', entry: { color } }
     : undefined;
 }
 
@@ -36,9 +40,8 @@ function subjectsOf({ tokens, codes }, intents) {
   const named = codes.length > 0 && { kind: 'codes', entry: { codes } };
   if (!named && isAboutSomethingElse(tokens)) return [];
 
-  const matches = matchTopics(tokens, intents).filter(
-    (match) => named || isBelievable(match, tokens, intents),
-  );
+  const fitting = matchTopics(tokens, intents);
+  const matches = named ? fitting : believable(fitting, tokens, intents);
   const [best] = matches;
   const danger = matches.find((match) => isDanger(match) && !isExplainedAway(match, matches));
   if (named) return danger ? [danger, named] : [named];

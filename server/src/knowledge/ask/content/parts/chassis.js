@@ -2,6 +2,7 @@ export default [
   {
     id: 'brakePads',
     name: 'Brake pads, one axle',
+    warning: 'If the pedal is soft, the brakes grind or the car is slow to stop, do not drive it.',
     cues: 'brake',
     about: 'The pads press on the rotors to stop the car, and wear as they do.',
     signs: 'squealing, grinding or longer stops',

@@ -4,7 +4,8 @@ export default [
     name: 'Oil change',
     cues: 'oilChange, oil, oilFilter',
     needs: 'engine',
-    about: 'Fresh oil and a new filter protect the engine from wear.',
+    about:
+      'Fresh oil and a new filter protect the engine from wear. A few hundred miles late does little harm if the level is right.',
     miles: [5000, 10000],
     months: [6, 12],
     intervalNote:
@@ -16,7 +17,7 @@ export default [
   {
     id: 'service',
     name: 'Routine service',
-    cues: 'service',
+    cues: 'service, milestone',
     about: 'A routine service covers the fluids, filters, brakes and tires.',
     miles: [5000, 10000],
     months: [6, 12],
@@ -35,6 +36,7 @@ export default [
   {
     id: 'tires',
     name: 'Set of four tires',
+    warning: 'Do not drive on a tire that is flat, bulging or cut.',
     cues: 'tire',
     about: 'One tire costs about a quarter of a set.',
     signs: 'tread down to the wear bars, cracks or bulges',

@@ -1,8 +1,10 @@
 export default [
   {
     name: 'Brakes that feel soft or weak',
-    cues: `brake|pedal soft|floor -gasPedal -clutch -floorMat -shake, noBrakes, brake lost|weak -light -power -shake,
-      brake notWorking -light -abs -parkingBrake, brake|pedal stiff -steering -clutch -gasPedal -shift -tire -key -suddenStop`,
+    cues: `brake|pedal soft|floor -gasPedal -clutch -floorMat, noBrakes,
+      brake lost|weak -light -power -shake, brake notWorking -light,
+      brake|pedal stiff -steering -clutch -gasPedal -shift -tire -key -suddenStop,
+      brake nothingHappens -start -noStart -key, pedal low|lost -gasPedal -clutch`,
     safeToDrive: 'no',
     advice:
       'Brakes that feel soft, sink or barely work can fail altogether. If you are moving, shift down, pump the pedal and ease on the parking brake. Have the car towed.',
@@ -11,7 +13,8 @@ export default [
   },
   {
     name: 'A brake fluid leak',
-    cues: 'brakeFluid|brakeLine leak|empty|lost, brake leak, leak tire clear|yellow|brown|oil',
+    cues: `brakeFluid|brakeLine leak|empty|lost, brake leak,
+      leak tire clear|yellow|brown|oil, fluid leak tire|pedal, brakeFluid under -hood`,
     safeToDrive: 'no',
     advice: 'Without their fluid the brakes can fail with no warning. Have the car towed.',
     causes: ['A rusted brake line or split hose', 'A leaking caliper or master cylinder'],
@@ -19,7 +22,7 @@ export default [
   },
   {
     name: 'Grinding brakes',
-    cues: 'brake|stopping grind -shift -clutch, brake metalOnMetal',
+    cues: 'brake|stopping grind -shift -clutch, brake metalOnMetal, grind tire',
     safeToDrive: 'no',
     advice:
       'Grinding usually means the brake pads are worn down to the metal, so the car stops badly. Have the brakes checked before it is driven again. A brief scrape after a wet night is only surface rust.',
@@ -41,7 +44,8 @@ export default [
   },
   {
     name: 'Shaking when you brake',
-    cues: 'brake|stopping shake -idle, brake|stopping shake steering|pedal|highSpeed, rotor warped',
+    cues: `brake|stopping shake -idle, brake|stopping shake steering|pedal|highSpeed,
+      rotor warped, brake shake pedal`,
     safeToDrive: 'caution',
     advice: 'Leave more room to stop, and have the brakes checked this week.',
     causes: [
@@ -53,7 +57,9 @@ export default [
   },
   {
     name: 'A dragging brake',
-    cues: 'brake|caliper stuck|drag -light -shift, brake|stopping pull, brake|tire hot -pressure -weather, brake smell',
+    cues: `brake|caliper stuck|drag -light -shift, brake|stopping pull,
+      brake|tire hot -pressure -weather, brake smell, brake|stopping pull|veer side,
+      parkingBrake driving -light -howTo -canDrive`,
     safeToDrive: 'caution',
     advice:
       'Check that the parking brake is off, and have the brakes looked at today. If a wheel smokes or smells hot, pull over and let it cool.',
@@ -70,8 +76,9 @@ export default [
   },
   {
     name: 'Heavy or failing steering',
-    cues: `steering stiff|lost|notWorking|heavy -light -heated -button -powerSteeringFluid -tire, noSteering,
-      steering stuck driving, tire stiff turning`,
+    cues: `steering stiff|lost|notWorking|heavy -light -heated -button -powerSteeringFluid -tire,
+      noSteering, steering stuck driving, tire stiff turning,
+      steering stuck|lock driving|highSpeed|turning -key, steering not turning -key -park`,
     safeToDrive: 'no',
     advice:
       'You may not be able to steer clear of trouble. Hold the wheel firmly, slow down and pull over. Have the car towed unless the cause is simply a soft tire.',
@@ -92,7 +99,8 @@ export default [
   },
   {
     name: 'A loose or wobbling wheel',
-    cues: 'tire|lugNut loose -steering -pressure -torque, lugNut missing|snapped, tire wobble -steering, tire fallOff',
+    cues: `tire|lugNut loose -steering -pressure -torque, lugNut missing|snapped,
+      tire wobble -steering, tire fallOff`,
     safeToDrive: 'no',
     advice: 'The wheel could come off. Check that every lug nut is there and tight, or call a tow.',
     causes: ['Loose lug nuts', 'A failed wheel bearing', 'A bent wheel or a tire coming apart'],
@@ -109,7 +117,8 @@ export default [
   },
   {
     name: 'Vibration on the road',
-    cues: 'shake, shake highSpeed, shake steering|tire|driving, shake steering highSpeed, shake accelerate',
+    cues: `shake, shake highSpeed, shake steering|tire|driving, shake steering highSpeed,
+      shake accelerate`,
     safeToDrive: 'caution',
     advice:
       'Look for a bulging tire or loose lug nuts, keep your speed down, and have it checked this week. Pull over if it is sudden or violent.',
@@ -160,7 +169,7 @@ export default [
   },
   {
     name: 'Humming that rises with speed',
-    cues: 'hum, hum|whine|grind|noise highSpeed|tire|wheelBearing, hum|grind driving',
+    cues: 'hum, hum|grind|noise highSpeed|tire|wheelBearing, hum|grind driving',
     safeToDrive: 'caution',
     advice: 'Have it checked this week. Pull over if it turns to loud grinding or a wheel wobbles.',
     causes: [
@@ -172,7 +181,8 @@ export default [
   },
   {
     name: 'A flat or damaged tire',
-    cues: 'flatTire, tire flat|bulge|blown|cords|gash -battery -heater -ac',
+    cues: `flatTire, tire flat|bulge|blown|cords|gash -battery -heater -ac,
+      tire wiring -light, pop|bang pull clunk|shake|stiff, tire tread fallOff`,
     safeToDrive: 'no',
     advice:
       'A flat, bulging or cut tire can come apart. Hold the wheel straight, slow gently and pull well off the road. Fit the spare or call roadside assistance.',
@@ -184,7 +194,8 @@ export default [
   },
   {
     name: 'A tire that loses air',
-    cues: 'tire nail, tire leak|lost|low|soft -light -tread -oil -coolant -steering -brake, tire lost|low pressure|air -light, slowPuncture',
+    cues: `tire nail, tire leak|lost|low|soft -light -tread -oil -coolant -steering -brake,
+      tire lost|low pressure|air -light, slowPuncture, tire flat constant|slowly|overnight`,
     safeToDrive: 'caution',
     advice:
       'Leave any nail in, inflate to the pressure on the sticker in the driver’s door jamb, and go to a tire shop today. If it looks flat, fit the spare.',
@@ -212,5 +223,31 @@ export default [
       'Look at the tire and wheel, and under the car for leaks. With a bulge, a cut or a leak, call a tow. If it pulls or shakes, have it checked this week.',
     causes: ['A damaged tire or bent wheel', 'Wheels knocked out of alignment'],
     repairs: ['alignment', 'tires'],
+  },
+  {
+    name: 'Brake trouble',
+    cues: `brake broken|wrong|not|odd|weird|strange|funny|different -light -signs -cost -howMuch,
+      brake slip|slow|struggle|hesitate|scary|delay -light -shift -transmission,
+      brake red -fluid -leak`,
+    isVague: true,
+    safeToDrive: 'no',
+    advice:
+      'Park and press the brake pedal. If it is soft or low, or the car has been slow to stop, have it towed. Only if it is firm and the car stops as usual, go gently to a shop today.',
+    causes: [
+      'Worn pads or rotors',
+      'A brake fluid leak, or air in the lines',
+      'A sticking caliper',
+    ],
+    repairs: ['brakePads', 'rotors'],
+  },
+  {
+    name: 'Steering trouble',
+    cues: `steering broken|wrong|not|odd|weird|strange|funny|different|hesitate -light -signs -cost -howMuch`,
+    isVague: true,
+    safeToDrive: 'no',
+    advice:
+      'Pull over and look for a soft tire. If the steering is heavy, loose or jerky, have the car towed.',
+    causes: ['A soft tire', 'A power steering fault', 'A worn steering or suspension joint'],
+    repairs: ['diagnosis', 'tieRod'],
   },
 ];

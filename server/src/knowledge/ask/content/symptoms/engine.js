@@ -1,7 +1,9 @@
 export default [
   {
     name: 'A car that will not start',
-    cues: 'noStart, noStart click, click start|key -turning, click key turning, noStart battery|light|cold|morning, key nothingHappens, start nothingHappens',
+    cues: `noStart, noStart click, click start|key -turning, click key turning,
+      noStart battery|light|cold|morning, key nothingHappens, start nothingHappens,
+      starter click|noise|grind, grind start|key`,
     advice:
       'Try a jump start, with the car in Park and your foot on the brake. If that works, have the battery tested.',
     causes: [
@@ -42,7 +44,8 @@ export default [
   },
   {
     name: 'A battery that goes flat',
-    cues: 'battery dead|flat|drain|lost -keyFob -light, battery dead|flat|drain constant|overnight, battery not charge|hold -light, leftLightsOn',
+    cues: `battery dead|flat|drain|lost -keyFob -light,
+      battery dead|flat|drain constant|overnight, battery not charge|hold -light, leftLightsOn`,
     advice:
       'Jump start it and drive for half an hour, or use a charger. If it goes flat again, have the battery and alternator tested.',
     causes: [
@@ -64,7 +67,8 @@ export default [
   },
   {
     name: 'Stalling on the move',
-    cues: 'stall driving|highSpeed, car|engine|it dead driving|highSpeed -battery -light',
+    cues: `stall driving|highSpeed, car|engine|it dead driving|highSpeed -battery -light,
+      lostAllPower, power lost highSpeed|driving suddenly|sudden`,
     safeToDrive: 'no',
     advice:
       'When the engine stalls, the steering and brakes turn heavy. Put the hazard lights on, coast off the road, and have it checked before you drive again.',
@@ -73,7 +77,8 @@ export default [
   },
   {
     name: 'Stalling',
-    cues: 'stall, stall idle|stopping|start|cold, car|engine|it dead -battery -light, car|engine|it|start dead idle|stopping|constant|then -battery',
+    cues: `stall, stall idle|stopping|start|cold, car|engine|it dead -battery -light,
+      car|engine|it|start dead idle|stopping|constant|then -battery`,
     safeToDrive: 'caution',
     advice:
       'Have it checked in a day or two, and keep off fast roads. If it stalls while moving, pull over and call a tow.',
@@ -86,7 +91,8 @@ export default [
   },
   {
     name: 'Rough running',
-    cues: 'misfire -flashing, idle rough|shake|uneven|high|low|surge|bouncy|hesitate, engine rough|shake, runRough, rpm surge|bouncy|uneven',
+    cues: `misfire -flashing, idle rough|shake|uneven|high|low|surge|bouncy|hesitate,
+      engine rough|shake, runRough, rpm surge|bouncy|uneven`,
     safeToDrive: 'caution',
     needs: 'engine',
     advice:
@@ -100,7 +106,9 @@ export default [
   },
   {
     name: 'Hesitation or loss of power',
-    cues: 'hesitate, hesitate|surge accelerate, power lost|low|weak|not -steering -window -brake -noStart -light, accelerate slow|not|weak|struggle, limpMode, struggle hill',
+    cues: `hesitate, hesitate|surge accelerate,
+      power lost|low|weak|not -steering -window -brake -noStart -light,
+      accelerate slow|not|weak|struggle, limpMode, struggle hill`,
     safeToDrive: 'caution',
     advice:
       'Avoid overtaking, and have the codes read within days. Pull over if it cannot keep up with traffic or a light flashes.',
@@ -123,7 +131,9 @@ export default [
   },
   {
     name: 'Engine knock',
-    cues: 'knock engine|hood|idle|rpm -sensor, knock -bump -suspension -turning -steering -tire -sensor -brake -door -dashboard -trunk -hit, engine bang|seized',
+    cues: `knock engine|hood|idle|rpm -sensor,
+      knock -bump -suspension -turning -steering -tire -sensor -brake -door -dashboard -trunk -hit,
+      engine bang|seized, engine clunk|grind loud`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:
@@ -136,7 +146,8 @@ export default [
   },
   {
     name: 'Engine ticking',
-    cues: 'tick, tick|click|rattle engine|idle|hood -noStart, rattle start, ping accelerate|engine|hill',
+    cues: `tick, tick|click|rattle engine|idle|hood -noStart, rattle start,
+      ping accelerate|engine|hill`,
     safeToDrive: 'caution',
     needs: 'engine',
     advice:
@@ -150,7 +161,8 @@ export default [
   },
   {
     name: 'Squealing under the hood',
-    cues: 'squeal, squeal engine|hood|start|accelerate|cold|morning|ac|belt, belt noise|slip, whine engine|accelerate|hood',
+    cues: `squeal, squeal engine|hood|start|accelerate|cold|morning|ac|belt,
+      belt noise|slip, whine engine|accelerate|hood`,
     safeToDrive: 'caution',
     needs: 'engine',
     advice: 'Have the belt checked this week. Pull over if the battery light comes on.',
@@ -184,7 +196,8 @@ export default [
   },
   {
     name: 'A loud or rattling exhaust',
-    cues: 'exhaust loud|noise|leak|hole|drag|loose|hang -water, rattle under|exhaust, car|engine loud -knock, backfire',
+    cues: `exhaust loud|noise|leak|hole|drag|loose|hang -water, rattle under|exhaust,
+      car|engine loud -knock, backfire, drag under`,
     safeToDrive: 'caution',
     needs: 'engine',
     advice:
@@ -213,8 +226,9 @@ export default [
   },
   {
     name: 'Slipping or rough gear changes',
-    cues: `transmission|shift slip|hesitate|rough|stiff|noise|shake|slow|surge|not -park -light -temperature, transmission|shift clunk|grind|whine,
-      rpm high not, rpm not accelerate|move|speed, gearStuck`,
+    cues: `transmission|shift slip|hesitate|rough|stiff|noise|shake|slow|surge|not -light -temperature,
+      transmission|shift clunk|grind|whine, rpm high not, rpm not accelerate|move|speed,
+      gearStuck, rpm rising|high not, rpm rising|high not accelerate|move`,
     safeToDrive: 'caution',
     advice:
       'Drive gently, and have the transmission and its fluid checked within days. Call a tow if it loses drive or smells burnt.',
@@ -227,7 +241,8 @@ export default [
   },
   {
     name: 'A shifter stuck in Park',
-    cues: 'park stuck -parkingBrake -key, shift park not|stuck, outOfPark',
+    cues: `park stuck -parkingBrake -key, shift park not|stuck, outOfPark,
+      outOfPark shift not|stuck`,
     advice:
       'Press the brake firmly and see whether the brake lights come on. The owner’s manual shows the shift lock release.',
     causes: ['A failed brake light switch or fuse', 'A flat battery', 'Parking on a steep slope'],
@@ -242,7 +257,8 @@ export default [
   },
   {
     name: 'Poor fuel economy',
-    cues: 'economy, fuel consume|waste|save -smell, fuel burning fast|lot|more, mileage bad|poor|worse|better|improve|lost|low',
+    cues: `economy, fuel consume|waste|save -smell, fuel burning fast|lot|more,
+      mileage bad|poor|worse|better|improve|lost|low`,
     safeToDrive: 'yes',
     needs: 'engine',
     advice:
@@ -257,7 +273,9 @@ export default [
   },
   {
     name: 'The wrong fuel or fluid',
-    cues: 'wrongFuel, diesel gasoline add|mistake, diesel add mistake, diesel add fuelTank|car|instead -def -canI, mistake add coolant|washerFluid|water|oil|fuel -lot',
+    cues: `wrongFuel, diesel gasoline add|mistake, diesel add mistake,
+      diesel add fuelTank|car|instead -def -canI,
+      mistake add coolant|washerFluid|water|oil|fuel -lot`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:
@@ -287,8 +305,21 @@ export default [
   },
   {
     name: 'A hood that will not latch',
-    cues: 'hood not latch|close|shut, hood loose|flew',
+    cues: `hood not latch|close|shut, hood loose|flew,
+      hood open|pop|up driving|highSpeed -howTo -light`,
     safeToDrive: 'no',
     advice: 'It can fly up and block your view. Free and oil the latch, and test it before you go.',
+  },
+  {
+    name: 'A car that runs but will not move',
+    cues: `noMove -noStart -window -wiper -gauge -key -steering -seat`,
+    advice:
+      'Check that the parking brake is off and the car is in gear. Do not rev it. If it still will not move, call a tow.',
+    causes: [
+      'Low transmission fluid, or a failed transmission or clutch',
+      'A broken axle or shift cable',
+      'A seized brake',
+    ],
+    repairs: ['diagnosis', 'transmission'],
   },
 ];

@@ -8,8 +8,11 @@ export default [
   },
   {
     name: 'Overheating',
-    cues: `overheat, temperature high|red|hot|rising|max -ac -heater -weather -transmission -light, engine hot -ac -heater -noStart -check -open -add,
-      coolant|radiator boil, gauge red|hot -fuel`,
+    cues: `overheat,
+      temperature high|red|hot|rising|max -ac -heater -weather -transmission -light,
+      engine hot -ac -heater -noStart -check -open -add, coolant|radiator boil,
+      gauge red|hot -fuel, temperature gauge rising|high|red|hot,
+      gauge rising|high -fuel -rpm -speedometer -pressure, coolant|radiator smoke`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:
@@ -19,7 +22,9 @@ export default [
   },
   {
     name: 'Smoke or steam from the car',
-    cues: 'smoke -exhaust -cigarette -blue -black -test, smoke hood|engine|dashboard|tire|brake|vent|cabin -exhaust -cigarette, smoke hood|dashboard',
+    cues: `smoke -exhaust -cigarette -blue -black -test,
+      smoke hood|engine|dashboard|tire|brake|vent|cabin -exhaust -cigarette,
+      smoke hood|dashboard`,
     safeToDrive: 'no',
     advice:
       'Pull over, switch off and get everyone out. If you see flames or thick smoke, keep away and call 911. Otherwise let it cool, leave the radiator cap shut, and call a tow.',
@@ -32,7 +37,8 @@ export default [
   },
   {
     name: 'Thick white exhaust smoke',
-    cues: 'smoke white exhaust thick|sweet|constant, oil milky, coolant milky, headGasket blown|leak -cost -howMuch -signs',
+    cues: `smoke white exhaust thick|sweet|constant, oil milky, coolant milky,
+      headGasket blown|leak -cost -howMuch -signs`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:
@@ -56,7 +62,8 @@ export default [
   },
   {
     name: 'Burning oil',
-    cues: 'smoke blue, smoke blue exhaust, oil burning|consume|lost -smell -pressure -light, oil constant add|low -light',
+    cues: `smoke blue, smoke blue exhaust, oil burning|consume|lost -smell -pressure -light,
+      oil constant add|low -light, oil add every|week|weekly -howTo`,
     safeToDrive: 'caution',
     needs: 'engine',
     advice:
@@ -79,7 +86,8 @@ export default [
   },
   {
     name: 'A fuel smell or leak',
-    cues: 'fuel|fuelTank|fuelLine smell|leak|fumes -gasCap -evap',
+    cues: `fuel|fuelTank|fuelLine smell|leak|fumes -gasCap -evap,
+      fuel under -hood -light -pressure`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:
@@ -170,7 +178,7 @@ export default [
   },
   {
     name: 'An oil leak',
-    cues: 'leak oil, leak brown|black',
+    cues: 'leak oil, leak brown|black, oil under -hood',
     safeToDrive: 'caution',
     needs: 'engine',
     advice:
@@ -180,7 +188,9 @@ export default [
   },
   {
     name: 'A heavy leak',
-    cues: 'oil|coolant|fluid pouring -add -howTo -smoke, oil|coolant|radiator|dipstick empty -light -washerFluid, noOil',
+    cues: `oil|coolant|fluid pouring -add -howTo -smoke,
+      oil|coolant|radiator|dipstick empty -light -washerFluid, noOil,
+      oil|coolant pouring under|leak`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:
@@ -190,7 +200,8 @@ export default [
   },
   {
     name: 'A coolant leak',
-    cues: 'leak coolant|radiator|waterPump|hose, leak green|orange|pink|sweet, coolant lost|low|consume -light',
+    cues: `leak coolant|radiator|waterPump|hose, leak green|orange|pink|sweet,
+      coolant lost|low|consume -light, coolant under`,
     safeToDrive: 'caution',
     advice:
       'Green, orange or pink fluid is coolant. Top it up only when the engine is cold, and have the leak found in a day or two. Pull over if the temperature climbs: the engine could overheat.',

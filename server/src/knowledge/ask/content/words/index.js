@@ -36,7 +36,7 @@ export const DENIABLE = new Set(
 
 /** Said with nothing else to go on, these are taken to be about the car. */
 export const LIKELY_ABOUT_CARS = new Set(
-  'overheat noStart hardStart stall breakdown veer idle runRough noOil crash registration battery oil ac'.split(
+  'overheat noStart hardStart stall breakdown veer idle runRough noOil crash registration battery oil ac flood noMove lostAllPower alignment starter shocks milestone spare'.split(
     ' ',
   ),
 );

@@ -18,6 +18,18 @@ export const FILLER =
   hi hello hey thanks thank ok okay um well oh wondering question quick expect take takes mine else
   happen happens happening happened exactly possible able rough summary overall found detected front rear back`);
 
+/** These say how, when or how much, and name nothing. */
+export const DESCRIBING =
+  setOf(`weird strange odd awful terrible horrible strong slight small big huge
+  large bad faint constant sudden sometimes often yesterday tonight night day days week weeks month
+  started starts noticed notice saw seen heard found thing kind metallic deep sharp random`);
+
+/** These may stand beside a broad question, as in "is it safe to drive to work tomorrow". */
+export const CIRCUMSTANCES =
+  setOf(`work home school tomorrow tonight week weekend month year far trip
+  long miles money time number service record reminder code device highSpeed roadTrip mechanic odometer
+  running run doing stored showing shows aware moment important engine start side saved logged`);
+
 /** Ordinary words in a story about a car, which are never taken for a typo or another subject. */
 export const EVERYDAY =
   setOf(`wife husband son daughter mom dad mum kid kids teen friend neighbor guy
@@ -45,6 +57,15 @@ export const EVERYDAY =
   water later matter better letter batter butter bitter starter charter coast most post host cast case
   prize pride prime rice nice close clothes clean class glass grass gear dear fear bear wear tear beer
   bell best belt built bulk pull full fool tool cool coal goal soil boil foil coin join point paint
+  drove mountain mountains bridge tunnel gravel dirt mud sand beach parking drive thru wash washed carwash
+  getting gotten literally honestly anyway anymore somewhere anywhere nowhere somehow whatever everytime
+  higher bigger smaller longer shorter further farther closer quieter slower colder warmer older newer
+  walk walked call called ask asked talk mention mentioned suggested recommend decided figure guess wonder
+  believe remember forgot forget happy afraid worried urgent grandma grandpa sister brother cousin uncle
+  monday tuesday wednesday thursday friday saturday sunday afternoon noon college office church airport
+  paint painted repaint dent scratch bumper mirror fender wrap tint detail insurance license lease loan
+  sold trade value brand cheapest fastest safest stream steak stamp stale stable leaf leaves lake
+  prevent avoid protect ensure cause causes handle deal manage maintain extend improve
   round sound pound found count court could world would order older power lower tower flower player`);
 
 /** Owners of trouble that is not a car's. */
@@ -60,7 +81,7 @@ export const OTHER_SUBJECTS =
   breath doctor fever flu virus disease medicine blood heart diet workout cigarettes weed
   stock stocks bitcoin crypto invest taxes mortgage rent salary bank passport visa flight hotel
   movie song music poem joke story essay homework game football soccer basketball president election
-  girlfriend boyfriend wedding birthday forecast planet earth painting guitar piano netflix library`);
+  girlfriend boyfriend wedding birthday forecast planet earth painting guitar piano netflix library drill toothbrush toy shirt clothes jeans laundry dentist plants garden flashlight drone vape candle`);
 
 /** These have engines or tires too, but the guidance is not for them. */
 export const OTHER_MACHINES = setOf(`motorcycle motorbike bike bicycle scooter moped mower lawnmower
@@ -69,4 +90,4 @@ export const OTHER_MACHINES = setOf(`motorcycle motorbike bike bicycle scooter m
 /** The stemmer would make these the same as a car word. */
 export const UNSTEMMED = setOf(`tired tiring alternative alternatives alternate engineer engineers
   engineering exhausted exhausting shocked shocking news evening stopping stopped balancing rotation
-  heated heating pouring seized signs pads tags tabs tracking storing pinking turned recorder`);
+  heated heating pouring seized signs tags tabs tracking storing pinking turned recorder`);
