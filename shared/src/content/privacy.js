@@ -16,6 +16,22 @@ export const privacySections = [
     body: "A car is private until its owner shares it with a group. Then that group sees its health, odometer and readings, which show when it ran. A shared car reports these through any member's phone, also while that member's location is paused.",
   },
   {
+    title: 'Reminders, records and Ask',
+    body: 'They are yours alone, also for a shared car. Your own server answers your questions, and nothing goes to an outside service.',
+  },
+  {
+    title: 'Shops',
+    body: 'Your position sorts the list of shops, and is not kept. A shop that you book is e-mailed your name and address, the kind of car, the faults you picked and your note.',
+  },
+  {
+    title: 'SOS',
+    body: 'It gives your position to your groups and your emergency contacts, even while sharing is paused. Its message has a link to openstreetmap.org, which learns the place only if someone opens it.',
+  },
+  {
+    title: 'Deleting your account',
+    body: 'That removes all of the above from the server at once, and from your phone. Mail that was already sent, and any backup that the operator made, are out of its reach.',
+  },
+  {
     title: 'Maps',
     body: "On a phone, the map is drawn by Apple or Google, who learn which area you look at. In a browser it comes from the tile server that your server's operator chose, if any.",
   },

@@ -1,12 +1,6 @@
 import * as z from 'zod';
-import { id, requiredText, timeZone } from './fields.js';
 import { LIMITS } from '../rules/limits.js';
-
-const email = z
-  .string('Enter your e-mail address.')
-  .overwrite((value) => value.replace(/\s/g, '').toLowerCase())
-  .max(254, 'That address is too long.')
-  .pipe(z.email('Enter an e-mail address like name@example.com.'));
+import { email, id, requiredText, timeZone } from './fields.js';
 
 export const codeRequestSchema = z.object({ email });
 

@@ -2,14 +2,11 @@ import * as z from 'zod';
 import { isTroubleCode } from '../rules/health/findings.js';
 import { LIMITS } from '../rules/limits.js';
 import { tidyVin, vinProblem } from '../rules/vin.js';
-import { instant, numberOrDigits } from './fields.js';
+import { instant, lenient, numberOrDigits } from './fields.js';
 
 const MONITOR_NAME = /^[a-z][a-z0-9_]{0,31}$/i;
 const MONITOR_RESULTS = ['ready', 'incomplete', 'fail'];
 const MOST_MONITORS = 20;
-
-// One odd field must not cost the rest of the record, so it counts as not read.
-const lenient = (schema) => schema.optional().catch(undefined);
 
 const number = (least, most) => numberOrDigits.pipe(z.number().min(least).max(most));
 

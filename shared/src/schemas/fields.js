@@ -1,5 +1,8 @@
 import * as z from 'zod';
 import { isRealPlace } from '../rules/geo.js';
+import { LIMITS } from '../rules/limits.js';
+import { readDecimal, readWholeNumber } from '../rules/typedNumber.js';
+import { toKm } from '../rules/units.js';
 
 export const text = (label, max) =>
   z
@@ -62,3 +65,33 @@ export const numberOrDigits = z.union(
   [z.number(), z.string().trim().min(1).pipe(z.coerce.number())],
   'needs a number',
 );
+
+export const email = z
+  .string('Enter your e-mail address.')
+  .overwrite((value) => value.replace(/\s/g, '').toLowerCase())
+  .max(254, 'That address is too long.')
+  .pipe(z.email('Enter an e-mail address like name@example.com.'));
+
+export const odometer = z
+  .number('Enter the odometer as a whole number, like 81,234.')
+  .min(0, 'An odometer cannot be negative.')
+  .max(LIMITS.odometerKm, 'That is more than an odometer can show.');
+
+/** A whole distance typed in the user's units, as km. Blank is null, and what cannot be read is NaN. */
+export const typedKm = (units) =>
+  z
+    .string()
+    .transform((typed) =>
+      typed.trim() ? Math.round(toKm(readWholeNumber(typed) ?? NaN, units)) : null,
+    );
+
+/** A number with decimals as people type one. Blank is null. */
+export const typedDecimal = z.string().transform((typed, context) => {
+  if (!typed.trim()) return null;
+  const { value, problem } = readDecimal(typed);
+  if (problem) context.addIssue(problem);
+  return value;
+});
+
+/** One odd field must not cost the rest, so it counts as left out. */
+export const lenient = (schema) => schema.optional().catch(undefined);

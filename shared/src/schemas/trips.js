@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/limits.js';
 import { SHORTEST_TRIP_KM, TRIP_CATEGORIES } from '../rules/trips/route.js';
-import { readDecimal } from '../rules/typedNumber.js';
 import { toKm } from '../rules/units.js';
-import { day, id, instant, optionalText, paging } from './fields.js';
+import { day, id, instant, optionalText, paging, typedDecimal } from './fields.js';
 
 const category = z.enum(TRIP_CATEGORIES, `A category is one of ${TRIP_CATEGORIES.join(', ')}.`);
 
@@ -54,12 +53,7 @@ export const tripFilterSchema = z.object({
 export const typedTripFormSchema = (units) =>
   tripChangeSchema.extend({
     date: day,
-    distance: z
-      .string()
-      .transform((typed, context) => {
-        const { value, problem } = readDecimal(typed);
-        if (problem) context.addIssue(problem);
-        return toKm(value, units);
-      })
+    distance: typedDecimal
+      .transform((value) => value && toKm(value, units))
       .pipe(distance.min(SHORTEST_TRIP_KM, 'That is too short to keep as a trip.')),
   });

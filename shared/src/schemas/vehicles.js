@@ -1,9 +1,7 @@
 import * as z from 'zod';
-import { LIMITS } from '../rules/limits.js';
 import { readWholeNumber } from '../rules/typedNumber.js';
-import { toKm } from '../rules/units.js';
 import { tidyVin, vinProblem } from '../rules/vin.js';
-import { id, optionalText, requiredText, text } from './fields.js';
+import { id, odometer, optionalText, requiredText, text, typedKm } from './fields.js';
 
 const vin = z
   .string()
@@ -21,11 +19,6 @@ const year = z
   .min(1900, YEAR_HINT)
   .refine((value) => value <= new Date().getFullYear() + 2, 'That model year is not out yet.');
 
-const odometer = z
-  .number('Enter the odometer as a whole number, like 81,234.')
-  .min(0, 'An odometer cannot be negative.')
-  .max(LIMITS.odometerKm, 'That is more than an odometer can show.');
-
 const vehicle = z.object({
   year,
   make: requiredText('Make', 40),
@@ -38,19 +31,19 @@ const vehicle = z.object({
   groupId: id.nullish(),
 });
 
-export const newVehicleSchema = vehicle.extend({ id: id.optional() });
+/** With a VIN, the server can find the year, make and model. */
+export const newVehicleSchema = vehicle.partial().extend({ id: id.optional() });
+export const vinLookupSchema = z.object({
+  vin: vin.unwrap().unwrap().refine(Boolean, 'Give a VIN.'),
+});
 export const vehicleChangeSchema = vehicle.partial();
 
 /** The same rules for a form, whose numbers are text in the user's units. */
 export const vehicleFormSchema = (units) =>
   vehicle.extend({
     year: z.string().transform(readWholeNumber).pipe(year),
-    odometer: z
-      .string()
-      .transform((typed) => {
-        const value = typed.trim() ? readWholeNumber(typed) : 0;
-        return value && Math.round(toKm(value, units));
-      })
+    odometer: typedKm(units)
+      .transform((km) => km ?? 0)
       .pipe(odometer),
   });
 

@@ -1,3 +1,5 @@
+import { UPLOAD_TIMEOUT_MS } from './http.js';
+
 export const accountApi = (http) => ({
   serverInfo: () => http.get('/info'),
   requestCode: (email) => http.post('/auth/otp/request', { email }),
@@ -5,6 +7,7 @@ export const accountApi = (http) => ({
   signOut: () => http.post('/auth/sign-out', {}),
   read: () => http.get('/account'),
   change: (changes) => http.patch('/account', changes),
+  remove: () => http.delete('/account', { timeout: UPLOAD_TIMEOUT_MS }),
   notifications: () => http.get('/account/notifications'),
   setNotifications: (preferences) => http.put('/account/notifications', preferences),
 });

@@ -5,5 +5,4 @@ export const healthApi = (http) => ({
   issues: (vehicleId, params) => http.get(`/vehicles/${vehicleId}/issues`, { params }),
   batteryChart: (vehicleId, range) =>
     http.get(`/vehicles/${vehicleId}/battery`, { params: { range } }),
-  explainCode: (vehicleId, code) => http.get(`/vehicles/${vehicleId}/codes/${code}`),
 });

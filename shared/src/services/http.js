@@ -69,3 +69,12 @@ export async function getAll(http, path, params) {
   } while (cursor);
   return items;
 }
+
+/** The usual calls on a list of things. */
+export const resourceApi = (http, path) => ({
+  page: (params) => http.get(path, { params }),
+  all: (params) => getAll(http, path, { ...params, limit: 1000 }),
+  add: (item) => http.post(path, item),
+  change: (id, changes) => http.patch(`${path}/${id}`, changes),
+  remove: (id) => http.delete(`${path}/${id}`),
+});

@@ -61,6 +61,11 @@ export function keepSocketOpen({ connect, onFrame, onStatus }) {
     wake() {
       if (!isAlive() && socket?.readyState !== 0) open();
     },
+    /** Gives whether the socket was open to take it. */
+    send(type, data) {
+      if (isAlive()) socket.send(JSON.stringify({ type, data }));
+      return isAlive();
+    },
     restart: open,
     close: release,
   };

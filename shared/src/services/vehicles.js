@@ -1,11 +1,9 @@
-import { getAll } from './http.js';
+import { resourceApi } from './http.js';
 
 export const vehiclesApi = (http) => ({
-  list: () => getAll(http, '/vehicles'),
+  ...resourceApi(http, '/vehicles'),
   read: (id) => http.get(`/vehicles/${id}`),
-  add: (vehicle) => http.post('/vehicles', vehicle),
-  change: (id, changes) => http.patch(`/vehicles/${id}`, changes),
-  remove: (id) => http.delete(`/vehicles/${id}`),
+  lookUpVin: (vin) => http.get('/vin', { params: { vin } }),
   pair: (id, device) => http.put(`/vehicles/${id}/device`, device),
   unpair: (id) => http.delete(`/vehicles/${id}/device`),
 });

@@ -1,0 +1,3 @@
+export const chatApi = (http) => ({
+  history: (vehicleId, params) => http.get('/chat', { params: { vehicleId, ...params } }),
+});
