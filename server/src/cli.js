@@ -36,6 +36,14 @@ program
   .argument('<file>', 'a JSON list of entries')
   .action(run('loadKnowledge'));
 
+program
+  .command('import-shops')
+  .description('add repair shops from a file, or update them')
+  .argument('<file>', 'OpenStreetMap GeoJSON, or CSV')
+  .option('--replace', 'stop listing the shops that are not in this file')
+  .option('--encoding <name>', 'of a CSV that is not Unicode, such as windows-1252')
+  .action(run('importShops'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -3,12 +3,17 @@ import { LIMITS, SERVER_MARK } from '@tracker/shared';
 import { socketChannel } from './channels/socket.js';
 import { accountController } from './controllers/account.js';
 import { alertsController } from './controllers/alerts.js';
+import { appointmentsController } from './controllers/appointments.js';
+import { bookingPageController } from './controllers/bookingPage.js';
+import { chatController } from './controllers/chat.js';
 import { groupsController } from './controllers/groups.js';
 import { healthController } from './controllers/health.js';
 import { journeysController } from './controllers/journeys.js';
 import { pingsController } from './controllers/pings.js';
 import { publicController } from './controllers/public.js';
+import { sosController } from './controllers/sos.js';
 import { tripsController } from './controllers/trips.js';
+import { upkeepController } from './controllers/upkeep.js';
 import { vehiclesController } from './controllers/vehicles.js';
 import { zonesController } from './controllers/zones.js';
 import { requireSignIn } from './http/authentication.js';
@@ -20,11 +25,15 @@ import { serveWebApp } from './http/webApp.js';
 const SIGNED_IN_CONTROLLERS = [
   accountController,
   alertsController,
+  appointmentsController,
+  chatController,
   groupsController,
   healthController,
   journeysController,
   pingsController,
+  sosController,
   tripsController,
+  upkeepController,
   vehiclesController,
   zonesController,
   socketChannel,
@@ -58,6 +67,7 @@ export async function addRoutes(app, context, extend) {
   });
   await app.register(async (pages) => {
     await protectPages(pages, context.config);
+    await pages.register(async (scope) => bookingPageController(scope, context));
     await serveWebApp(pages);
   });
 }

@@ -9,6 +9,7 @@ import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
 import { addRoutes } from './routes.js';
 import { createAuthenticator } from './services/sessions.js';
+import { createVinDecoder } from './vin/decoder.js';
 
 /** Starts the whole server. `print` shows a line to whoever runs it. */
 export async function startServer(settings, { print = console.log, logStream, extend } = {}) {
@@ -33,6 +34,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
     print,
     log: app.log,
     mailer: createMailer(config),
+    vins: createVinDecoder(config, app.log),
     transact: createTransactor(db, relay),
     authenticate: createAuthenticator(db),
   };
@@ -42,6 +44,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
     hub.dropAll();
     await app.close();
     await stopJobs?.();
+    await context.vins.close();
     await relay.close();
     await db.destroy();
   }

@@ -1,23 +1,44 @@
 import { HEARTBEAT_MS, SILENCE_LIMIT_MS } from '@tracker/shared';
-import { unconfirmedAlerts } from '../services/alerts.js';
 import { tokenOf } from '../http/authentication.js';
+import { unconfirmedAlerts } from '../services/alerts.js';
+import { chatChannel } from './chat.js';
 import { sendText } from './hub.js';
 
 const TRY_AGAIN_LATER = 1013;
 
-export function socketChannel(app, { db, hub, relay, authenticate }) {
+export function socketChannel(app, context) {
+  const { db, hub, relay, authenticate } = context;
+
   app.get('/socket', { websocket: true }, async (socket, request) => {
     if (!relay.isListening()) return socket.close(TRY_AGAIN_LATER);
     const { session } = request;
     const send = (type, data) => sendText(socket, JSON.stringify({ type, data }));
     hub.add(session, socket);
     keepAlive(socket, () => send('heartbeat', {}));
+    hearFrames(socket, { 'chat.send': chatChannel(context, session.userId, send) });
 
     // A sign-out between the handshake and joining the hub would have missed this socket.
     await authenticate(tokenOf(request));
     const alerts = await unconfirmedAlerts(db, [session.id]);
     alerts(session.id).forEach((alert) => send('alert', alert));
   });
+}
+
+/** Hands each frame's data to the handler of its type. What is not a known frame is passed over. */
+function hearFrames(socket, handlers) {
+  socket.on('message', (bytes) => {
+    const frame = parseFrame(bytes);
+    if (typeof frame?.type === 'string' && Object.hasOwn(handlers, frame.type))
+      handlers[frame.type](frame.data);
+  });
+}
+
+function parseFrame(bytes) {
+  try {
+    return JSON.parse(bytes);
+  } catch {
+    return null;
+  }
 }
 
 function keepAlive(socket, sendHeartbeat) {

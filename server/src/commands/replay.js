@@ -58,7 +58,7 @@ async function replayRecords(api, records, vehicle, pace) {
 }
 
 async function chooseVehicle(api, wanted = '') {
-  const vehicles = await api.vehicles.list();
+  const vehicles = await api.vehicles.all();
   if (vehicles.length === 0)
     throw new Error('Device records need a vehicle. Add one in the app first.');
   const matching = vehicles.filter((vehicle) =>

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { readConfig } from '../config.js';
+import { openDatabase } from '../db/connect.js';
 
 /** npm runs scripts from the package's folder, but a path is meant from where it was typed. */
 export const typedPath = (file) => path.resolve(process.env.INIT_CWD ?? '', file);
@@ -11,4 +13,13 @@ export function closeOnSignal(server) {
   let closing;
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => (closing ??= server.close()));
+}
+
+export async function withDatabase(work) {
+  const db = await openDatabase(readConfig(process.env));
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }

@@ -1,5 +1,6 @@
 import { accountChangeSchema, notificationsSchema } from '@tracker/shared';
 import { changeAccount, changeNotifications, readUser } from '../services/account.js';
+import { removeAccount } from '../services/accountRemoval.js';
 import { endSession } from '../services/sessions.js';
 import { notificationsView, userView } from '../views/account.js';
 
@@ -11,6 +12,7 @@ export function accountController(app, { db, transact }) {
     transact((tx) => changeAccount(tx, userId, body)),
   );
 
+  app.delete('/account', ({ userId }) => removeAccount({ db, transact }, userId));
   app.get('/account/notifications', async ({ userId }) =>
     notificationsView(await readUser(db, userId)),
   );

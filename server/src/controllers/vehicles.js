@@ -1,4 +1,9 @@
-import { newVehicleSchema, pairingSchema, vehicleChangeSchema } from '@tracker/shared';
+import {
+  newVehicleSchema,
+  pairingSchema,
+  vehicleChangeSchema,
+  vinLookupSchema,
+} from '@tracker/shared';
 import { readVehicle } from '../services/vehicleAccess.js';
 import {
   changeVehicle,
@@ -8,10 +13,12 @@ import {
   removeVehicle,
   unpairDevice,
 } from '../services/vehicles.js';
+import { completeVehicle, lookUpVin } from '../services/vins.js';
 import { vehicleView } from '../views/vehicles.js';
 import { ids, wholeList } from './params.js';
 
-export function vehiclesController(app, { db, transact }) {
+export function vehiclesController(app, context) {
+  const { db, transact } = context;
   const one = (body) => ({ schema: { params: ids('id'), ...(body && { body }) } });
   const write =
     (service) =>
@@ -19,14 +26,20 @@ export function vehiclesController(app, { db, transact }) {
       transact((tx) => service(tx, userId, params.id, body));
 
   app.get('/vehicles', ({ userId }) => wholeList(listVehicles(db, userId)));
-  app.post('/vehicles', { schema: { body: newVehicleSchema } }, ({ userId, body }) =>
-    transact((tx) => createVehicle(tx, userId, body)),
+  app.post('/vehicles', { schema: { body: newVehicleSchema } }, async ({ userId, body }) => {
+    const vehicle = await completeVehicle(context, userId, body);
+    return transact((tx) => createVehicle(tx, userId, vehicle));
+  });
+  app.get('/vin', { schema: { querystring: vinLookupSchema } }, ({ userId, query }) =>
+    lookUpVin(context, userId, query.vin),
   );
   app.get('/vehicles/:id', one(), async ({ userId, params }) =>
     vehicleView(await readVehicle(db, userId, params.id)),
   );
   app.patch('/vehicles/:id', one(vehicleChangeSchema), write(changeVehicle));
-  app.delete('/vehicles/:id', one(), write(removeVehicle));
+  app.delete('/vehicles/:id', one(), ({ userId, params }) =>
+    removeVehicle(context, userId, params.id),
+  );
   app.put('/vehicles/:id/device', one(pairingSchema), write(pairDevice));
   app.delete('/vehicles/:id/device', one(), write(unpairDevice));
 }

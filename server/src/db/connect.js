@@ -9,10 +9,12 @@ import { migrate } from './migrate.js';
 // Long statements are big batches, which seldom repeat and would hold a lot of memory.
 const STATEMENTS_KEPT = { count: 500, length: 5000 };
 
+export const connect = ({ databaseUrl, sqliteFile }) =>
+  new Kysely({ dialect: databaseUrl ? postgres(databaseUrl) : sqlite(sqliteFile) });
+
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(config) {
-  const dialect = config.databaseUrl ? postgres(config.databaseUrl) : sqlite(config.sqliteFile);
-  const db = new Kysely({ dialect });
+  const db = connect(config);
   try {
     await migrate(db);
   } catch (error) {

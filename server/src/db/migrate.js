@@ -1,8 +1,9 @@
 import { Migrator, sql } from 'kysely';
 import * as initial from './migrations/001-initial.js';
+import * as upkeepAndSos from './migrations/002-upkeep-and-sos.js';
 import { isPostgres } from './queries.js';
 
-const migrations = { '001-initial': initial };
+const migrations = { '001-initial': initial, '002-upkeep-and-sos': upkeepAndSos };
 
 export async function migrate(db) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

@@ -1,9 +1,7 @@
 import { PostgresAdapter } from 'kysely';
-import { invalid } from '../refusals.js';
 
 // Keeps a statement under both databases' limits on bound values.
 const ROWS_PER_STATEMENT = 1000;
-const PAGE_SIZE = 100;
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -53,26 +51,13 @@ export const upsertRows = (db, table, rows, { key, columns }) =>
       ),
   );
 
-/** One page of a query, highest `column` first. The cursor names the last row of the page before. */
-export async function pageOf(query, column, { cursor, limit = PAGE_SIZE }) {
-  let paged = query
-    .orderBy(column, 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    const [, value, id] = /^(-?\d{1,15}(?:\.\d+)?)_(.+)$/.exec(cursor) ?? [];
-    const fitsColumn = column === 'distance' || Number.isInteger(Number(value));
-    if (!id || !fitsColumn) throw invalid('That cursor did not come from this list.', 'cursor');
-    paged = paged.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple(column, 'id'), '<', tuple(Number(value), id)),
-    );
-  }
-  const rows = await paged.execute();
-  const items = rows.slice(0, limit);
-  return { items, next: rows.length > limit ? `${items.at(-1)[column]}_${items.at(-1).id}` : null };
-}
-
-export const mapPage = ({ items, next }, convert) => ({
-  items: items.map((item) => convert(item)),
-  next,
+/** The plain queries of a table whose key is `id`. */
+export const rowsById = (table, { toRow, fromRow } = rowCodec({})) => ({
+  find: async (db, id) =>
+    fromRow(await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst()),
+  insert: (db, item) => db.insertInto(table).values(toRow(item)).execute(),
+  update: async (db, id, changes) =>
+    Object.keys(changes).length > 0 &&
+    db.updateTable(table).set(toRow(changes)).where('id', '=', id).execute(),
+  remove: (db, id) => db.deleteFrom(table).where('id', '=', id).execute(),
 });

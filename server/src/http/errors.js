@@ -19,10 +19,13 @@ function toRefusal(error, request) {
   if (error.statusCode < 500)
     return new Refusal(error.statusCode, 'That request cannot be served.');
 
-  request.log.error(
-    { err: error, route: `${request.method} ${request.routeOptions.url}` },
-    'A request failed',
-  );
+  return refusalFor(error, request.log, `${request.method} ${request.routeOptions.url}`);
+}
+
+/** What to tell a caller whose work threw. Only a fault of ours is logged. */
+export function refusalFor(error, log, route) {
+  if (error instanceof Refusal) return error;
+  log.error({ err: error, route }, 'A request failed');
   return OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)
     ? new Refusal(503, 'The server cannot use its database right now. Try again shortly.')
     : new Refusal(500, 'Something went wrong on the server. Try again.');

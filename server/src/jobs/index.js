@@ -1,11 +1,13 @@
 import { scheduleJobs } from '../models/jobs.js';
-import { checkFlatBattery } from '../services/health.js';
 import { startExpectedJourney } from '../services/expectedArrivals.js';
+import { checkFlatBattery } from '../services/health.js';
 import { checkJourney } from '../services/journeyWatch.js';
+import { reviewReminders } from '../services/reminderWatch.js';
 import { checkSilentArrival } from '../services/zoneWatch.js';
 import { cleanUp } from './cleanUp.js';
 import { mailMissedAlerts } from './mailMissedAlerts.js';
 import { startJobRunner } from './runner.js';
+import { sendMail } from './sendMail.js';
 
 const inTransaction = (work) => (context, payload) =>
   context.transact((tx) => work(tx, payload, context));
@@ -14,12 +16,13 @@ export async function startJobs(context) {
   await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]);
   // Mail has a runner of its own, so that a slow mail server holds up no alert.
   const stops = [
-    startJobRunner(context, { mailMissedAlerts }),
+    startJobRunner(context, { mailMissedAlerts, sendMail }),
     startJobRunner(context, {
       cleanUp,
       checkFlatBattery: inTransaction(checkFlatBattery),
       checkJourney: inTransaction(checkJourney),
       checkSilentArrival: inTransaction(checkSilentArrival),
+      reviewReminders: inTransaction(reviewReminders),
       startExpectedJourney: inTransaction(startExpectedJourney),
     }),
   ];

@@ -1,5 +1,6 @@
 import { DAY } from '@tracker/shared';
-import { inChunks, insertRows, mapPage, pageOf, rowCodec } from '../db/queries.js';
+import { mapPage, pageOf } from '../db/paging.js';
+import { inChunks, insertRows, rowCodec } from '../db/queries.js';
 
 const KEPT_FOR = 30 * DAY;
 const { toRow, fromRow } = rowCodec({ json: ['about'] });
@@ -8,7 +9,14 @@ export const insertAlerts = (db, alerts) =>
   insertRows(
     db,
     'alerts',
-    alerts.map((alert) => toRow({ ...alert, expiresAt: alert.raisedAt + KEPT_FOR })),
+    alerts.map((alert) =>
+      toRow({
+        ...alert,
+        aboutUserId: alert.about.userId ?? null,
+        aboutVehicleId: alert.about.vehicleId ?? null,
+        expiresAt: alert.raisedAt + KEPT_FOR,
+      }),
+    ),
   );
 
 export const insertUnconfirmed = (db, rows) => insertRows(db, 'unconfirmedAlerts', rows);

@@ -11,3 +11,6 @@ export async function countAttempt(db, key, { now, windowMs }) {
     .executeTakeFirstOrThrow();
   return count;
 }
+
+export const deleteAttempts = (db, keys) =>
+  db.deleteFrom('attempts').where('key', 'in', keys).execute();

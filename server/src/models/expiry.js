@@ -4,6 +4,7 @@ const KEYS_OF_EXPIRING_TABLES = {
   zoneEvents: ['id'],
   journeys: ['id'],
   alerts: ['id'],
+  sosCalls: ['id'],
   sessions: ['id'],
   signInCodes: ['email'],
   attempts: ['key'],

@@ -1,4 +1,5 @@
-import { pageOf } from '../db/queries.js';
+import { pageOf } from '../db/paging.js';
+import { inChunks } from '../db/queries.js';
 
 export const insertIssue = (db, issue) => db.insertInto('issues').values(issue).execute();
 
@@ -15,3 +16,8 @@ export function pageIssues(db, vehicleId, { status, ...paging }) {
   const issues = db.selectFrom('issues').selectAll().where('vehicleId', '=', vehicleId);
   return pageOf(status ? issues.where('status', '=', status) : issues, 'detectedAt', paging);
 }
+
+export const findIssues = (db, vehicleId, ids) =>
+  inChunks(ids, (chunk) =>
+    db.selectFrom('issues').selectAll().where('vehicleId', '=', vehicleId).where('id', 'in', chunk),
+  );

@@ -2,17 +2,24 @@ import { rowCodec, upsertRows } from '../db/queries.js';
 
 const { toRow, fromRow } = rowCodec({ json: ['payload'] });
 
-/** Schedules `{kind, subject, runAt, payload}`. A job replaces any of the same kind and subject. */
+/**
+ * Schedules `{kind, subject, runAt, payload}`. A job replaces any of the same kind and subject, and
+ * is deleted with the `userId` or `vehicleId` in its payload.
+ */
 export function scheduleJobs(db, jobs) {
   const rows = new Map(
     jobs.map(({ kind, subject = '', runAt, payload = {} }) => {
       const key = `${kind}:${subject}`;
-      return [key, toRow({ key, kind, runAt, payload, failures: 0, claim: null })];
+      const { userId = null, vehicleId = null } = payload;
+      return [
+        key,
+        toRow({ key, kind, runAt, payload, userId, vehicleId, failures: 0, claim: null }),
+      ];
     }),
   );
   return upsertRows(db, 'jobs', [...rows.values()], {
     key: ['key'],
-    columns: ['runAt', 'payload', 'failures', 'claim'],
+    columns: ['runAt', 'payload', 'userId', 'vehicleId', 'failures', 'claim'],
   });
 }
 

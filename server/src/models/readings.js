@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { inChunks, insertRows, mapPage, pageOf, rowCodec } from '../db/queries.js';
+import { mapPage, pageOf } from '../db/paging.js';
+import { inChunks, insertRows, rowCodec } from '../db/queries.js';
 
 const { toRow, fromRow } = rowCodec({ json: ['codes', 'monitors'], flags: ['ignition'] });
 

@@ -1,4 +1,5 @@
-import { mapPage, pageOf, rowCodec } from '../db/queries.js';
+import { mapPage, pageOf } from '../db/paging.js';
+import { rowCodec } from '../db/queries.js';
 
 const { toRow, fromRow } = rowCodec({ flags: ['isTypedIn'] });
 

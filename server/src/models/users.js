@@ -18,3 +18,5 @@ export const insertUser = (db, user) => db.insertInto('users').values(toRow(user
 
 export const saveUser = (db, { id, ...user }) =>
   db.updateTable('users').set(toRow(user)).where('id', '=', id).execute();
+
+export const deleteUser = (db, id) => db.deleteFrom('users').where('id', '=', id).execute();

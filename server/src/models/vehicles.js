@@ -43,6 +43,9 @@ export const saveReadingResults = (db, changed) =>
     columns: ['vin', 'odometer', 'healthState', 'thinning', 'lastScanAt', 'deviceSeenAt'],
   });
 
+export const setReminderKm = (db, id, reminderKm) =>
+  db.updateTable('vehicles').set({ reminderKm }).where('id', '=', id).execute();
+
 export const unshareVehicles = (db, { groupId, userId }) =>
   db
     .updateTable('vehicles')

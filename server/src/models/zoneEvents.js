@@ -1,5 +1,6 @@
 import { DAY } from '@tracker/shared';
-import { insertRows, pageOf } from '../db/queries.js';
+import { pageOf } from '../db/paging.js';
+import { insertRows } from '../db/queries.js';
 
 const KEPT_FOR = 30 * DAY;
 

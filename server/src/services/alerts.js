@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@tracker/shared';
 import { byId, distinct, groupBy } from '../collections.js';
-import { mapPage } from '../db/queries.js';
+import { mapPage } from '../db/paging.js';
 import {
   confirmAlerts,
   findUnconfirmed,
@@ -21,9 +21,10 @@ const DELIVERED_AT_ONCE = 50;
 /**
  * Stores alerts in the transaction of their cause, and starts their delivery. A draft is
  * `{userId, type, kind, at, about, isUrgent, wordFor(user)}`; an urgent one may go by e-mail.
+ * Gives those that were raised: a type that the user turned off raises none.
  */
 export async function raiseAlerts(tx, drafts) {
-  if (drafts.length === 0) return;
+  if (drafts.length === 0) return [];
   const { db, now } = tx;
   const users = byId(await findUsers(db, distinct(drafts.map(({ userId }) => userId))));
   const alerts = drafts
@@ -60,6 +61,7 @@ export async function raiseAlerts(tx, drafts) {
       })),
   );
   for (const alert of alerts) tx.publish([alert.userId], 'alert', alertView(alert));
+  return alerts;
 }
 
 /** Gives a look-up from a sign-in's id to the alerts that it has yet to confirm. */

@@ -1,5 +1,5 @@
 import { HOUR } from '@tracker/shared';
-import { countAttempt } from '../models/attempts.js';
+import { countAttempt, deleteAttempts } from '../models/attempts.js';
 import { tooFast } from '../refusals.js';
 import { digest } from './secrets.js';
 
@@ -8,14 +8,25 @@ const HOURLY_LIMITS = {
   codeGuess: { most: 20, message: 'Too many codes were tried. Try again in an hour.' },
   testAlert: { most: 10, message: 'That is enough test alerts for one hour.' },
   inviteGuess: { most: 20, message: 'Too many invite codes were tried. Try again in an hour.' },
+  vinLookup: { most: 60, message: 'Too many VINs were looked up. Enter the year, make and model.' },
+  question: { most: 600, message: 'That is a lot of questions. Try again in an hour.' },
+  shopMail: { most: 20, message: 'Too many requests were sent to shops. Try again in an hour.' },
+  sosMail: { most: 10 },
 };
 
-/** Call it outside the attempt's own transaction, or a failed attempt would roll its count back. */
+const keyOf = (kind, who) => `${kind}:${digest(who)}`;
+
+/** Counts one more attempt. Inside a transaction, one that fails rolls its count back. */
+export const isWithinLimit = async (db, kind, who) =>
+  (await countAttempt(db, keyOf(kind, who), { now: Date.now(), windowMs: HOUR })) <=
+  HOURLY_LIMITS[kind].most;
+
 export async function limitAttempts(db, kind, who) {
-  const { most, message } = HOURLY_LIMITS[kind];
-  const count = await countAttempt(db, `${kind}:${digest(who)}`, {
-    now: Date.now(),
-    windowMs: HOUR,
-  });
-  if (count > most) throw tooFast(message);
+  if (!(await isWithinLimit(db, kind, who))) throw tooFast(HOURLY_LIMITS[kind].message);
 }
+
+export const forgetAttempts = (db, who) =>
+  deleteAttempts(
+    db,
+    Object.keys(HOURLY_LIMITS).map((kind) => keyOf(kind, who)),
+  );

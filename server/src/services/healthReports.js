@@ -1,5 +1,5 @@
 import { DAY, SECOND, toIso, ymmeOf } from '@tracker/shared';
-import { mapPage } from '../db/queries.js';
+import { mapPage } from '../db/paging.js';
 import { loadKnowledge } from '../knowledge/knowledgeBase.js';
 import { pageIssues } from '../models/issues.js';
 import {

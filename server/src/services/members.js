@@ -70,6 +70,9 @@ export async function removeMember(tx, callerId, { groupId, userId }) {
   if (heir) {
     await deleteMember(tx.db, member);
     await unshareVehicles(tx.db, member);
+    const others = circle.members.filter((other) => other !== member);
+    for (const other of others) delete other.followers[userId];
+    await saveMembers(tx.db, others);
     await saveZones(
       tx.db,
       circle.zones.map((zone) => ({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { localDay, measureRoute, odometerAfterTrip, SHORTEST_TRIP_KM } from '@tracker/shared';
-import { mapPage } from '../db/queries.js';
+import { mapPage } from '../db/paging.js';
 import {
   deleteTrip,
   findTrip,
@@ -14,6 +14,7 @@ import { lockUser } from '../models/users.js';
 import { lockVehicle, saveVehicle } from '../models/vehicles.js';
 import { idTaken, invalid, notFound } from '../refusals.js';
 import { tripView, tripWithRouteView } from '../views/trips.js';
+import { reviewWhereReached } from './reminderWatch.js';
 import { announceVehicleChange, readVehicle } from './vehicleAccess.js';
 
 async function ownTrip(db, userId, id) {
@@ -93,5 +94,6 @@ async function advanceOdometer(tx, { vehicleId, distance, endAt }, sign) {
   const odometer = vehicle && odometerAfterTrip(vehicle.odometer, sign * distance, endAt);
   if (!vehicle || odometer === vehicle.odometer) return;
   await saveVehicle(tx.db, { ...vehicle, odometer });
+  await reviewWhereReached(tx, [{ ...vehicle, odometer }]);
   await announceVehicleChange(tx, vehicle);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isRealPlace, LIMITS, newPresence } from '@tracker/shared';
 import { distinct } from '../collections.js';
-import { mapPage } from '../db/queries.js';
+import { mapPage } from '../db/paging.js';
 import { saveMembers } from '../models/memberships.js';
 import { pageZoneEvents } from '../models/zoneEvents.js';
 import { deleteZone, findZone, saveZones } from '../models/zones.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND, shiftBy, toIso } from '@tracker/shared';
+import { DAY, SECOND, shiftBy, toIso } from '@tracker/shared';
 
 export const CAMRY = {
   year: 2019,
@@ -12,6 +12,8 @@ export const CAMRY = {
 export const HOME = { name: 'Home', lat: 40, lng: -75, radiusM: 100, isDestination: true };
 
 export const ago = (ms) => toIso(Date.now() - ms);
+
+export const dayFromNow = (days) => ago(-days * DAY).slice(0, 10);
 
 export const record = (fields) => ({ v: 1, t: ago(0), batt: 12.6, ign: false, ...fields });
 

@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on this machine. While `isDown`, it turns every connection away. */
+/** A real SMTP server on this machine. While `isDown`, it turns every connection away. It has no `nobody@`. */
 export async function startSmtp() {
   const smtp = { mails: [], isDown: false };
   const server = new SMTPServer({
@@ -10,6 +10,12 @@ export async function startSmtp() {
     disableReverseLookup: true,
     onConnect: (session, done) =>
       done(smtp.isDown ? Object.assign(new Error('Down'), { responseCode: 421 }) : null),
+    onRcptTo: ({ address }, session, done) =>
+      done(
+        address.startsWith('nobody@')
+          ? Object.assign(new Error('No such mailbox'), { responseCode: 550 })
+          : null,
+      ),
     async onData(stream, { envelope }, done) {
       smtp.mails.push({ to: envelope.rcptTo[0].address, source: await text(stream) });
       done();
@@ -17,6 +23,10 @@ export async function startSmtp() {
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return Object.assign(smtp, {
+    textsTo: (address) =>
+      smtp.mails
+        .filter(({ to }) => to === address)
+        .map(({ source }) => source.replaceAll('=\r\n', '')),
     settings: {
       SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`,
       MAIL_FROM: 'tracker@example.com',

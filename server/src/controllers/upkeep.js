@@ -1,0 +1,55 @@
+import {
+  newRecordSchema,
+  newReminderSchema,
+  recordChangeSchema,
+  reminderChangeSchema,
+  reminderDoneSchema,
+  upkeepFilterSchema,
+} from '@tracker/shared';
+import {
+  changeRecord,
+  createRecord,
+  listRecords,
+  readRecord,
+  removeRecord,
+} from '../services/records.js';
+import {
+  changeReminder,
+  createReminder,
+  finishReminder,
+  listReminders,
+  readReminder,
+  removeReminder,
+} from '../services/reminders.js';
+import { ids } from './params.js';
+import { serveResource } from './resource.js';
+
+export function upkeepController(app, context) {
+  serveResource(app, context, '/reminders', {
+    schemas: {
+      filter: upkeepFilterSchema,
+      create: newReminderSchema,
+      change: reminderChangeSchema,
+    },
+    list: listReminders,
+    read: readReminder,
+    create: createReminder,
+    change: changeReminder,
+    remove: removeReminder,
+  });
+  app.post(
+    '/reminders/:id/done',
+    { schema: { params: ids('id'), body: reminderDoneSchema } },
+    ({ userId, params, body }) =>
+      context.transact((tx) => finishReminder(tx, userId, params.id, body)),
+  );
+
+  serveResource(app, context, '/records', {
+    schemas: { filter: upkeepFilterSchema, create: newRecordSchema, change: recordChangeSchema },
+    list: listRecords,
+    read: readRecord,
+    create: createRecord,
+    change: changeRecord,
+    remove: removeRecord,
+  });
+}

@@ -1,0 +1,22 @@
+import { bookingFacts } from '../views/appointments.js';
+import { spellSlot } from '../views/clock.js';
+
+function mailTo(booking, subject, ending) {
+  const facts = bookingFacts(booking).map(([label, value]) => `${label}: ${value}`);
+  return {
+    to: booking.shop.email,
+    replyTo: booking.user.email,
+    subject: `${subject}: ${spellSlot(booking.user, booking.appointment.slot)}`,
+    text: `${facts.join('\n')}\n\n${ending}\n`,
+  };
+}
+
+export const bookingRequestMail = (booking, link) =>
+  mailTo(
+    booking,
+    'Appointment request',
+    `Confirm or decline on this page. Opening it changes nothing:\n${link}`,
+  );
+
+export const bookingCancelledMail = (booking) =>
+  mailTo(booking, 'Appointment cancelled', 'The customer has cancelled. There is nothing to do.');

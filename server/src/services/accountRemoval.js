@@ -1,0 +1,27 @@
+import { deleteBulkOf } from '../models/bulkRemoval.js';
+import { lockGroupsOf } from '../models/groups.js';
+import { findSessionsOf } from '../models/sessions.js';
+import { deleteSignInCode } from '../models/signInCodes.js';
+import { deleteUser, lockUser } from '../models/users.js';
+import { forgetAttempts } from './attempts.js';
+import { removeMember } from './members.js';
+import { readOwnVehicles } from './upkeepAccess.js';
+import { eraseVehicle } from './vehicles.js';
+
+/** Removes everything that is the user's, and all that others' data says of them. */
+export async function removeAccount({ db, transact }, userId) {
+  for (const { id } of await readOwnVehicles(db, userId)) await deleteBulkOf(db, 'vehicleId', id);
+  await deleteBulkOf(db, 'userId', userId);
+
+  await transact(async (tx) => {
+    const user = await lockUser(tx.db, userId);
+    const groups = await lockGroupsOf(tx.db, [userId]);
+    for (const { id } of await readOwnVehicles(tx.db, userId)) await eraseVehicle(tx, userId, id);
+    for (const { id } of groups) await removeMember(tx, userId, { groupId: id, userId });
+
+    tx.endSessions((await findSessionsOf(tx.db, [userId])).map(({ id }) => id));
+    await deleteSignInCode(tx.db, user.email);
+    await forgetAttempts(tx.db, userId);
+    await deleteUser(tx.db, userId);
+  });
+}

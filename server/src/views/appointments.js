@@ -1,0 +1,20 @@
+import { toIso, ymmeOf } from '@tracker/shared';
+import { spellSlot } from './clock.js';
+
+export const appointmentView = ({ tokenHash: _secret, userId: _own, ...appointment }, shop) => ({
+  ...appointment,
+  slot: toIso(appointment.slot),
+  shop: shopView(shop),
+});
+
+export const shopView = ({ email, ...shop }) => ({ ...shop, hasEmail: Boolean(email) });
+
+/** What a shop is told of a request, in its mail and on its page. */
+export const bookingFacts = ({ appointment, user, vehicle, faults }) =>
+  [
+    ['When', spellSlot(user, appointment.slot)],
+    ['Who', `${user.displayName} <${user.email}>`.trim()],
+    ['Vehicle', ymmeOf(vehicle)],
+    ['Faults', faults.join('; ')],
+    ['Note', appointment.note],
+  ].filter(([, value]) => value);

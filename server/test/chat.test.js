@@ -1,0 +1,56 @@
+import { eventually } from './support/client.js';
+import { CAMRY, pairedCar, record } from './support/factories.js';
+import { useServer } from './support/server.js';
+import { askOnce } from './support/wholeLife.js';
+
+const server = useServer();
+
+test("an answer streams, draws on the car's own data, and is kept once", async () => {
+  const user = await server.signIn();
+  const car = await pairedCar(user);
+  await user.post(car.readings, record({ dtc: ['P0420'] }));
+  const ask = () => askOnce(user, car.id, 'whats wrong with my car', 'first');
+
+  const frames = await ask();
+  const done = frames.pop();
+  expect(done).toEqual({
+    type: 'chat.done',
+    data: { id: 'first', text: expect.stringContaining('P0420') },
+  });
+  expect(frames.map(({ data }) => data.text).join('')).toBe(done.data.text);
+
+  expect((await ask()).pop()).toEqual(done);
+  expect(await user.list(`/chat?vehicleId=${car.id}`)).toMatchObject([
+    { role: 'assistant', text: done.data.text },
+    { role: 'user', text: 'whats wrong with my car' },
+  ]);
+  expect(await user.list(`/chat?vehicleId=${(await user.post('/vehicles', CAMRY)).id}`)).toEqual(
+    [],
+  );
+});
+
+test('a follow-up is about the question before it', async () => {
+  const user = await server.signIn();
+  const { id } = await user.post('/vehicles', CAMRY);
+  await askOnce(user, id, 'what is P0301');
+  expect((await askOnce(user, id, 'how much will that cost?')).pop().data.text).toMatch(
+    /misfir[^]*\$\d/i,
+  );
+});
+
+test.each([
+  [' ', 'A question is needed.'],
+  ['x'.repeat(1001), 'A question can have at most 1000 characters.'],
+])('a bad question gets its reason', async (text, reason) => {
+  const user = await server.signIn();
+  expect(await askOnce(user, (await user.post('/vehicles', CAMRY)).id, text, 'q')).toEqual([
+    { type: 'chat.error', data: { id: 'q', text: reason } },
+  ]);
+});
+
+test('frames that make no sense leave the socket working', async () => {
+  const listener = await (await server.signIn()).listen();
+  for (const text of ['{', 'null', '{"type":"constructor"}', '{"type":"chat.send"}'])
+    listener.socket.send(text);
+  await eventually(() => expect(listener.frames).toMatchObject([{ type: 'chat.error' }]));
+});
