@@ -34,7 +34,11 @@ export default [
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
-    settings: { 'import/resolver': { node: { extensions: ['.js', '.web.js'] } } },
+    settings: {
+      'import/resolver': { node: { extensions: ['.js', '.web.js'] } },
+      // Its build re-exports in a way that the plugin cannot follow.
+      'import/ignore': ['@rn-primitives', 'node_modules[\\/]+@?react-native'],
+    },
     rules: {
       // With no type checker, nothing else catches a misspelt import.
       'import/named': 'error',

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { toIso } from '@tracker/shared';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { familyWithHome, HOME, pairedCar, record, trip } from '../../server/test/support/factories';
+import { runCommand, samplePath } from '../../server/test/support/process';
 import App from '../App';
 import { beginSession, currentAccount, endSession } from '../src/services/account/session';
 import { fakeAndroidPermissions } from './fakes/androidPermissions';
@@ -61,17 +62,52 @@ test('every screen renders with the native adapters', async () => {
   const car = await pairedCar(users.parent);
   await users.parent.post(car.readings, record({ dtc: ['P0420'] }));
   await users.parent.post('/trips', trip(2, { category: 'school' }));
+  await runCommand(['import-shops', samplePath('shops.csv')], world.settings);
+  await users.teen.post('/sos', { lat: 40, lng: -75 });
+  phone().location.current = {
+    timestamp: Date.now(),
+    coords: { latitude: 41.3188, longitude: -93.8947 },
+  };
   render(<App />);
+
+  await press('Warning-Light Library');
+  await visit(pressIcon('Oil pressure, Red'), 'Safe to drive?');
+  await pressIcon('Back');
+  await press('Reminders');
+  await visit(press('Add a reminder'), 'Due on a date');
+  await pressIcon('Back');
+  await press('Appointments');
+  await press('Find a shop');
+  await visit(press('Millrace Auto Repair'), 'Request this time');
+  await pressIcon('Back');
+  await pressIcon('Back');
+  await pressIcon(/^Alerts/);
+  await visit(press('SOS from Riley'), 'Open in a street map');
+  await pressIcon('SOS');
+  await visit(press('Start SOS'), 'Sending in');
+  await press('Garage');
+  await pressIcon('Back');
 
   await visit(pressIcon(/^Alerts/), /^Camry: Catalytic/);
   await press('Camry');
   await visit(press(/P0420 · found/), /^Parts \$/);
   await visit(press('Run Scan'), /not connected to the car/);
   await visit(pressIcon('Edit vehicle'), 'Delete vehicle');
+  await press('Maintenance records');
+  await visit(press('Add a record'), 'Date');
+  await visit(press('All records, and export'), 'No records yet');
   await press('Device');
   await visit(press('Pair Device'), 'Find my device');
   await press('Ask about this car');
-  expect(await find(/^For a 2019 Toyota Camry/)).toBeOnTheScreen();
+  await press('My brakes squeal');
+  expect(await find('Typing…')).toBeOnTheScreen();
+  act(() =>
+    ScriptedSocket.play({
+      type: 'chat.done',
+      data: { id: ScriptedSocket.lastSent.data.id, text: '**Worn pads.**\n\n- Have them checked' },
+    }),
+  );
+  expect(await find('Worn pads.')).toHaveStyle({ fontWeight: 'bold' });
 
   await press('Trips');
   await visit(press('1.2 mi'), 'Delete trip');
@@ -93,6 +129,9 @@ test('every screen renders with the native adapters', async () => {
 
   await press('Settings');
   await visit(press('Profile'), 'Save');
+  await press('Emergency contacts');
+  await visit(press('Add a contact'), 'Save');
+  await pressIcon('Back');
   await visit(press('Notifications'), 'Vehicle health');
   await visit(press('Can alerts reach me?'), /^Running, so the app checks/);
   await visit(press('Location access'), 'Precise Location');

@@ -1,7 +1,7 @@
-import { isTroubleCode } from '@tracker/shared';
+import { formatCostRange, isTroubleCode } from '@tracker/shared';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatCostRange, SAFE_TO_DRIVE, SEVERITIES } from '../wording/health';
+import { SAFE_TO_DRIVE, SEVERITIES } from '../wording/health';
 import Card from './Card';
 import Line from './Line';
 import Pill from './Pill';

@@ -9,11 +9,12 @@ import Line, { Grow } from './Line';
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 /** The system's picker. The value is text, `YYYY-MM-DD` or `HH:mm`, so no time zone can shift it. */
-export default function DatePicker({ label, mode = 'date', value, onChange, max }) {
+export default function DatePicker({ label, mode = 'date', value, onChange, min, max }) {
   const { dark } = useTheme();
   const picker = {
     mode,
     value: moment(value, FORMATS[mode]).toDate(),
+    minimumDate: min && moment(min).toDate(),
     maximumDate: max && moment(max).endOf('day').toDate(),
     onValueChange: (event, date) => onChange(moment(date).format(FORMATS[mode])),
   };

@@ -2,7 +2,14 @@ import { Text, useTheme } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../theme';
 import Line, { Grow } from './Line';
 
-export default function DatePicker({ label, mode = 'date', value, onChange, max }) {
+export default function DatePicker({
+  label,
+  mode = 'date',
+  value,
+  onChange,
+  min = '1950-01-01',
+  max,
+}) {
   const { colors, dark, fonts } = useTheme();
   const style = {
     height: TOUCH_TARGET,
@@ -26,7 +33,7 @@ export default function DatePicker({ label, mode = 'date', value, onChange, max 
         type={mode}
         aria-label={label}
         defaultValue={value}
-        min={mode === 'date' ? '2000-01-01' : undefined}
+        min={mode === 'date' ? min : undefined}
         max={max}
         onChange={takeIfWhole}
         onBlur={({ target }) => (target.value = value)}

@@ -2,9 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTracker } from '../stores/live';
 import Notice from './Notice';
 
+const STOPPED = {
+  sharing: 'Your location is not being shared',
+  trips: 'Trips cannot be recorded',
+  sos: 'An SOS would have no position',
+};
+
 function problemWith({ level, isApproximate, needsHttps }, isFailing, purpose) {
-  const stopped =
-    purpose === 'sharing' ? 'Your location is not being shared' : 'Trips cannot be recorded';
+  const stopped = STOPPED[purpose];
   if (needsHttps) return [stopped, 'A browser gives its location only to a server with HTTPS.'];
   if (level === 'off') return [stopped, 'The app has no permission to use your location.'];
   if (purpose === 'sharing' && level === 'whileUsing')
@@ -22,7 +27,7 @@ function problemWith({ level, isApproximate, needsHttps }, isFailing, purpose) {
   return null;
 }
 
-/** Says so when location is not working for a `purpose`, `sharing` or `trips`, and how to mend it. */
+/** Says so when location is not working for a `purpose`, and how to mend it. */
 export default function LocationStatus({ purpose }) {
   const navigation = useNavigation();
   const access = useTracker((state) => state.access);

@@ -1,26 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import * as Progress from '@rn-primitives/progress';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { radius } from '../theme';
 
 export default function ProgressLine({ progress, label, tone = 'info' }) {
   const { colors, tones } = useTheme();
   const percent = Math.round(progress * 100);
+  // On the web, the library merges styles as objects.
+  const track = { ...styles.track, backgroundColor: colors.outlineVariant };
+  const done = {
+    ...styles.done,
+    width: `${Math.max(3, percent)}%`,
+    backgroundColor: tones[tone].strong,
+  };
+
   return (
-    <View
-      role="progressbar"
-      aria-label={label}
-      aria-valuenow={percent}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      style={[styles.track, { backgroundColor: colors.outlineVariant }]}
-    >
-      <View
-        style={[
-          styles.done,
-          { width: `${Math.max(3, percent)}%`, backgroundColor: tones[tone].strong },
-        ]}
-      />
-    </View>
+    <Progress.Root value={percent} aria-label={label} style={track}>
+      <Progress.Indicator style={done} />
+    </Progress.Root>
   );
 }
 

@@ -1,11 +1,16 @@
 import Action from './Action';
 import { ErrorNotice } from './Notice';
 
-export default function Submit({ form, children = 'Save' }) {
+export default function Submit({ form, disabled = false, children = 'Save' }) {
   return (
     <>
       <ErrorNotice error={form.error} />
-      <Action kind="main" onPress={form.submit} busy={form.isSubmitting} disabled={form.hasErrors}>
+      <Action
+        kind="main"
+        onPress={form.submit}
+        busy={form.isSubmitting}
+        disabled={disabled || form.hasErrors}
+      >
         {children}
       </Action>
     </>

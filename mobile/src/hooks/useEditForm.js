@@ -34,3 +34,7 @@ export default function useEditForm(schema, initial, save, onSaved) {
 
   return { ...form, leave };
 }
+
+/** Only what was edited is saved, since the rest may have changed elsewhere meanwhile. */
+export const editedOnly = (values, typed, initial) =>
+  Object.fromEntries(Object.entries(values).filter(([name]) => typed[name] !== initial[name]));

@@ -35,7 +35,7 @@ export default function MainTabs({ navigation }) {
     if (invite?.serverUrl === serverUrl)
       openIn(navigation, 'Groups', 'Join', { code: invite.code });
     return notifier.onTap((target) => {
-      markRead([target.id]);
+      if (target.id) markRead([target.id]);
       openAlert(navigation, target);
     });
   }, [navigation, notifier, serverUrl, markRead]);

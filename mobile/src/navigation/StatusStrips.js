@@ -8,6 +8,7 @@ import { useAccount } from '../stores/accountStore';
 import { useInbox } from '../stores/inbox';
 import { useIsOnline, useNotifier, useOutbox, useTracker } from '../stores/live';
 import { useUnits } from '../stores/profile';
+import { useUnsentSos } from '../stores/sos';
 import { space } from '../theme';
 import { lookOfAlert } from '../wording/alerts';
 import { countOf } from '../wording/count';
@@ -20,6 +21,7 @@ export default function StatusStrips({ navigation }) {
   const openUnsent = () => openIn(navigation, 'Settings', 'Unsent');
   return (
     <>
+      <SosStrip onPress={() => openIn(navigation, 'Groups', 'Sos')} />
       <AlertBanner navigation={navigation} />
       <LiveTripStrip onPress={() => openIn(navigation, 'Trips', 'Trips')} />
       {refusedCount > 0 && (
@@ -72,6 +74,20 @@ function AlertBanner({ navigation }) {
         }
       />
     </View>
+  );
+}
+
+function SosStrip({ onPress }) {
+  const isUnsent = useUnsentSos().length > 0;
+  return (
+    isUnsent && (
+      <Strip
+        tone="danger"
+        icon="alarm-light"
+        text="Your SOS has not been sent yet."
+        onPress={onPress}
+      />
+    )
   );
 }
 

@@ -15,6 +15,8 @@ import IssueScreen from '../screens/health/IssueScreen';
 import PairDeviceScreen from '../screens/health/PairDeviceScreen';
 import ScanResultScreen from '../screens/health/ScanResultScreen';
 import VehicleDetailScreen from '../screens/health/VehicleDetailScreen';
+import WarningLightScreen from '../screens/lights/WarningLightScreen';
+import WarningLightsScreen from '../screens/lights/WarningLightsScreen';
 import AlertDeliveryScreen from '../screens/settings/AlertDeliveryScreen';
 import LocationAccessScreen from '../screens/settings/LocationAccessScreen';
 import NotificationsScreen from '../screens/settings/NotificationsScreen';
@@ -23,13 +25,27 @@ import ProfileScreen from '../screens/settings/ProfileScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import StandInScreen from '../screens/settings/StandInScreen';
 import UnsentScreen from '../screens/settings/UnsentScreen';
+import AppointmentsScreen from '../screens/shops/AppointmentsScreen';
+import BookingScreen from '../screens/shops/BookingScreen';
+import FindShopScreen from '../screens/shops/FindShopScreen';
+import ContactFormScreen from '../screens/sos/ContactFormScreen';
+import ContactsScreen from '../screens/sos/ContactsScreen';
+import SosAlertScreen from '../screens/sos/SosAlertScreen';
+import SosScreen from '../screens/sos/SosScreen';
 import MissedTripScreen from '../screens/trips/MissedTripScreen';
 import TripDetailScreen from '../screens/trips/TripDetailScreen';
 import TripsScreen from '../screens/trips/TripsScreen';
+import RecordFormScreen from '../screens/upkeep/RecordFormScreen';
+import RecordsScreen from '../screens/upkeep/RecordsScreen';
+import ReminderFormScreen from '../screens/upkeep/ReminderFormScreen';
+import RemindersScreen from '../screens/upkeep/RemindersScreen';
 import TimelineScreen from '../screens/zones/TimelineScreen';
 import ZoneEditorScreen from '../screens/zones/ZoneEditorScreen';
 import ZonesScreen from '../screens/zones/ZonesScreen';
 import { stackOf } from './stackOf';
+
+const LIGHTS = { WarningLights: WarningLightsScreen, WarningLight: WarningLightScreen };
+const CONTACTS = { Contacts: ContactsScreen, ContactForm: ContactFormScreen };
 
 export const TABS = [
   {
@@ -44,6 +60,15 @@ export const TABS = [
       ScanResult: ScanResultScreen,
       Issue: IssueScreen,
       Alerts: AlertsScreen,
+      Reminders: RemindersScreen,
+      ReminderForm: ReminderFormScreen,
+      Records: RecordsScreen,
+      RecordForm: RecordFormScreen,
+      FindShop: FindShopScreen,
+      Booking: BookingScreen,
+      Appointments: AppointmentsScreen,
+      LocationAccess: LocationAccessScreen,
+      ...LIGHTS,
     }),
   },
   {
@@ -74,10 +99,18 @@ export const TABS = [
       OnMyWay: OnMyWayScreen,
       ExpectedArrivals: ExpectedArrivalsScreen,
       ExpectedArrivalForm: ExpectedArrivalFormScreen,
+      Sos: SosScreen,
+      SosAlert: SosAlertScreen,
+      ...CONTACTS,
       LocationAccess: LocationAccessScreen,
     }),
   },
-  { name: 'AskTab', title: 'Ask', icon: 'chat-question', stack: stackOf({ Ask: AskScreen }) },
+  {
+    name: 'AskTab',
+    title: 'Ask',
+    icon: 'chat-question',
+    stack: stackOf({ Ask: AskScreen, ...LIGHTS }),
+  },
   {
     name: 'SettingsTab',
     title: 'Settings',
@@ -91,6 +124,7 @@ export const TABS = [
       Unsent: UnsentScreen,
       Privacy: PrivacyScreen,
       StandIn: StandInScreen,
+      ...CONTACTS,
     }),
   },
 ];

@@ -11,12 +11,14 @@ export const useAccount = () => useContext(AccountContext);
 
 /**
  * Defines a store of which each account gets its own. `cached(state)` picks what is kept on disk,
- * and `start(account, store)` connects it to the services. Gives the store's hook, with `open`.
+ * and `start(account, store)` connects it to the services. Gives the store's hook, with `open`,
+ * and with `of(account)` for other stores.
  */
 export function accountStore(name, { create, cached, start }) {
   const stores = new WeakMap();
   const useAccountStore = (selector) => useStore(stores.get(useAccount()), selector);
 
+  useAccountStore.of = (account) => stores.get(account);
   useAccountStore.open = async (account) => {
     const storage = {
       getItem: account.storage.read,
@@ -40,19 +42,29 @@ export function accountStore(name, { create, cached, start }) {
 }
 
 /** Calls `listener` with what `select` picks, now and whenever that differs. Null is "not loaded". */
-export function whenChanged(store, select, listener) {
+export function whenChanged(stores, select, listener) {
   let last = 'null';
-  function check(state) {
-    const value = select(state) ?? null;
+  function check() {
+    const value = select(...stores.map((store) => store.getState())) ?? null;
     if (JSON.stringify(value) === last) return;
     last = JSON.stringify(value);
     unattended(Promise.resolve(listener(value)));
   }
-  check(store.getState());
-  store.subscribe(check);
+  check();
+  stores.forEach((store) => store.subscribe(check));
 }
 
 /** Loads again on each of these frames, and on each connection, to catch up on any that were missed. */
 export function reloadOn({ connection }, frameTypes, load) {
   for (const type of ['open', ...frameTypes]) connection.on(type, () => unattended(load()));
 }
+
+/** Wraps a write so that it loads afterwards. A write that landed has not failed because the load did. */
+export const followedBy =
+  (load) =>
+  (call) =>
+  async (...args) => {
+    const answer = await call(...args);
+    await unattended(load());
+    return answer;
+  };

@@ -1,15 +1,16 @@
 import { vehicleName } from '@tracker/shared';
-import { coalesced } from '../services/concurrency';
-import { accountStore, reloadOn, whenChanged } from './accountStore';
+import { useShallow } from 'zustand/react/shallow';
+import { coalesced, writeWatch } from '../services/concurrency';
+import { accountStore, reloadOn, useAccount, whenChanged } from './accountStore';
 
 export const useGarage = accountStore('garage', {
   cached: ({ vehicles, reports }) => ({ vehicles, reports }),
 
   create({ api }, set, get) {
-    let version = 0;
+    const writes = writeWatch();
 
     function keep(vehicles) {
-      version++;
+      writes.note();
       const reports = Object.entries(get().reports).filter(([id]) =>
         vehicles.some((vehicle) => vehicle.id === id),
       );
@@ -35,14 +36,7 @@ export const useGarage = accountStore('garage', {
       // For each vehicle: its issues, and its battery chart under the name of each range.
       reports: {},
 
-      load: coalesced(async () => {
-        // A change made while the list was on its way would be undone by it, so it is fetched again.
-        for (let asked = null; asked !== version;) {
-          asked = version;
-          const vehicles = await api.vehicles.list();
-          if (asked === version) return keep(vehicles);
-        }
-      }),
+      load: coalesced(async () => keep(await writes.fetchAfter(api.vehicles.all))),
       hearReading({ vehicle }) {
         if (get().vehicles?.some(({ id }) => id === vehicle.id)) put(vehicle);
       },
@@ -73,7 +67,7 @@ export const useGarage = accountStore('garage', {
         );
       },
       loadChart: async (id, range) => report(id, range, await api.health.batteryChart(id, range)),
-      explainCode: api.health.explainCode,
+      lookUpVin: api.vehicles.lookUpVin,
     };
   },
 
@@ -88,12 +82,12 @@ export const useGarage = accountStore('garage', {
       ({ vehicles }) =>
         vehicles?.filter(({ deviceId }) => deviceId).map(describe);
     whenChanged(
-      store,
+      [store],
       paired((car) => ({ id: car.id, name: vehicleName(car), healthState: car.healthState })),
       account.health.configure,
     );
     whenChanged(
-      store,
+      [store],
       paired(({ id, deviceId, vin, groupId }) => ({
         id,
         deviceId,
@@ -112,3 +106,10 @@ export const useGarage = accountStore('garage', {
 export const useVehicle = (id) =>
   useGarage((state) => state.vehicles?.find((vehicle) => vehicle.id === id));
 export const useReport = (id, name) => useGarage((state) => state.reports[id]?.[name]);
+
+export function useOwnVehicles() {
+  const { user } = useAccount();
+  return useGarage(
+    useShallow(({ vehicles }) => vehicles?.filter(({ ownerId }) => ownerId === user.id) ?? []),
+  );
+}

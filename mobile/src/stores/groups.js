@@ -1,11 +1,13 @@
 import { toIso } from '@tracker/shared';
-import { coalesced } from '../services/concurrency';
-import { accountStore, reloadOn, whenChanged } from './accountStore';
+import { coalesced, writeWatch } from '../services/concurrency';
+import { accountStore, followedBy, reloadOn, whenChanged } from './accountStore';
 
 const TRAIL_POINTS = 200;
 
 const pinKey = (groupId, userId) => `${groupId} ${userId}`;
 export const memberOf = (group, userId) => group.members.find((member) => member.userId === userId);
+export const endsWithout = (group, userId) =>
+  !group.members.some((member) => member.role === 'organizer' && member.userId !== userId);
 const mayShow = (member, ping) => member?.sharing === 'on' && ping.at >= member.sharingSince;
 
 /** The group as it will be once the user's own pause or resume has reached the server. */
@@ -50,16 +52,11 @@ export const useGroups = accountStore('groups', {
       set({ groups, pins, trail, events: Object.fromEntries(events) });
     }
 
-    let changesSent = 0;
-    outbox.on('sent', ({ kind }) => kind === 'sharing' && changesSent++);
+    const pauses = writeWatch();
+    outbox.on('sent', ({ kind }) => kind === 'sharing' && pauses.note());
 
     const load = coalesced(async () => {
-      // An answer that was overtaken by the user's own pause or resume would undo it.
-      let groups, sentBefore;
-      do {
-        sentBefore = changesSent;
-        groups = await api.groups.list();
-      } while (sentBefore !== changesSent);
+      const groups = await pauses.fetchAfter(api.groups.list);
       const unsent = outbox.state
         .getState()
         .items.filter(({ kind, problem }) => kind === 'sharing' && !problem);
@@ -70,13 +67,7 @@ export const useGroups = accountStore('groups', {
       );
     });
 
-    const thenLoad =
-      (call) =>
-      async (...args) => {
-        const answer = await call(...args);
-        await load();
-        return answer;
-      };
+    const thenLoad = followedBy(load);
 
     return {
       groups: null,
@@ -157,12 +148,12 @@ export const useGroups = accountStore('groups', {
 
     const me = (group) => memberOf(group, account.user.id);
     whenChanged(
-      store,
+      [store],
       ({ groups }) => groups && { sharing: sharingNeeds(groups, me) },
       account.tracker.configure,
     );
     whenChanged(
-      store,
+      [store],
       ({ groups }) =>
         groups?.flatMap((group) => me(group).followers.map(({ until }) => until)).sort(),
       (untils) => account.tracker.setFollowedUntil(untils.at(-1)),

@@ -34,7 +34,7 @@ export const useProfile = accountStore('profile', {
 
   start(account, store) {
     reloadOn(account, [], store.getState().load);
-    whenChanged(store, ({ notifications }) => notifications, account.notifier.setPreferences);
+    whenChanged([store], ({ notifications }) => notifications, account.notifier.setPreferences);
   },
 });
 

@@ -3,10 +3,16 @@ import { create, useStore } from 'zustand';
 import { beginSession, currentAccount, endSession, session } from '../services/account/session';
 import { defaultServerUrl, takeLaunchLink } from '../services/platform/host';
 import { unattended } from '../services/unattended';
+import { useAppointments } from './appointments';
+import { useChat } from './chat';
+import { useContacts } from './contacts';
 import { useGarage } from './garage';
 import { useGroups } from './groups';
 import { useInbox } from './inbox';
 import { useProfile } from './profile';
+import { useRecords } from './records';
+import { useReminders } from './reminders';
+import { useSos } from './sos';
 import { useTrips } from './trips';
 
 export const useSession = (selector) => useStore(session, selector);
@@ -25,14 +31,26 @@ export const suggestedServerUrl = () =>
   session.getState().last?.serverUrl ??
   defaultServerUrl;
 
+// One that reads another comes after it.
+const STORES = [
+  useProfile,
+  useGarage,
+  useGroups,
+  useTrips,
+  useInbox,
+  useReminders,
+  useRecords,
+  useAppointments,
+  useChat,
+  useContacts,
+  useSos,
+];
 const opened = new WeakMap();
 
 /** Loads the account's caches, and then connects. Screens wait only for the first. */
 export function openStores(account) {
   async function open() {
-    await Promise.all(
-      [useProfile, useGarage, useGroups, useTrips, useInbox].map((store) => store.open(account)),
-    );
+    await Promise.all(STORES.map((store) => store.open(account)));
     for (const work of [account.connection.start, account.tracker.wake, account.notifier.wake])
       unattended(work());
   }
@@ -71,4 +89,15 @@ export async function signOut(account) {
   const api = createApi({ serverUrl: account.serverUrl, token: await account.readToken() });
   await endSession(account);
   await unattended(api.account.signOut());
+}
+
+export async function deleteAccount(account) {
+  // Other calls meet a 401 before this one is answered, and would end it as a lapsed sign-in.
+  account.isBeingDeleted = true;
+  try {
+    await account.api.account.remove();
+    await endSession(account);
+  } finally {
+    account.isBeingDeleted = false;
+  }
 }

@@ -1,6 +1,7 @@
 import { measureRoute } from '@tracker/shared';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { writeWatch } from '../services/concurrency';
 import { readRoute } from '../services/location/routeLog';
 import { accountStore } from './accountStore';
 import { useOutbox } from './live';
@@ -44,22 +45,24 @@ export const useTrips = accountStore('trips', {
   }),
 
   create({ api, outbox, storage }, set, get) {
-    let writesSent = 0;
+    const sentWrites = writeWatch();
     const keepList = (list) =>
       set(({ lists }) => ({ lists: withLatest(lists, listKey(list.filter), list, KEPT.lists) }));
     const unsent = () => unsentWrites(outbox.state.getState());
 
     /** Fetches at least `count` trips from the top, so that a scrolled list keeps its place. */
-    async function load(filter, count = get().lists[listKey(filter)]?.items.length ?? 0) {
-      const sentBefore = writesSent;
+    async function fetchList(filter, count) {
       const list = { filter, items: [] };
       do {
         const limit = Math.min(1000, Math.max(PAGE, count - list.items.length));
         const page = await api.trips.page({ ...filter, cursor: list.next, limit });
         Object.assign(list, page, { items: [...list.items, ...page.items] });
       } while (list.next && list.items.length < count);
-      return sentBefore === writesSent ? keepList(list) : load(filter, count);
+      return list;
     }
+
+    const load = async (filter, count = get().lists[listKey(filter)]?.items.length ?? 0) =>
+      keepList(await sentWrites.fetchAfter(() => fetchList(filter, count)));
 
     return {
       lists: {},
@@ -137,7 +140,7 @@ export const useTrips = accountStore('trips', {
 
       hearSent(write) {
         if (!TRIP_WRITES.includes(write.kind)) return;
-        writesSent++;
+        sentWrites.note();
         const { lists, details } = get();
         const { [write.payload.id]: detail, ...others } = details;
         const trip = detail && afterWrite(detail.trip, write);

@@ -1,4 +1,9 @@
 const KINDS = {
+  sos: { icon: 'alarm-light', tone: 'danger' },
+  due: { icon: 'calendar-clock', tone: 'info' },
+  overdue: { icon: 'calendar-alert', tone: 'warning' },
+  confirmed: { icon: 'store-check', tone: 'good' },
+  declined: { icon: 'store-remove', tone: 'warning' },
   code: { icon: 'engine', tone: 'warning' },
   battery: { icon: 'car-battery', tone: 'warning' },
   charging: { icon: 'car-battery', tone: 'danger' },

@@ -89,7 +89,3 @@ export function verdictOf(health, issues, now) {
     };
   return { headline: 'No problems found' };
 }
-
-const dollars = (amount) => `$${amount.toLocaleString('en-US')}`;
-export const formatCostRange = (low, high) =>
-  low === high ? dollars(low) : `${dollars(low)}–${dollars(high)}`;

@@ -22,6 +22,8 @@ export const {
   getBackgroundPermissionsAsync,
   requestForegroundPermissionsAsync,
   requestBackgroundPermissionsAsync,
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   hasStartedLocationUpdatesAsync,
   startLocationUpdatesAsync,
@@ -38,6 +40,9 @@ export const {
     state().level = state().answer;
     return background();
   },
+  // With no fix to be had, the call just goes on waiting.
+  getCurrentPositionAsync: () => state().current ?? new Promise(() => {}),
+  getLastKnownPositionAsync: () => state().lastKnown ?? null,
   hasServicesEnabledAsync: () => !state().isSwitchedOff,
   hasStartedLocationUpdatesAsync: () => state().task !== null,
   startLocationUpdatesAsync(name, options) {

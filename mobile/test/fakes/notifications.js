@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 import { nativeCalls, phone } from './phone';
 
-export const AndroidImportance = { NONE: 2, DEFAULT: 5, HIGH: 6 };
+export const AndroidImportance = { NONE: 2, DEFAULT: 5, HIGH: 6, MAX: 7 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 const state = () => phone().notifications;
 const permission = () => ({ granted: state().isAllowed, canAskAgain: true });
@@ -11,6 +12,8 @@ export const {
   requestPermissionsAsync,
   setNotificationChannelAsync,
   scheduleNotificationAsync,
+  cancelScheduledNotificationAsync,
+  cancelAllScheduledNotificationsAsync,
   dismissAllNotificationsAsync,
 } = nativeCalls({
   getPermissionsAsync: permission,
@@ -24,12 +27,16 @@ export const {
     state()
       .channels.set(id, { ...channel, ...state().channels.get(id) })
       .get(id),
-  scheduleNotificationAsync({ content, trigger }) {
+  scheduleNotificationAsync({ identifier, content, trigger }) {
     if (state().isBroken) throw new Error('Failed to schedule');
     if (Platform.OS === 'android' && !state().channels.has(trigger?.channelId))
       throw new Error('No such channel');
-    state().shown.push({ ...content, channelId: trigger?.channelId });
+    if (trigger?.date <= Date.now()) throw new Error('The time interval must be greater than 0');
+    if (trigger?.date) state().waiting.set(identifier, { ...content, date: trigger.date });
+    else state().shown.push({ ...content, channelId: trigger?.channelId });
   },
+  cancelScheduledNotificationAsync: (identifier) => state().waiting.delete(identifier),
+  cancelAllScheduledNotificationsAsync: () => state().waiting.clear(),
   dismissAllNotificationsAsync: () => state().shown.splice(0),
 });
 

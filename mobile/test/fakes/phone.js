@@ -14,10 +14,13 @@ export const newPhone = () => ({
     isAllowed: true,
     channels: new Map(),
     shown: [],
+    waiting: new Map(),
     lastTap: null,
     tapListeners: new Set(),
   },
   bluetooth: { state: 'PoweredOn', devices: [], managers: 0 },
+  composed: [],
+  thumps: 0,
   crashes: [],
   drawn: [],
 });

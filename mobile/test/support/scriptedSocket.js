@@ -12,7 +12,9 @@ export class ScriptedSocket {
     for (const frame of frames) ScriptedSocket.current.onmessage({ data: JSON.stringify(frame) });
   }
 
-  send() {}
+  send(text) {
+    ScriptedSocket.lastSent = JSON.parse(text);
+  }
 
   close() {}
 }

@@ -32,6 +32,7 @@ export function useWorld(args) {
     const server = await spawnServer(storage.settings, args);
     await once(link.listen(0, '127.0.0.1'), 'listening');
     Object.assign(world, server, {
+      settings: storage.settings,
       phoneUrl: `http://127.0.0.1:${link.address().port}`,
       signIn: (name, email) => signIn(world, name, email),
       async pass(ms) {

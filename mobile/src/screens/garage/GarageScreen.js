@@ -1,16 +1,14 @@
-import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import IconAction from '../../components/IconAction';
 import Loadable from '../../components/Loadable';
 import NotificationsPrompt from '../../components/NotificationsPrompt';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useNow from '../../hooks/useNow';
 import useRefresh from '../../hooks/useRefresh';
-import { openIn } from '../../navigation/links';
 import { useGarage } from '../../stores/garage';
 import { useUnreadCount } from '../../stores/inbox';
 import { useProfile } from '../../stores/profile';
+import GarageLinks from './GarageLinks';
 import VehicleCard from './VehicleCard';
 
 function greetingAt(now) {
@@ -23,7 +21,6 @@ export default function GarageScreen({ navigation }) {
   const vehicles = useGarage((state) => state.vehicles);
   const request = useRefresh(useGarage((state) => state.load));
   const name = useProfile((state) => state.user.displayName);
-  const isStandIn = useProfile((state) => state.serverInfo.standIn);
   const unread = useUnreadCount();
   const now = useNow();
   const add = { label: 'Add vehicle', onPress: () => navigation.navigate('VehicleForm', {}) };
@@ -65,16 +62,7 @@ export default function GarageScreen({ navigation }) {
           )
         }
       </Loadable>
-      {isStandIn && (
-        <Card flush>
-          <Row
-            icon="flask-outline"
-            title="Demo controls"
-            detail="Play a fault or a drive, or make the server fail."
-            onPress={() => openIn(navigation, 'Settings', 'StandIn')}
-          />
-        </Card>
-      )}
+      <GarageLinks />
     </Screen>
   );
 }

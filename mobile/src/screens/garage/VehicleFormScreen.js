@@ -1,10 +1,4 @@
-import {
-  fromKm,
-  hasMatchingCheckDigit,
-  tidyVin,
-  vehicleFormSchema,
-  vehicleName,
-} from '@tracker/shared';
+import { vehicleFormSchema, vehicleName } from '@tracker/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../components/Choices';
@@ -13,11 +7,13 @@ import Field from '../../components/Field';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
-import useEditForm from '../../hooks/useEditForm';
+import useEditForm, { editedOnly } from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import { useGarage, useVehicle } from '../../stores/garage';
 import { useGroups } from '../../stores/groups';
 import { useUnits } from '../../stores/profile';
+import { toTypedDistance } from '../../wording/odometer';
+import VinField from './VinField';
 
 const toForm = (vehicle, units) => ({
   ...Object.fromEntries(
@@ -27,17 +23,9 @@ const toForm = (vehicle, units) => ({
     ]),
   ),
   year: String(vehicle?.year ?? ''),
-  odometer: vehicle ? String(Math.round(fromKm(vehicle.odometer, units))) : '',
+  odometer: toTypedDistance(vehicle?.odometer, units),
   groupId: vehicle?.groupId ?? null,
 });
-
-function vinHint(typed) {
-  const vin = tidyVin(typed);
-  const isDoubtful = vin.length === 17 && !hasMatchingCheckDigit(vin);
-  return isDoubtful
-    ? 'Its check digit does not match. That is normal outside North America, but look for a typo.'
-    : null;
-}
 
 export default function VehicleFormScreen({ navigation, route }) {
   const vehicle = useVehicle(route.params.id);
@@ -47,14 +35,10 @@ export default function VehicleFormScreen({ navigation, route }) {
   const newId = useNewId();
   const [initial] = useState(() => toForm(vehicle, units));
 
-  function save(values, typed) {
-    if (!vehicle) return add({ ...values, id: newId });
-    // Only what was edited is sent: the device may have moved the odometer, or given the VIN, meanwhile.
-    return change(
-      vehicle.id,
-      Object.fromEntries(Object.entries(values).filter(([name]) => typed[name] !== initial[name])),
-    );
-  }
+  const save = (values, typed) =>
+    vehicle
+      ? change(vehicle.id, editedOnly(values, typed, initial))
+      : add({ ...values, id: newId });
   const showSaved = ({ id }) =>
     vehicle ? navigation.goBack() : navigation.replace('VehicleDetail', { id });
   const form = useEditForm(
@@ -63,23 +47,16 @@ export default function VehicleFormScreen({ navigation, route }) {
     save,
     showSaved,
   );
-  const [vin, groupId] = useWatch({ control: form.control, name: ['vin', 'groupId'] });
+  const groupId = useWatch({ control: form.control, name: 'groupId' });
 
   return (
     <Screen title={route.params.id ? 'Edit Vehicle' : 'Add Vehicle'}>
+      <VinField form={form} />
       <Field form={form} name="year" label="Year" inputMode="numeric" />
       <Field form={form} name="make" label="Make" autoCapitalize="words" />
       <Field form={form} name="model" label="Model" autoCapitalize="words" />
       <Field form={form} name="engine" label="Engine (optional)" placeholder="2.5L" />
-      <Field
-        form={form}
-        name="vin"
-        label="VIN (optional)"
-        hint={vinHint(vin)}
-        eager
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+
       <Field form={form} name="nickname" label="Nickname (optional)" />
       <Field form={form} name="odometer" label={`Odometer (${units})`} inputMode="numeric" />
       <Field
@@ -110,7 +87,7 @@ export default function VehicleFormScreen({ navigation, route }) {
       {vehicle && (
         <DeleteAction
           title={`Delete ${vehicleName(vehicle)}?`}
-          message="Its health history and your trips in it are deleted too. This cannot be undone."
+          message="Its health history, reminders, records and appointments, and your trips in it, are deleted too. This cannot be undone."
           onDelete={() => remove(vehicle.id).then(() => form.leave(navigation.popToTop))}
         >
           Delete vehicle

@@ -16,6 +16,7 @@ import { countOf } from '../../wording/count';
 import { nameOf } from '../../wording/people';
 import { formatAge } from '../../wording/time';
 import JourneyCard from '../arrivals/JourneyCard';
+import SosButton from '../sos/SosButton';
 import GroupMap from './GroupMap';
 import MemberRow from './MemberRow';
 import SharingCard from './SharingCard';
@@ -47,7 +48,12 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
       fixed
       title={group.name}
       actions={
-        isOrganizer && <IconAction icon="account-plus" label="Invite" onPress={open('Invite')} />
+        <>
+          {isOrganizer && (
+            <IconAction icon="account-plus" label="Invite" onPress={open('Invite')} />
+          )}
+          <SosButton />
+        </>
       }
     >
       <GroupMap

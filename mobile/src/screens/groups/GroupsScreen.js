@@ -10,23 +10,27 @@ import LocationStatus from '../../components/LocationStatus';
 import NotificationsPrompt from '../../components/NotificationsPrompt';
 import Pill from '../../components/Pill';
 import Quiet from '../../components/Quiet';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useRefresh from '../../hooks/useRefresh';
+import { useContacts } from '../../stores/contacts';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
 import { countOf } from '../../wording/count';
 import { nameOf } from '../../wording/people';
+import SosButton from '../sos/SosButton';
 
 export default function GroupsScreen({ navigation }) {
   const groups = useGroups((state) => state.groups);
   const request = useRefresh(useGroups((state) => state.load));
+  const hasNoContacts = useContacts((state) => state.contacts?.length === 0);
   const myId = useMyId();
   const isSharingWith = (group) => memberOf(group, myId).sharing === 'on';
   const create = { label: 'Create a group', onPress: () => navigation.navigate('NewGroup') };
   const join = <Action onPress={() => navigation.navigate('Join', {})}>Join with a code</Action>;
 
   return (
-    <Screen title="Groups" fab={groups?.length > 0 && create}>
+    <Screen title="Groups" actions={<SosButton />} fab={groups?.length > 0 && create}>
       {groups?.some(isSharingWith) && <LocationStatus purpose="sharing" />}
       {groups?.length > 0 && (
         <NotificationsPrompt reason="You will hear that someone arrived, or did not, only while the app is open." />
@@ -81,6 +85,16 @@ export default function GroupsScreen({ navigation }) {
           )
         }
       </Loadable>
+      {hasNoContacts && (
+        <Card flush>
+          <Row
+            icon="account-alert"
+            title="Add an emergency contact"
+            detail="They hear of your SOS, with or without a group."
+            onPress={() => navigation.navigate('Contacts')}
+          />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useAction from '../../hooks/useAction';
 import { confirm } from '../../stores/feedback';
-import { useGroups } from '../../stores/groups';
+import { endsWithout, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
 import { nameOf } from '../../wording/people';
 import withGroup from './withGroup';
@@ -19,9 +19,6 @@ export default withGroup(function MembersScreen({ navigation, group }) {
   const myId = useMyId();
   const { run, error } = useAction();
   const isOrganizer = group.role === 'organizer';
-  const wouldEndGroup = !group.members.some(
-    ({ userId, role }) => role === 'organizer' && userId !== myId,
-  );
 
   async function promote(member) {
     const message = 'They will be able to invite and remove people, and to change safe zones.';
@@ -38,7 +35,7 @@ export default withGroup(function MembersScreen({ navigation, group }) {
   }
 
   async function leave() {
-    const question = wouldEndGroup
+    const question = endsWithout(group, myId)
       ? {
           title: `End ${group.name}?`,
           message:

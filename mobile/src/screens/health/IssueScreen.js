@@ -1,4 +1,5 @@
 import { isTroubleCode, vehicleName } from '@tracker/shared';
+import Action from '../../components/Action';
 import CodeAdvice, { GuidanceNote } from '../../components/CodeAdvice';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
@@ -6,7 +7,7 @@ import { formatMoment } from '../../wording/time';
 import useIssues from './useIssues';
 import withVehicle from './withVehicle';
 
-export default withVehicle(function IssueScreen({ route, vehicle }) {
+export default withVehicle(function IssueScreen({ navigation, route, vehicle }) {
   const { code, pastId } = route.params;
   const { open, past } = useIssues(vehicle);
   const hasCode = (issue) => issue.code === code;
@@ -24,6 +25,15 @@ export default withVehicle(function IssueScreen({ route, vehicle }) {
           advice={issue}
           footnote={`Found: ${formatMoment(issue.detectedAt)}.${isTroubleCode(code) ? ' It clears after a clean scan, or three drives without it.' : ''}`}
         />
+      )}
+      {issue && !issue.resolvedAt && (
+        <Action
+          kind="main"
+          icon="store-search-outline"
+          onPress={() => navigation.navigate('FindShop', { id: vehicle.id })}
+        >
+          Find Shop
+        </Action>
       )}
       <GuidanceNote />
     </Screen>

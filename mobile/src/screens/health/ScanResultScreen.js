@@ -13,7 +13,7 @@ import EmissionsCard from './EmissionsCard';
 import useIssues from './useIssues';
 import withVehicle from './withVehicle';
 
-export default withVehicle(function ScanResultScreen({ vehicle }) {
+export default withVehicle(function ScanResultScreen({ navigation, vehicle }) {
   const { devices } = useAccount();
   const { health, open } = useIssues(vehicle);
   const [scan, setScan] = useState({ isRunning: true });
@@ -60,6 +60,15 @@ export default withVehicle(function ScanResultScreen({ vehicle }) {
         >
           {vehicleName(vehicle)}, scanned at {formatClock(scan.reading.at)}.
         </Notice>
+      )}
+      {open.length > 0 && (
+        <Action
+          kind="main"
+          icon="store-search-outline"
+          onPress={() => navigation.navigate('FindShop', { id: vehicle.id })}
+        >
+          Find Shop
+        </Action>
       )}
       {error && open.length > 0 && <Text variant="titleMedium">Known from earlier readings</Text>}
       {open.map((issue) => (

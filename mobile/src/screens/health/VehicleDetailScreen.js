@@ -1,6 +1,7 @@
 import { isTroubleCode, vehicleName } from '@tracker/shared';
 import { StyleSheet } from 'react-native';
 import Action from '../../components/Action';
+import Card from '../../components/Card';
 import FoldCard from '../../components/FoldCard';
 import IconAction from '../../components/IconAction';
 import Line from '../../components/Line';
@@ -12,6 +13,7 @@ import { openIn } from '../../navigation/links';
 import { useMyId } from '../../stores/profile';
 import { SEVERITIES } from '../../wording/health';
 import { formatAge } from '../../wording/time';
+import UpkeepCards from '../upkeep/UpkeepCards';
 import BatteryCard from './BatteryCard';
 import DeviceCard from './DeviceCard';
 import EmissionsCard from './EmissionsCard';
@@ -95,6 +97,15 @@ export default withVehicle(function VehicleDetailScreen({ navigation, vehicle })
         </FoldCard>
       )}
       {health && <BatteryCard vehicle={vehicle} health={health} />}
+      {isOwner && <UpkeepCards vehicle={vehicle} />}
+      <Card flush>
+        <Row
+          icon="store-search-outline"
+          title="Find Shop"
+          detail="Ask a nearby shop for a time"
+          onPress={() => navigation.navigate('FindShop', { id })}
+        />
+      </Card>
       {health && <EmissionsCard vehicle={vehicle} health={health} />}
       {health && past.length > 0 && (
         <FoldCard icon="history" title="Past issues" count={past.length}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { fromKm, ymmeOf } from '@tracker/shared';
+import { formatOdometer, ymmeOf } from '@tracker/shared';
 import Card from '../../components/Card';
 import Facts from '../../components/Facts';
 import Row from '../../components/Row';
@@ -13,7 +13,7 @@ export default function VehicleFacts({ vehicle, now }) {
   const navigation = useNavigation();
   const units = useUnits();
   const groups = useGroups((state) => state.groups) ?? [];
-  const odometer = `${Math.round(fromKm(vehicle.odometer, units)).toLocaleString('en-US')} ${units}`;
+  const odometer = formatOdometer(vehicle.odometer, units);
   const [sighting] = groups
     .flatMap((group) =>
       group.cars.filter(({ vehicleId }) => vehicleId === vehicle.id).map((car) => ({ group, car })),

@@ -1,7 +1,7 @@
 import Action from '../../components/Action';
 import Card from '../../components/Card';
+import CheckRow from '../../components/CheckRow';
 import Notice, { ErrorNotice } from '../../components/Notice';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useAction from '../../hooks/useAction';
 import useNow from '../../hooks/useNow';
@@ -20,10 +20,6 @@ const NOTIFICATIONS = {
   unsupported: 'In a browser, alerts show only while this page is in view.',
 };
 
-const Check = ({ isMet, ...row }) => (
-  <Row icon={isMet ? 'check-circle' : 'alert'} tone={isMet ? 'good' : 'warning'} {...row} />
-);
-
 export default function AlertDeliveryScreen({ navigation }) {
   const { notifier } = useAccount();
   const { user, serverInfo, load } = useProfile((state) => state);
@@ -39,13 +35,13 @@ export default function AlertDeliveryScreen({ navigation }) {
   return (
     <Screen title="Can alerts reach me?">
       <Card flush>
-        <Check
+        <CheckRow
           isMet={access === 'granted'}
           title="Notifications"
           detail={NOTIFICATIONS[access]}
           onPress={{ unasked: notifier.register, denied: openSystemSettings }[access]}
         />
-        <Check
+        <CheckRow
           isMet={isRunning}
           title="Background location"
           detail={
@@ -59,7 +55,7 @@ export default function AlertDeliveryScreen({ navigation }) {
               : () => navigation.navigate('LocationAccess', { purpose: 'sharing' })
           }
         />
-        <Check
+        <CheckRow
           isMet={isOnline}
           title="Your server"
           detail={
@@ -68,12 +64,12 @@ export default function AlertDeliveryScreen({ navigation }) {
               : 'No contact since the app was opened.'
           }
         />
-        <Check
+        <CheckRow
           isMet={serverInfo.canMail}
           title="E-mail"
           detail={
             serverInfo.canMail
-              ? `Arrivals, late alerts and critical faults go to ${user.email} if no phone shows them within a minute.`
+              ? `Arrivals, late alerts and critical faults go to ${user.email} if no phone shows them within a minute. An SOS goes at once.`
               : 'Your server has no mail set up, so a missed alert waits until you open the app.'
           }
         />

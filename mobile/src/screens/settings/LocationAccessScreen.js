@@ -36,7 +36,7 @@ export default function LocationAccessScreen({ navigation, route }) {
           <Row
             {...step(level !== 'off')}
             title="While Using"
-            detail="Enough for trips. One that you start goes on recording with the screen off."
+            detail="Enough for trips, nearby shops and an SOS. A trip that you start goes on recording with the screen off."
           />
           <Row
             {...step(level === 'always')}

@@ -10,6 +10,7 @@ import useRefresh from '../../hooks/useRefresh';
 import { useProfile } from '../../stores/profile';
 
 const TYPES = {
+  sos: { icon: 'alarm-light', title: 'SOS', detail: 'Someone in a group calls for help.' },
   arrival: {
     icon: 'map-marker-check',
     title: 'Arrivals',
@@ -24,6 +25,16 @@ const TYPES = {
     icon: 'engine',
     title: 'Vehicle health',
     detail: 'A trouble code, or a battery or charging problem.',
+  },
+  reminder: {
+    icon: 'calendar-check',
+    title: 'Reminders',
+    detail: 'Something is due soon, or overdue.',
+  },
+  appointment: {
+    icon: 'store-clock-outline',
+    title: 'Appointments',
+    detail: 'A shop confirmed or declined.',
   },
 };
 

@@ -19,6 +19,7 @@ import { useProfile } from '../../stores/profile';
 import { signOut } from '../../stores/session';
 import { space } from '../../theme';
 import { countOf } from '../../wording/count';
+import DeleteAccountAction from './DeleteAccountAction';
 
 export default function SettingsScreen({ navigation }) {
   const account = useAccount();
@@ -66,6 +67,7 @@ export default function SettingsScreen({ navigation }) {
           <Row icon="flask-outline" title="Demo controls" onPress={open('StandIn')} />
         )}
         <Row icon="account" title="Profile" onPress={open('Profile')} />
+        <Row icon="account-alert" title="Emergency contacts" onPress={open('Contacts')} />
         <Row icon="bell" title="Notifications" onPress={open('Notifications')} />
         <Row icon="cellphone-check" title="Can alerts reach me?" onPress={open('AlertDelivery')} />
         <Row
@@ -113,6 +115,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => run(askToSignOut)}
         />
       </Card>
+      <DeleteAccountAction />
     </Screen>
   );
 }

@@ -14,7 +14,11 @@ import { useOutbox } from '../../stores/live';
 import { countOf } from '../../wording/count';
 
 const NOUNS = {
+  sos: 'SOS call',
   ping: 'position',
+  record: 'record',
+  recordChange: 'record change',
+  recordRemoval: 'record deletion',
   reading: 'reading',
   scan: 'scan',
   sharing: 'sharing change',
@@ -54,7 +58,7 @@ export default function UnsentScreen() {
           icon="check"
           tone="good"
           title="Everything is sent"
-          message="With no signal, trips, readings and positions wait here, and go by themselves later."
+          message="With no signal, trips, records, readings and positions wait here, and go by themselves later."
         />
       )}
       {piles

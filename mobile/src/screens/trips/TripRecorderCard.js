@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import Facts from '../../components/Facts';
 import LocationStatus from '../../components/LocationStatus';
 import { ErrorNotice } from '../../components/Notice';
-import Sheet from '../../components/Sheet';
+import VehicleSheet from '../../components/VehicleSheet';
 import useAction from '../../hooks/useAction';
 import useNow from '../../hooks/useNow';
 import { useAccount } from '../../stores/accountStore';
@@ -81,14 +81,9 @@ export default function TripRecorderCard() {
       )}
       <ErrorNotice error={error} />
       {isChoosingCar && (
-        <Sheet title="Which vehicle?" onDismiss={() => setChoosingCar(false)}>
-          {vehicles.map((vehicle) => (
-            <Action key={vehicle.id} onPress={() => start(vehicle.id)}>
-              {vehicleName(vehicle)}
-            </Action>
-          ))}
+        <VehicleSheet vehicles={vehicles} onChoose={start} onDismiss={() => setChoosingCar(false)}>
           <Action onPress={() => start(null)}>None of these</Action>
-        </Sheet>
+        </VehicleSheet>
       )}
     </>
   );

@@ -1,10 +1,10 @@
-import { readTypedPlace, tripClock } from '@tracker/shared';
+import { formatPlace, tripClock } from '@tracker/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Action from '../../components/Action';
 import { Chip } from '../../components/Choices';
-import { TextBox } from '../../components/Field';
+import CoordinatesSheet from '../../components/CoordinatesSheet';
 import Line from '../../components/Line';
 import { MapCanvas, MapCircle, MapPin } from '../../components/map';
 import { MapToken } from '../../components/map/MapMarks';
@@ -44,16 +44,6 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
     setSheet(null);
   }
 
-  async function jumpToMe() {
-    const { level } = await tracker.askForAccess('whileUsing');
-    const fix = level !== 'off' && (await tracker.currentFix().catch(() => null));
-    if (!fix)
-      throw new Error(
-        'Your position could not be found. Check that the app may use your location.',
-      );
-    jumpTo(fix);
-  }
-
   return (
     <>
       <MapCanvas
@@ -74,11 +64,15 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
       </MapCanvas>
       <Quiet tone={isMissing ? 'danger' : 'neutral'}>
         {place
-          ? `At ${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}. Drag the middle to move it.`
+          ? `At ${formatPlace(place)}. Drag the middle to move it.`
           : 'Place the zone: tap the map, or use one of these.'}
       </Quiet>
       <Line wrap>
-        <Chip icon="crosshairs-gps" label="My position" onPress={() => run(jumpToMe)} />
+        <Chip
+          icon="crosshairs-gps"
+          label="My position"
+          onPress={() => run(async () => jumpTo(await tracker.locate()))}
+        />
         {placed
           .filter(({ member }) => member.userId !== myId)
           .map(({ member }) => (
@@ -117,33 +111,6 @@ const TripEndSheet = ({ ends, onChoose, onDismiss }) => (
     ))}
   </Sheet>
 );
-
-function CoordinatesSheet({ onChoose, onDismiss }) {
-  const [typed, setTyped] = useState('');
-  const [isRefused, setRefused] = useState(false);
-  const submit = () => (readTypedPlace(typed) ? onChoose(readTypedPlace(typed)) : setRefused(true));
-  const example = 'Latitude first, like 40.7128, -74.006, or a map link that holds them.';
-  return (
-    <Sheet
-      title="Paste coordinates"
-      onDismiss={onDismiss}
-      action={{ label: 'Use', onPress: submit }}
-    >
-      <TextBox
-        label="Coordinates"
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={submit}
-        hint={example}
-        error={isRefused && `No place found in that. ${example}`}
-        maxLength={2000}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-      />
-    </Sheet>
-  );
-}
 
 const styles = StyleSheet.create({
   map: { height: 260, borderRadius: radius.card, overflow: 'hidden' },

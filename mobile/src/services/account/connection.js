@@ -7,7 +7,7 @@ import { unattended } from '../unattended';
 
 /**
  * The account's socket, and whether the server can be reached. `on` hears frames by their type,
- * and `open` each time the socket connects, when whatever was missed should be fetched.
+ * `open` each time the socket connects, when whatever was missed should be fetched, and `close`.
  */
 export function createConnection(account) {
   const state = createStore(() => ({ isOnline: true, contactAt: null }));
@@ -26,7 +26,10 @@ export function createConnection(account) {
   const probe = () => unattended(account.api.account.read());
 
   function onStatus(isOpen) {
-    if (!isOpen) return probe();
+    if (!isOpen) {
+      emit('close');
+      return probe();
+    }
     setReachable(true);
     emit('open');
   }
@@ -55,5 +58,7 @@ export function createConnection(account) {
     all.clear();
   }
 
-  return { state, on, off, setReachable, start, close, wake };
+  const send = (type, data) => Boolean(socket?.send(type, data));
+
+  return { state, send, on, off, setReachable, start, close, wake };
 }

@@ -49,6 +49,7 @@ async function open({ serverUrl, user, serverInfo }) {
     user,
     serverInfo,
     onRefused: () =>
+      account.isBeingDeleted ||
       unattended(currentAccount().then(() => endSession(account, { wasRefused: true }))),
   });
   return account;

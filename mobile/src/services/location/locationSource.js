@@ -75,6 +75,11 @@ export const locationSource = {
   currentFix: async () =>
     toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
 
+  async lastKnownFix() {
+    const location = await Location.getLastKnownPositionAsync();
+    return location && toFix(location);
+  },
+
   async batteryLevel() {
     const level = await Battery.getBatteryLevelAsync();
     return level >= 0 ? Math.round(level * 100) / 100 : null;

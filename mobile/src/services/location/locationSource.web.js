@@ -64,5 +64,6 @@ export const locationSource = {
 
   currentFix: async () => toFix(await locate({ ...OPTIONS, maximumAge: 10_000, timeout: 15_000 })),
 
+  lastKnownFix: async () => null,
   batteryLevel: async () => (await navigator.getBattery?.())?.level ?? null,
 };

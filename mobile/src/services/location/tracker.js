@@ -133,6 +133,12 @@ export async function openTracker(account, source) {
     });
 
   const now = (input) => change(() => advanceTrip({ ...input, at: Date.now() }));
+  async function askForAccess(level) {
+    const access = await control.ask(level);
+    await change(() => {});
+    return access;
+  }
+
   const setFollowedUntil = (instant) => (followedUntil = Date.parse(instant) || 0);
   outbox.on(
     'sent',
@@ -152,7 +158,31 @@ export async function openTracker(account, source) {
     state,
     takeFixes,
     setFollowedUntil,
-    currentFix: source.currentFix,
+
+    /** The position now, asking for leave if need be. */
+    async locate() {
+      const { level } = await askForAccess('whileUsing');
+      const fix = level !== 'off' && (await source.currentFix().catch(() => null));
+      if (!fix)
+        throw new Error(
+          'Your position could not be found. Check that the app may use your location.',
+        );
+      return fix;
+    },
+
+    /** Starts looking for a position, with no prompt. Gives a function for the newest so far, if any. */
+    seekFix() {
+      const found = [];
+      const lookUps =
+        state.getState().access.level === 'off' ? [] : [source.lastKnownFix, source.currentFix];
+      for (const lookUp of lookUps)
+        lookUp().then(
+          (fix) => found.push(fix),
+          () => {},
+        );
+      return () => [lastFix, ...found].filter(Boolean).sort(byTime).at(-1);
+    },
+
     configure: (needs) => change(() => Object.assign(saved.needs, needs)),
     startTrip: (vehicleId) => now({ type: 'start', vehicleId }),
     /** Gives `{id, isSaved, distanceKm}`. */
@@ -160,11 +190,7 @@ export async function openTracker(account, source) {
     hearIgnition: (vehicleId, isOn) => now({ type: 'ignition', vehicleId, isOn }),
     hearLinkLost: (vehicleId) => now({ type: 'linkLost', vehicleId }),
     tick: () => change(() => advanceTrip({ type: 'tick', at: Date.now() - FIX_DELAY })),
-    async askForAccess(level) {
-      const access = await control.ask(level);
-      await change(() => {});
-      return access;
-    },
+    askForAccess,
     /** The system may have stopped the task, or the user changed its permission, meanwhile. */
     wake: () => change(control.refresh),
     close: () => serially(control.close),

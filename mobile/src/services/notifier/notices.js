@@ -1,6 +1,6 @@
 import { worstFirst } from '@tracker/shared';
 
-const URGENT_KINDS = ['late', 'check'];
+const URGENT_KINDS = ['late', 'check', 'sos'];
 
 /** What an alert is about, which is all that a tap needs to open its screen. */
 const targetOf = ({ id, type, kind, vehicleId, groupId, userId }) => ({
@@ -12,8 +12,11 @@ const targetOf = ({ id, type, kind, vehicleId, groupId, userId }) => ({
   userId,
 });
 
-const subjectOf = (alert) =>
-  alert.kind === 'check' ? alert.id : (alert.vehicleId ?? alert.userId ?? alert.id);
+function subjectOf({ id, type, kind, vehicleId, userId }) {
+  // These must never be folded into other news.
+  if (kind === 'check' || kind === 'sos') return id;
+  return vehicleId ? `${type} ${vehicleId}` : (userId ?? id);
+}
 
 function leadOf(alerts) {
   if (alerts[0].type === 'health') return [...alerts].reverse().sort(worstFirst)[0];

@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { coalesced } from '../concurrency';
 import { isAppActive } from '../platform/appState';
 import { isOvertakenBy, toNotices } from './notices';
+import { openPlan } from './plan';
 import { systemNotifications } from './systemNotifications';
 
 // The server keeps an alert for 30 days, so it cannot come again after that.
@@ -25,6 +26,8 @@ export async function openNotifier({ api, storage }) {
   const state = createStore(() => ({ access: null, banners: [] }));
   const { on, emit } = mitt();
   const serially = pLimit(1);
+  const plan = await openPlan(storage);
+  let comingNotices = null;
   let checkedAt = 0;
   let isClosed = false;
 
@@ -33,7 +36,12 @@ export async function openNotifier({ api, storage }) {
   function isNews(alert) {
     const isRepeat =
       Math.abs(Date.parse(alert.at) - saved.toldAt[healthKey(alert)]) < ALERT_QUIET_TIME;
-    return !saved.shown[alert.id] && !isRepeat && saved.preferences[alert.type] !== false;
+    return (
+      !saved.shown[alert.id] &&
+      !isRepeat &&
+      !plan.covers(alert) &&
+      saved.preferences[alert.type] !== false
+    );
   }
 
   async function present(notice) {
@@ -76,14 +84,20 @@ export async function openNotifier({ api, storage }) {
   }
   const check = coalesced(fetchAndDeliver);
 
-  const readAccess = async () => state.setState({ access: await systemNotifications.access() });
+  const replan = () =>
+    serially(() => comingNotices && !isClosed && plan.replaceWith(comingNotices));
+
+  async function takeAccess(asked) {
+    state.setState({ access: await asked });
+    await replan();
+  }
 
   return {
     state,
     deliver,
     check,
     /** Asks for leave to notify, if the system still lets the app ask. */
-    register: async () => state.setState({ access: await systemNotifications.ask() }),
+    register: () => takeAccess(systemNotifications.ask()),
     onReceive: (handler) => on('alerts', handler),
     onTap: systemNotifications.onTap,
     /** Shows one or more alerts that the phone raised by itself. */
@@ -91,6 +105,12 @@ export async function openNotifier({ api, storage }) {
       show(
         alerts.map((alert) => ({ id: randomUUID(), ...alert, at: toIso(alert.at ?? Date.now()) })),
       ),
+    /** Replaces the notices that are to show later, each at its `at`. */
+    plan(notices) {
+      comingNotices = notices;
+      return replan();
+    },
+
     /** Fetching finds the others that were raised with this one, so that they make one notice. */
     hearOf: (alert) => check().catch(() => deliver([alert])),
     dismiss: (id) =>
@@ -100,10 +120,10 @@ export async function openNotifier({ api, storage }) {
       return save();
     },
     tick: async () => Date.now() - checkedAt >= CHECK_INTERVAL && check(),
-    wake: () => Promise.all([readAccess(), check()]),
+    wake: () => Promise.all([takeAccess(systemNotifications.access()), check()]),
     close() {
       isClosed = true;
-      return systemNotifications.clear();
+      return serially(systemNotifications.clear);
     },
   };
 }

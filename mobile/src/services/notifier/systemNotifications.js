@@ -4,9 +4,12 @@ import { Platform } from 'react-native';
 const { AndroidImportance } = Notifications;
 
 const CHANNELS = {
+  sos: { name: 'SOS', importance: AndroidImportance.MAX },
   arrival: { name: 'Arrivals and late alerts', importance: AndroidImportance.HIGH },
   health: { name: 'Vehicle health', importance: AndroidImportance.HIGH },
   zone: { name: 'Entering and leaving zones', importance: AndroidImportance.DEFAULT },
+  reminder: { name: 'Reminders', importance: AndroidImportance.DEFAULT },
+  appointment: { name: 'Appointments', importance: AndroidImportance.DEFAULT },
   trip: { name: 'Trips', importance: AndroidImportance.DEFAULT },
 };
 
@@ -41,8 +44,8 @@ export const systemNotifications = {
     return toAccess(await Notifications.requestPermissionsAsync());
   },
 
-  /** Gives whether the notification could be seen. */
-  async show({ id, type, title, body, isUrgent, target }) {
+  /** Shows it now, or `at` a time. Gives whether it can be seen. One that waits under its `id` is replaced. */
+  async show({ id, type, title, body, isUrgent, target, at }) {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
     const channelId = CHANNELS[type] ? type : 'arrival';
     if (Platform.OS === 'android') {
@@ -53,6 +56,7 @@ export const systemNotifications = {
       );
       if (channel?.importance === AndroidImportance.NONE) return false;
     }
+    const atOnce = Platform.OS === 'android' ? { channelId } : null;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -62,7 +66,9 @@ export const systemNotifications = {
         data: { target },
         interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
       },
-      trigger: Platform.OS === 'android' ? { channelId } : null,
+      trigger: at
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
+        : atOnce,
     });
     return true;
   },
@@ -80,5 +86,10 @@ export const systemNotifications = {
     return () => subscription.remove();
   },
 
-  clear: () => Notifications.dismissAllNotificationsAsync(),
+  withdraw: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  clear: () =>
+    Promise.all([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.cancelAllScheduledNotificationsAsync(),
+    ]),
 };

@@ -4,5 +4,6 @@ export const systemNotifications = {
   ask: async () => 'unsupported',
   show: async () => false,
   onTap: () => () => {},
+  withdraw: async () => {},
   clear: async () => {},
 };

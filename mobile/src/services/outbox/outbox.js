@@ -18,7 +18,9 @@ export async function openOutbox(storage, senders) {
   const state = createStore(() => ({ items: [] }));
   const { on, emit } = mitt();
   const items = () => state.getState().items;
-  const waiting = () => items().filter(({ problem }) => !problem);
+  const isUrgent = ({ kind }) => Boolean(senders[kind].isUrgent);
+  const waiting = (inUrgentLane) =>
+    items().filter((item) => !item.problem && isUrgent(item) === inUrgentLane);
   state.setState({ items: await storage.readAll(PREFIX) });
 
   let lastOrder = items().at(-1)?.order ?? 0;
@@ -34,7 +36,9 @@ export async function openOutbox(storage, senders) {
       kind,
       payload,
     };
-    await withRoom(() => storage.write(item.key, item));
+    const stored = withRoom(() => storage.write(item.key, item));
+    // A full disk must not stop a call for help.
+    await (isUrgent(item) ? unattended(stored) : stored);
     state.setState({ items: [...items(), item].sort((a, b) => a.order - b.order) });
     if (kind === 'ping') await remove(pings().slice(0, -MOST_PINGS));
     unattended(tick());
@@ -68,8 +72,7 @@ export async function openOutbox(storage, senders) {
   }
 
   // Pings and readings go in batches, but never overtake anything else, such as a pause.
-  function nextBatch() {
-    const queue = waiting();
+  function nextBatch(queue) {
     const batchOf = ({ kind, payload }) => senders[kind].batchOf?.(payload);
     if (queue.length === 0 || !batchOf(queue[0])) return queue.slice(0, 1);
     const barrier = queue.findIndex((item) => !batchOf(item));
@@ -94,15 +97,19 @@ export async function openOutbox(storage, senders) {
     }
   }
 
-  const flush = coalesced(async () => {
+  async function drain(inUrgentLane) {
+    for (let batch; (batch = nextBatch(waiting(inUrgentLane))).length > 0;) {
+      const rejected = await send(batch);
+      await replace(rejected.map(({ index, message }) => ({ ...batch[index], problem: message })));
+      await remove(batch.filter((_, i) => !rejected.some(({ index }) => index === i)));
+    }
+  }
+
+  // An urgent item waits neither for an upload that is under way nor for the backoff.
+  const flushUrgent = coalesced(() => drain(true));
+  const flushRest = coalesced(async () => {
     try {
-      for (let batch = nextBatch(); batch.length > 0; batch = nextBatch()) {
-        const rejected = await send(batch);
-        await replace(
-          rejected.map(({ index, message }) => ({ ...batch[index], problem: message })),
-        );
-        await remove(batch.filter((_, i) => !rejected.some(({ index }) => index === i)));
-      }
+      await drain(false);
       [failures, retryAt] = [0, 0];
     } catch (error) {
       retryAt = Date.now() + backoffMs(failures++, MINUTE);
@@ -110,7 +117,8 @@ export async function openOutbox(storage, senders) {
     }
   });
 
-  const tick = async () => Date.now() >= retryAt && flush();
+  const flush = () => Promise.all([flushUrgent(), flushRest()]);
+  const tick = () => (Date.now() >= retryAt ? flush() : flushUrgent());
 
   return {
     state,

@@ -18,6 +18,8 @@ export function outboxSenders({ api, storage, notifier, user }) {
   }
 
   return {
+    sos: { isUrgent: true, send: (call) => api.sos.send(call) },
+
     ping: {
       batchOf: () => 'pings',
       send: (pings) => withAlerts(api.groups.sendPings(pings)),
@@ -56,6 +58,9 @@ export function outboxSenders({ api, storage, notifier, user }) {
     tripChange: {
       send: ({ id, changes }) => unlessGone(api.trips.change(id, changes)),
     },
+    record: { send: (record) => api.records.add(record) },
+    recordChange: { send: ({ id, changes }) => api.records.change(id, changes) },
+    recordRemoval: { send: ({ id }) => unlessGone(api.records.remove(id)) },
     tripRemoval: {
       send: ({ id }) => unlessGone(api.trips.remove(id)),
     },

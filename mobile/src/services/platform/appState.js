@@ -3,10 +3,13 @@ import { AppState } from 'react-native';
 /** Whether the app is on screen. In a browser, that is whether its tab is visible. */
 export const isAppActive = () => AppState.currentState === 'active';
 
-export function onAppActive(listener) {
+export const onAppActive = (listener) => onEntering('active', listener);
+export const onAppHidden = (listener) => onEntering('background', listener);
+
+function onEntering(wanted, listener) {
   const subscription = AppState.addEventListener(
     'change',
-    (state) => state === 'active' && listener(),
+    (state) => state === wanted && listener(),
   );
   return () => subscription.remove();
 }

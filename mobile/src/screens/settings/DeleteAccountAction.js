@@ -1,0 +1,26 @@
+import DeleteAction from '../../components/DeleteAction';
+import { useAccount } from '../../stores/accountStore';
+import { endsWithout, useGroups } from '../../stores/groups';
+import { deleteAccount } from '../../stores/session';
+
+export default function DeleteAccountAction() {
+  const account = useAccount();
+  const groups = useGroups((state) => state.groups) ?? [];
+  const ending = groups
+    .filter((group) => endsWithout(group, account.user.id))
+    .map(({ name }) => name);
+  const forOthers =
+    ending.length > 0
+      ? ` You are the last organizer of ${ending.join(', ')}, which will end for everyone.`
+      : '';
+
+  return (
+    <DeleteAction
+      title="Delete your account?"
+      message={`Your vehicles, trips, records, positions and chats are deleted from the server, and you leave every group.${forOthers} This cannot be undone.`}
+      onDelete={() => deleteAccount(account)}
+    >
+      Delete account
+    </DeleteAction>
+  );
+}

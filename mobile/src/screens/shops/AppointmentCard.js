@@ -1,0 +1,97 @@
+import { vehicleName } from '@tracker/shared';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import Action from '../../components/Action';
+import Card from '../../components/Card';
+import Line from '../../components/Line';
+import { ErrorNotice } from '../../components/Notice';
+import Pill from '../../components/Pill';
+import Quiet from '../../components/Quiet';
+import useAction from '../../hooks/useAction';
+import { useAppointments } from '../../stores/appointments';
+import { confirm } from '../../stores/feedback';
+import { useVehicle } from '../../stores/garage';
+import { formatMoment } from '../../wording/time';
+import CallAction from './CallAction';
+
+const STATES = {
+  requested: { label: 'Requested', tone: 'info', icon: 'clock-outline' },
+  confirmed: { label: 'Confirmed', tone: 'good', icon: 'check-circle' },
+  declined: { label: 'Declined', tone: 'danger', icon: 'close-circle' },
+  cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'cancel' },
+};
+
+const DELIVERIES = {
+  sent: 'E-mailed to the shop. You will hear when it answers.',
+  sending: 'The e-mail to the shop has not gone yet. Your server keeps trying.',
+  none: 'This was not sent: the shop cannot be e-mailed from here. Ask them yourself, and note their answer.',
+};
+
+export default function AppointmentCard({ appointment, isAhead }) {
+  const { id, shop, slot, state, delivery, note, vehicleId } = appointment;
+  const setState = useAppointments((store) => store.setState);
+  const vehicle = useVehicle(vehicleId);
+  const { run, busy, error } = useAction();
+  const isWaiting = isAhead && state === 'requested';
+
+  async function cancel() {
+    const message =
+      delivery === 'none'
+        ? 'The shop is not told. Call them if they expect you.'
+        : 'The shop is told by e-mail.';
+    if (
+      await confirm({
+        title: 'Cancel this appointment?',
+        message,
+        action: 'Cancel it',
+        refusal: 'Keep it',
+      })
+    )
+      await setState(id, 'cancelled');
+  }
+
+  return (
+    <Card>
+      <View>
+        <Text variant="titleLarge">{shop.name}</Text>
+        <Text variant="bodyLarge">
+          {formatMoment(slot)}
+          {vehicle ? ` · ${vehicleName(vehicle)}` : ''}
+        </Text>
+        {isAhead && shop.address && <Quiet>{shop.address}</Quiet>}
+      </View>
+      <Line>
+        <Pill {...STATES[state]} />
+      </Line>
+      {note && <Quiet>{note}</Quiet>}
+      {isWaiting && (
+        <Quiet tone={delivery === 'sent' ? 'neutral' : 'warning'}>{DELIVERIES[delivery]}</Quiet>
+      )}
+      {isAhead && <CallAction phone={shop.phone} />}
+      {isWaiting && delivery !== 'sent' && (
+        <Line wrap>
+          {['confirmed', 'declined'].map((answer) => (
+            <Action
+              key={answer}
+              style={styles.answer}
+              busy={busy === answer}
+              onPress={() => run(() => setState(id, answer), answer)}
+            >
+              {`They ${answer}`}
+            </Action>
+          ))}
+        </Line>
+      )}
+      <ErrorNotice error={error} />
+      {isAhead && (
+        <Action kind="danger" onPress={() => run(cancel)}>
+          Cancel appointment
+        </Action>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { flexGrow: 1 },
+});

@@ -1,0 +1,99 @@
+import { fields, newAppointmentSchema, toIso, vehicleName } from '@tracker/shared';
+import moment from 'moment';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod';
+import { ChoiceField } from '../../components/Choices';
+import DatePicker from '../../components/DatePicker';
+import Field from '../../components/Field';
+import Quiet from '../../components/Quiet';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import useEditForm from '../../hooks/useEditForm';
+import useNewId from '../../hooks/useNewId';
+import useNow from '../../hooks/useNow';
+import { useAppointments } from '../../stores/appointments';
+import { useIsOnline } from '../../stores/live';
+import { useProfile } from '../../stores/profile';
+import { toDay } from '../../wording/time';
+import useIssues from '../health/useIssues';
+import withVehicle from '../health/withVehicle';
+import BookingOfflineNotice from './BookingOfflineNotice';
+import CallAction from './CallAction';
+
+const HOURS = ['08', '09', '10', '11', '12', '13', '14', '15', '16', '17'].map(
+  (hour) => `${hour}:00`,
+);
+
+const schema = newAppointmentSchema
+  .pick({ note: true, issueIds: true })
+  .extend({ date: fields.day, time: z.enum(HOURS, 'Pick a time.') });
+const slotOf = (date, time) => moment(`${date}T${time}`).valueOf();
+
+export default withVehicle(function BookingScreen({ navigation, route, vehicle }) {
+  const { shop } = route.params;
+  const book = useAppointments((state) => state.book);
+  const willBeMailed = useProfile((state) => state.serverInfo.canMail) && shop.hasEmail;
+  const issues = useIssues(vehicle).open.filter((issue) => issue.id);
+  const isOnline = useIsOnline();
+  const id = useNewId();
+  const now = useNow();
+
+  const form = useEditForm(
+    schema,
+    {
+      date: toDay(moment(now).add(1, 'day')),
+      time: '',
+      note: '',
+      issueIds: issues.map((issue) => issue.id),
+    },
+    ({ date, time, ...values }) =>
+      book({
+        ...values,
+        id,
+        vehicleId: vehicle.id,
+        shopId: shop.id,
+        slot: toIso(slotOf(date, time)),
+      }),
+    () => navigation.reset({ routes: [{ name: 'Garage' }, { name: 'Appointments' }] }),
+  );
+  const date = useWatch({ control: form.control, name: 'date' });
+  const times = HOURS.filter((time) => slotOf(date, time) > now);
+
+  return (
+    <Screen title={shop.name}>
+      <BookingOfflineNotice />
+      {shop.address && <Quiet variant="bodyLarge">{shop.address}</Quiet>}
+      <DatePicker
+        label="Date"
+        value={date}
+        min={toDay(now)}
+        onChange={(day) => form.change('date', day)}
+      />
+      <ChoiceField
+        form={form}
+        name="time"
+        label="Time you would like"
+        options={times.map((time) => ({ value: time, label: time }))}
+      />
+      {times.length === 0 && <Quiet>It is too late for today. Pick another date.</Quiet>}
+      {issues.length > 0 && (
+        <ChoiceField
+          form={form}
+          name="issueIds"
+          label="About"
+          options={issues.map((issue) => ({ value: issue.id, label: issue.title }))}
+        />
+      )}
+      <Field form={form} name="note" label="Note (optional)" multiline />
+      <Quiet>
+        {willBeMailed
+          ? `The shop gets this by e-mail, with your name and address and what ${vehicleName(vehicle)} is. You hear when it answers.`
+          : 'This shop cannot be e-mailed from here. The request is saved for you, and you call the shop to agree on it.'}
+      </Quiet>
+      <Submit form={form} disabled={!isOnline}>
+        Request this time
+      </Submit>
+      <CallAction phone={shop.phone} />
+    </Screen>
+  );
+});

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import Action from '../../components/Action';
+import ProgressLine from '../../components/ProgressLine';
+import Quiet from '../../components/Quiet';
+import Screen from '../../components/Screen';
+import { showToast } from '../../stores/feedback';
+import { SOS_COUNTDOWN_SECONDS, useSos } from '../../stores/sos';
+import SosReport from './SosReport';
+
+export default function SosScreen({ navigation }) {
+  const { secondsLeft, call, cancel } = useSos((state) => state);
+  const isCounting = secondsLeft !== null;
+
+  // Going back by any means is cancelling.
+  useEffect(() => {
+    if (!isCounting) return undefined;
+    return navigation.addListener('beforeRemove', () => {
+      cancel();
+      showToast('SOS cancelled. Nothing was sent.');
+    });
+  }, [navigation, isCounting, cancel]);
+
+  return (
+    <Screen title="SOS">
+      {isCounting && (
+        <>
+          <View role="alert" style={styles.countdown}>
+            <Text variant="titleLarge">Sending in</Text>
+            <Quiet tone="danger" allowFontScaling={false} style={styles.seconds}>
+              {secondsLeft}
+            </Quiet>
+          </View>
+          <ProgressLine
+            label="Time left to cancel"
+            tone="danger"
+            progress={secondsLeft / SOS_COUNTDOWN_SECONDS}
+          />
+          <Action kind="main" contentStyle={styles.cancel} onPress={navigation.goBack}>
+            Cancel
+          </Action>
+        </>
+      )}
+      {!isCounting && call && <SosReport />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  seconds: { fontSize: 120, lineHeight: 140, fontWeight: '700' },
+  cancel: { minHeight: 80 },
+});

@@ -1,0 +1,75 @@
+import { recordFormSchema } from '@tracker/shared';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import DatePicker from '../../components/DatePicker';
+import DeleteAction from '../../components/DeleteAction';
+import Field from '../../components/Field';
+import Screen from '../../components/Screen';
+import Submit from '../../components/Submit';
+import useEditForm, { editedOnly } from '../../hooks/useEditForm';
+import useNewId from '../../hooks/useNewId';
+import useToday from '../../hooks/useToday';
+import { useUnits } from '../../stores/profile';
+import { useRecordList, useRecords } from '../../stores/records';
+import { toTypedDistance } from '../../wording/odometer';
+import withVehicle from '../health/withVehicle';
+import { confirmOdometer } from './confirmOdometer';
+
+const toForm = ({ date, odometer, service, cost, shopName, note }, units) => ({
+  date,
+  odometer: toTypedDistance(odometer, units),
+  service: service ?? '',
+  cost: cost?.toFixed(2) ?? '',
+  shopName: shopName ?? '',
+  note: note ?? '',
+});
+
+export default withVehicle(function RecordFormScreen({ route, vehicle }) {
+  const { add, change, remove } = useRecords((state) => state);
+  const list = useRecordList(vehicle.id);
+  const [record] = useState(() => list?.items.find(({ id }) => id === route.params.recordId));
+  const units = useUnits();
+  const newId = useNewId();
+  const today = useToday();
+  const [initial] = useState(() =>
+    toForm(record ?? { date: today, odometer: vehicle.odometer || null }, units),
+  );
+
+  const form = useEditForm(recordFormSchema(units), initial, async (values, typed) => {
+    const changes = editedOnly(values, typed, initial);
+    await confirmOdometer(changes.odometer, vehicle, units);
+    await (record ? change(record, changes) : add({ ...values, id: newId, vehicleId: vehicle.id }));
+  });
+  const date = useWatch({ control: form.control, name: 'date' });
+
+  return (
+    <Screen title={record ? 'Edit Record' : 'New Record'}>
+      <Field form={form} name="service" label="What was done" placeholder="Oil change" />
+      <DatePicker
+        label="Date"
+        value={date}
+        max={today}
+        onChange={(day) => form.change('date', day)}
+      />
+      <Field
+        form={form}
+        name="odometer"
+        label={`Odometer (${units}, optional)`}
+        inputMode="numeric"
+      />
+      <Field form={form} name="cost" label="Cost ($, optional)" inputMode="decimal" />
+      <Field form={form} name="shopName" label="Shop (optional)" autoCapitalize="words" />
+      <Field form={form} name="note" label="Note (optional)" multiline />
+      <Submit form={form} />
+      {record && (
+        <DeleteAction
+          title="Delete this record?"
+          message="It leaves the car's history for good."
+          onDelete={() => remove(record).then(() => form.leave())}
+        >
+          Delete record
+        </DeleteAction>
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,79 @@
+import { newestRecordFirst } from '@tracker/shared';
+import { useShallow } from 'zustand/react/shallow';
+import { writeWatch } from '../services/concurrency';
+import { accountStore, whenChanged } from './accountStore';
+import { useGarage } from './garage';
+import { useOutbox } from './live';
+
+const RECORD_WRITES = ['record', 'recordChange', 'recordRemoval'];
+// The cache is one row on disk, so it holds only each vehicle's latest.
+const CACHED = 100;
+
+const unsentWrites = ({ items }) =>
+  items.filter(({ kind, problem }) => RECORD_WRITES.includes(kind) && !problem);
+
+/** A list `{items, isWhole}` once an outbox item has been applied to it. */
+function afterWrite(list, { kind, payload, answer }) {
+  const others = list.items.filter(({ id }) => id !== payload.id);
+  const items =
+    kind === 'recordRemoval' ? others : [...others, answer ?? { ...payload, isUnsent: true }];
+  return { ...list, items: items.sort(newestRecordFirst) };
+}
+
+export const useRecords = accountStore('records', {
+  cached: ({ lists }) => ({
+    lists: Object.fromEntries(
+      Object.entries(lists).map(([id, list]) => [
+        id,
+        list.items.length > CACHED ? { items: list.items.slice(0, CACHED), isWhole: false } : list,
+      ]),
+    ),
+  }),
+
+  create({ api, outbox }, set, get) {
+    const writes = writeWatch();
+    const keep = (vehicleId, list) =>
+      set(({ lists }) => ({ lists: { ...lists, [vehicleId]: list } }));
+
+    return {
+      lists: {},
+      async load(vehicleId) {
+        const items = await writes.fetchAfter(() => api.records.all({ vehicleId }));
+        keep(vehicleId, { items: items.sort(newestRecordFirst), isWhole: true });
+      },
+
+      add: (record) => outbox.add('record', record),
+      change: (record, changes) => outbox.add('recordChange', { ...record, ...changes, changes }),
+      remove: ({ id, vehicleId }) => outbox.add('recordRemoval', { id, vehicleId }),
+
+      hearSent(write) {
+        if (!RECORD_WRITES.includes(write.kind)) return;
+        writes.note();
+        const list = get().lists[write.payload.vehicleId];
+        if (list) keep(write.payload.vehicleId, afterWrite(list, write));
+      },
+    };
+  },
+
+  start(account, store) {
+    account.outbox.on('sent', store.getState().hearSent);
+    whenChanged(
+      [useGarage.of(account)],
+      ({ vehicles }) => vehicles?.map(({ id }) => id),
+      (ids) =>
+        store.setState(({ lists }) => ({
+          lists: Object.fromEntries(Object.entries(lists).filter(([id]) => ids.includes(id))),
+        })),
+    );
+  },
+});
+
+/** The vehicle's records with what is still in the outbox applied. Null while nothing is known. */
+export function useRecordList(vehicleId) {
+  const fetched = useRecords((state) => state.lists[vehicleId]);
+  const writes = useOutbox(useShallow(unsentWrites)).filter(
+    ({ payload }) => payload.vehicleId === vehicleId,
+  );
+  if (!fetched && writes.length === 0) return null;
+  return writes.reduce(afterWrite, fetched ?? { items: [], isWhole: false });
+}
