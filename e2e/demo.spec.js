@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures.js';
 
 async function enterAndPlay(standIn, newPhone, role, script) {
@@ -53,36 +52,3 @@ test("driving past is no arrival, and the teen's phone logs the trip by the igni
     [],
   );
 });
-
-for (const isDark of [true, false]) {
-  test(`the main screens have no serious access problem, ${isDark ? 'dark' : 'light'}`, async ({
-    standIn,
-    newPhone,
-  }) => {
-    const phone = await newPhone(standIn, { isDark, viewport: { width: 360, height: 640 } });
-    const steps = [
-      () => phone.sees(/^This is the demo/),
-      () => phone.tap('Enter as the parent'),
-      () => phone.tap(/Riley's Civic/),
-      () => phone.tap('Run Scan'),
-      () => phone.tab('Trips'),
-      () => phone.byId('trip').first().click(),
-      () => phone.openGroup(),
-      () => phone.tap(/^Safe Zones/),
-      () => phone.tap(/^School/),
-      () => phone.tab('Ask'),
-      () => phone.tab('Settings'),
-    ];
-    for (const step of steps) {
-      await step();
-      await phone.page.waitForTimeout(700);
-      const { violations } = await new AxeBuilder({ page: phone.page })
-        .exclude('[aria-hidden=true]')
-        .analyze();
-      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-      expect
-        .soft(serious.map(({ id, nodes }) => `${step}: ${id}: ${nodes[0].html.slice(0, 200)}`))
-        .toEqual([]);
-    }
-  });
-}

@@ -26,7 +26,7 @@ export default function Screen({ title, actions, fab, fixed = false, children })
           role="heading"
           variant={canGoBack ? 'titleLarge' : 'headlineSmall'}
           numberOfLines={2}
-          style={styles.fill}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -37,6 +37,7 @@ export default function Screen({ title, actions, fab, fixed = false, children })
           children
         ) : (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, fab && styles.clearOfFab]}
           >
@@ -59,6 +60,7 @@ export default function Screen({ title, actions, fab, fixed = false, children })
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDue, nextDue, odometerFormSchema, vehicleName } from '@tracker/shared';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Action from '../../components/Action';
 import Field from '../../components/Field';
-import IconAction from '../../components/IconAction';
-import Line, { Grow } from '../../components/Line';
+import Line from '../../components/Line';
 import { ErrorNotice } from '../../components/Notice';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
@@ -16,7 +16,7 @@ import { showToast } from '../../stores/feedback';
 import { useGarage } from '../../stores/garage';
 import { useUnits } from '../../stores/profile';
 import { useReminders } from '../../stores/reminders';
-import { space } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 import { toTypedDistance } from '../../wording/odometer';
 import { REMINDER_LOOKS, REMINDER_STATES } from '../../wording/reminders';
 import { formatDay } from '../../wording/time';
@@ -43,33 +43,26 @@ export default function ReminderRow({ reminder, showsVehicle = false }) {
   const when = doneOn ? formatDay(doneOn) : formatDue(reminder, units);
   const kind = REMINDER_LOOKS[type].label;
   return (
-    <>
-      <Line gap={0} style={styles.line}>
-        <Grow>
-          <Row
-            testID="reminder"
-            icon={REMINDER_LOOKS[type].icon}
-            title={title}
-            detail={[showsVehicle && vehicleName(vehicle), kind !== title && kind, when]
-              .filter(Boolean)
-              .join(' · ')}
-            right={null}
-            onPress={() => navigation.navigate('ReminderForm', { reminderId: id })}
-          >
-            <Line>
-              <Pill {...REMINDER_STATES[state]} />
-            </Line>
-          </Row>
-        </Grow>
+    <View testID="reminder">
+      <Row
+        icon={REMINDER_LOOKS[type].icon}
+        title={title}
+        detail={[showsVehicle && vehicleName(vehicle), kind !== title && kind, when]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={() => navigation.navigate('ReminderForm', { reminderId: id })}
+      />
+      <Line wrap style={styles.status}>
+        <Pill {...REMINDER_STATES[state]} />
         {!doneOn && (
-          <IconAction
-            icon="check"
-            mode="outlined"
-            label={`Mark ${title} done`}
-            loading={Boolean(busy)}
-            disabled={Boolean(busy)}
+          <Action
+            kind="plain"
+            accessibilityLabel={`Mark ${title} done`}
+            busy={busy}
             onPress={() => (reminder.intervalKm ? setAsking(true) : run(finish))}
-          />
+          >
+            Mark done
+          </Action>
         )}
       </Line>
       <ErrorNotice error={error} />
@@ -80,7 +73,7 @@ export default function ReminderRow({ reminder, showsVehicle = false }) {
           onDismiss={() => setAsking(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -113,5 +106,11 @@ function OdometerSheet({ vehicle, units, onGiven, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingRight: space.m },
+  status: {
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 56,
+    paddingRight: space.s,
+    marginTop: -space.xs,
+  },
 });
