@@ -1,16 +1,10 @@
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { LruMap } from 'toad-cache';
 import { migrate } from './migrate.js';
-
-// Long statements are big batches, which seldom repeat and would hold a lot of memory.
-const STATEMENTS_KEPT = { count: 500, length: 5000 };
+import { sqliteDialect } from './sqlite.js';
 
 export const connect = ({ databaseUrl, sqliteFile }) =>
-  new Kysely({ dialect: databaseUrl ? postgres(databaseUrl) : sqlite(sqliteFile) });
+  new Kysely({ dialect: databaseUrl ? postgres(databaseUrl) : sqliteDialect(sqliteFile) });
 
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(config) {
@@ -22,22 +16,6 @@ export async function openDatabase(config) {
     throw error;
   }
   return db;
-}
-
-function sqlite(file) {
-  if (file !== ':memory:') mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  // Kysely prepares every statement anew, which costs more than running most of them.
-  const statements = new LruMap(STATEMENTS_KEPT.count);
-  function prepare(sql) {
-    const statement = statements.get(sql) ?? database.prepare(sql);
-    if (sql.length <= STATEMENTS_KEPT.length) statements.set(sql, statement);
-    return statement;
-  }
-  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
 }
 
 function postgres(connectionString) {

@@ -1,9 +1,14 @@
 import { Migrator, sql } from 'kysely';
 import * as initial from './migrations/001-initial.js';
 import * as upkeepAndSos from './migrations/002-upkeep-and-sos.js';
+import * as pingsByUser from './migrations/003-pings-by-user.js';
 import { isPostgres } from './queries.js';
 
-const migrations = { '001-initial': initial, '002-upkeep-and-sos': upkeepAndSos };
+const migrations = {
+  '001-initial': initial,
+  '002-upkeep-and-sos': upkeepAndSos,
+  '003-pings-by-user': pingsByUser,
+};
 
 export async function migrate(db) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

@@ -56,7 +56,7 @@ export async function receivePings(tx, requests) {
 
 function toPing(sent, userId) {
   const {
-    id = contentId(sent),
+    id = contentId(sent.at, sent),
     lat,
     lng,
     accuracy,

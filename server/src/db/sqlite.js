@@ -1,0 +1,43 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { SqliteDialect } from 'kysely';
+import { LruMap } from 'toad-cache';
+
+// Long statements are big batches, which seldom repeat and would hold a lot of memory.
+const STATEMENTS_KEPT = { count: 500, length: 5000 };
+
+export function sqliteDialect(file) {
+  if (file !== ':memory:') mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // Busy pages are copied out of the log once for many commits. Much more than this would be a stall.
+  database.pragma('wal_autocheckpoint = 4000');
+
+  // Kysely prepares every statement anew, which costs more than running most of them.
+  const statements = new LruMap(STATEMENTS_KEPT.count);
+  function prepare(sql) {
+    const statement = statements.get(sql) ?? withPlainRows(database.prepare(sql));
+    if (sql.length <= STATEMENTS_KEPT.length) statements.set(sql, statement);
+    return statement;
+  }
+  return new SqliteDialect({ database: { prepare, close: () => database.close() } });
+}
+
+/** The driver's own row objects are hash tables, several times slower to make and to copy than these. */
+function withPlainRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let i = 0; i < names.length; i++) row[names[i]] = values[i];
+    return row;
+  }
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
