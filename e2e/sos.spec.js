@@ -59,7 +59,7 @@ test('with no group, no position and only a keyboard, an SOS still goes and says
   await phone.tab('Groups');
   await phone.button('SOS').press('Enter');
   await phone.button('Start SOS').press('Enter');
-  await phone.sees('There is nobody in a group to alert.');
+  await phone.sees('Nobody in a group could be alerted.');
   await phone.sees(/^None could be found/);
 });
 

@@ -2,7 +2,7 @@ import { HOUR, toIso } from '@tracker/shared';
 import { eventually } from '../../server/test/support/client';
 import { family, familyWithHome, ping } from '../../server/test/support/factories';
 import { phone } from './fakes/phone';
-import { launch, launchAs } from './support/app';
+import { deliverFixes, launch, launchAs } from './support/app';
 import { useWorld } from './support/world';
 
 const world = useWorld();
@@ -53,6 +53,22 @@ test('with no signal it outlasts a restart, and then goes', async () => {
   world.setSignal(true);
   await eventually(relaunched.outbox.tick);
   expect(await sosAlerts()).toHaveLength(1);
+});
+
+test('while it is unsent the location task keeps the app awake, and a fix that comes later goes with it', async () => {
+  const user = await world.signIn('Dana');
+  const { outbox, tracker } = (await launchAs(world, user)).account();
+  const answers = [];
+  outbox.on('sent', ({ answer }) => answers.push(answer));
+  world.setSignal(false);
+  await outbox.add('sos', { at: toIso(Date.now()) });
+  await tracker.tick();
+  await deliverFixes([{ lat: 42, lng: -75, at: Date.now() }]);
+
+  world.setSignal(true);
+  await eventually(outbox.flush);
+  await tracker.tick();
+  expect([answers, phone().location.task]).toMatchObject([[{ call: { lat: 42 } }], null]);
 });
 
 test('it passes an upload that hangs, and goes even when the disk is full', async () => {

@@ -46,6 +46,7 @@ const FIRST_RELEASE = {
     alert('b', { vehicleId: 'car' }),
     alert('c', { vehicleId: 'deleted since' }),
   ],
+  pings: [{ userId: 'dana', id: 'p', at: 1, lat: 40, lng: -75, accuracy: 10, expiresAt: 2 }],
   jobs: [
     {
       key: 'checkJourney:1',

@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createClient, eventually } from './support/client.js';
-import { CAMRY, family, HOME, ping, record } from './support/factories.js';
+import { CAMRY, family, HOME, pairedCar, ping, record, trip } from './support/factories.js';
 import { useServer } from './support/server.js';
 import { allRows, askOnce, wholeLife } from './support/wholeLife.js';
 
@@ -16,6 +17,7 @@ test('deleting an account leaves nothing of it in any table, and ends its sign-i
   expect(new Set((await traces()).map((row) => row.split(' ')[0])).size).toBeGreaterThanOrEqual(20);
 
   await user.delete('/account');
+  await server.settle();
 
   expect(await traces()).toEqual([]);
   expect((await user.try.get('/account')).status).toBe(401);
@@ -32,6 +34,24 @@ test("the last organizer's deletion ends the group", async () => {
   const { parent, teen } = await family(server);
   await parent.delete('/account');
   expect(await teen.list('/groups')).toEqual([]);
+});
+
+test('deleting while another driver is sending answers both with no fault', async () => {
+  for (let round = 0; round < 6; round++) {
+    const { parent, teen, group } = await family(server);
+    const cars = [
+      await pairedCar(parent, { groupId: group.id }),
+      await pairedCar(parent, { groupId: group.id }),
+    ];
+    const answers = await Promise.all([
+      parent.try.delete(round % 2 ? '/account' : cars[0].path),
+      ...[0, 5, 10, 15, 20, 30].flatMap((ms) => [
+        sleep(ms).then(() => teen.try.post('/trips', trip(1, { vehicleId: cars[0].id }))),
+        sleep(ms).then(() => teen.try.post(cars[1].readings, record())),
+      ]),
+    ]);
+    expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+  }
 });
 
 test('deleting a vehicle removes all that is about it', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@tracker/shared';
-import { CAMRY, dayFromNow, family, pairedCar, record, trip } from './support/factories.js';
+import { ago, CAMRY, dayFromNow, family, pairedCar, record, trip } from './support/factories.js';
 import { useServer } from './support/server.js';
 import { skipTime } from './support/skippableClock.js';
 import { askOnce } from './support/wholeLife.js';
@@ -71,6 +71,19 @@ describe('a reminder', () => {
     expect(await alertKinds()).toEqual(['due', 'overdue']);
     await user.patch(car.path, { odometer: 70_000 });
     expect(await user.list('/reminders')).toMatchObject([{ state: 'upcoming' }]);
+  });
+
+  test('alerts again after a mistyped trip that set it off is deleted', async () => {
+    const { user, car, remind, alertKinds } = await owner();
+    await remind({ dueOdometer: 81_000 });
+    const drive = (distance) =>
+      user.post('/trips', { startAt: ago(0), endAt: ago(0), distance, vehicleId: car.id });
+    const { id } = await drive(1250);
+    await server.settle();
+    await user.delete(`/trips/${id}`);
+    await server.settle();
+    await drive(500);
+    expect(await alertKinds()).toEqual(['overdue', 'due']);
   });
 
   test('needs a date or a mileage', async () => {

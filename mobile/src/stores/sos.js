@@ -1,11 +1,12 @@
 import { dialable, SECOND, toIso, wordSos } from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
+import { withNewestPlace } from '../services/outbox/sosCall';
 import { isAppActive, onAppHidden } from '../services/platform/appState';
 import { thump } from '../services/platform/haptics';
 import { canOpenComposerUnasked, composeText } from '../services/platform/textMessage';
 import { unattended } from '../services/unattended';
-import { formatClock } from '../wording/time';
+import { formatRecent } from '../wording/time';
 import { accountStore } from './accountStore';
 import { useContacts } from './contacts';
 import { useOutbox } from './live';
@@ -40,23 +41,20 @@ export const useSos = accountStore('sos', {
       countdown = {
         timer: setInterval(count, SECOND),
         stopListening: onAppHidden(() => unattended(send())),
-        bestFix: tracker.seekFix(),
       };
+      tracker.seekFix();
       count();
     }
 
     async function send() {
-      const fix = countdown.bestFix();
-      const place = fix && {
-        lat: fix.lat,
-        lng: fix.lng,
-        accuracy: fix.accuracy,
-        locatedAt: toIso(fix.at),
-      };
-      const call = { id: randomUUID(), at: toIso(Date.now()), ...place };
+      const call = withNewestPlace(
+        { id: randomUUID(), at: toIso(Date.now()) },
+        tracker.newestFix(),
+      );
       set({ call, outcome: null, texting: null });
       stopCounting();
       await outbox.add('sos', call);
+      await unattended(tracker.tick());
       if (canOpenComposerUnasked && isAppActive()) await textContacts();
     }
 
@@ -65,16 +63,16 @@ export const useSos = accountStore('sos', {
         dialable(phone),
       );
       if (numbers.length === 0) return;
-      const { at, locatedAt = at, ...place } = get().call;
+      const { at, locatedAt = at, ...place } = withNewestPlace(get().call, tracker.newestFix());
       const { displayName } = useProfile.of(account).getState().user;
       const { body, link } = wordSos(
         { ...place, at: Date.parse(at), locatedAt: Date.parse(locatedAt) },
         displayName,
-        formatClock,
+        formatRecent,
       );
       set({
         texting: await composeText(numbers, `SOS: ${body} ${link ?? ''}`.trim()).catch(
-          () => 'unavailable',
+          () => 'failed',
         ),
       });
     }
@@ -95,9 +93,7 @@ export const useSos = accountStore('sos', {
     outbox.on(
       'sent',
       ({ kind, answer }) =>
-        kind === 'sos' &&
-        answer.id === store.getState().call?.id &&
-        store.setState({ outcome: answer }),
+        kind === 'sos' && answer.call.id === store.getState().call?.id && store.setState(answer),
     ),
 });
 

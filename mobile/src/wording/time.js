@@ -32,3 +32,7 @@ export function formatWeekdays(weekdays) {
   const runs = { 12345: 'Mon to Fri', 1234567: 'Every day' };
   return runs[weekdays.join('')] ?? weekdays.map((day) => WEEKDAYS[day - 1]).join(', ');
 }
+
+/** The time of day, with its date unless that is today. */
+export const formatRecent = (at) =>
+  moment(at).format(moment().isSame(at, 'day') ? 'HH:mm' : 'MMM D, HH:mm');

@@ -33,7 +33,7 @@ export const {
       throw new Error('No such channel');
     if (trigger?.date <= Date.now()) throw new Error('The time interval must be greater than 0');
     if (trigger?.date) state().waiting.set(identifier, { ...content, date: trigger.date });
-    else state().shown.push({ ...content, channelId: trigger?.channelId });
+    else state().shown.push({ ...content, identifier, channelId: trigger?.channelId });
   },
   cancelScheduledNotificationAsync: (identifier) => state().waiting.delete(identifier),
   cancelAllScheduledNotificationsAsync: () => state().waiting.clear(),

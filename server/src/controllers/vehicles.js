@@ -5,12 +5,12 @@ import {
   vinLookupSchema,
 } from '@tracker/shared';
 import { readVehicle } from '../services/vehicleAccess.js';
+import { removeVehicle } from '../services/vehicleRemoval.js';
 import {
   changeVehicle,
   createVehicle,
   listVehicles,
   pairDevice,
-  removeVehicle,
   unpairDevice,
 } from '../services/vehicles.js';
 import { completeVehicle, lookUpVin } from '../services/vins.js';

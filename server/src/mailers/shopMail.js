@@ -15,7 +15,7 @@ export const bookingRequestMail = (booking, link) =>
   mailTo(
     booking,
     'Appointment request',
-    `Confirm or decline on this page. Opening it changes nothing:\n${link}`,
+    `Confirm or decline on this page. Opening it changes nothing:\n${link}\n\nIf it does not open, reply to this e-mail.`,
   );
 
 export const bookingCancelledMail = (booking) =>

@@ -22,3 +22,13 @@ export async function pageAppointments(db, userId, { vehicleId, ...paging }) {
     codec.fromRow,
   );
 }
+
+/** Those still to happen, of a `userId` or a `vehicleId`. */
+export const findComingAppointments = async (db, match, now) =>
+  (
+    await appointments(db)
+      .where((eb) => eb.and(match))
+      .where('slot', '>', now)
+      .where('state', 'in', ['requested', 'confirmed'])
+      .execute()
+  ).map(codec.fromRow);

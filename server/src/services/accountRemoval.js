@@ -1,12 +1,15 @@
+import { findComingAppointments } from '../models/appointments.js';
 import { deleteBulkOf } from '../models/bulkRemoval.js';
 import { lockGroupsOf } from '../models/groups.js';
 import { findSessionsOf } from '../models/sessions.js';
 import { deleteSignInCode } from '../models/signInCodes.js';
 import { deleteUser, lockUser } from '../models/users.js';
+import { lockVehiclesOf } from '../models/vehicles.js';
 import { forgetAttempts } from './attempts.js';
 import { removeMember } from './members.js';
+import { cancelWithShop } from './shopBookings.js';
 import { readOwnVehicles } from './upkeepAccess.js';
-import { eraseVehicle } from './vehicles.js';
+import { eraseVehicle } from './vehicleRemoval.js';
 
 /** Removes everything that is the user's, and all that others' data says of them. */
 export async function removeAccount({ db, transact }, userId) {
@@ -16,6 +19,9 @@ export async function removeAccount({ db, transact }, userId) {
   await transact(async (tx) => {
     const user = await lockUser(tx.db, userId);
     const groups = await lockGroupsOf(tx.db, [userId]);
+    await lockVehiclesOf(tx.db, [userId]);
+    for (const appointment of await findComingAppointments(tx.db, { userId }, tx.now))
+      await cancelWithShop(tx, appointment);
     for (const { id } of await readOwnVehicles(tx.db, userId)) await eraseVehicle(tx, userId, id);
     for (const { id } of groups) await removeMember(tx, userId, { groupId: id, userId });
 

@@ -5,6 +5,7 @@ import { mapPage } from '../db/paging.js';
 import {
   deleteAppointment,
   findAppointment,
+  findComingAppointments,
   insertAppointment,
   pageAppointments,
   updateAppointment,
@@ -12,13 +13,14 @@ import {
 import { findIssues } from '../models/issues.js';
 import { findShops } from '../models/shops.js';
 import { lockUser } from '../models/users.js';
-import { idTaken, invalid, notAllowed, notFound } from '../refusals.js';
+import { idTaken, invalid, notFound } from '../refusals.js';
 import { appointmentView } from '../views/appointments.js';
+import { spellSlot } from '../views/clock.js';
+import { raiseAlerts } from './alerts.js';
 import { announceAppointments, cancelWithShop, requestFromShop } from './shopBookings.js';
-import { readVehicle } from './vehicleAccess.js';
+import { lockUsableVehicle } from './vehicleAccess.js';
 
 const FURTHEST_AHEAD = 366 * DAY;
-const OPEN_STATES = ['requested', 'confirmed'];
 
 export async function listAppointments(db, userId, filter) {
   const page = await pageAppointments(db, userId, filter);
@@ -49,7 +51,7 @@ export async function createAppointment(tx, userId, { id = randomUUID(), ...give
   const existing = await findAppointment(tx.db, id);
   if (existing && existing.userId !== userId) throw idTaken();
   if (!existing) {
-    await readVehicle(tx.db, userId, given.vehicleId);
+    await lockUsableVehicle(tx.db, userId, given.vehicleId);
     if ((await findShops(tx.db, [given.shopId])).length === 0) throw notFound('shop', 'shopId');
     const issueIds = distinct(given.issueIds);
     if ((await findIssues(tx.db, given.vehicleId, issueIds)).length < issueIds.length)
@@ -69,7 +71,7 @@ export async function createAppointment(tx, userId, { id = randomUUID(), ...give
   return readAppointment(tx.db, userId, id);
 }
 
-/** A new time or note is a new request. A shop's answer may be typed in only if the shop got no link. */
+/** A new time or note is a new request. A shop may answer by phone, so the user can record that. */
 export async function changeAppointment(tx, userId, id, { state, ...wish }, context) {
   await lockUser(tx.db, userId);
   const before = await ownAppointment(tx.db, userId, id);
@@ -79,9 +81,8 @@ export async function changeAppointment(tx, userId, id, { state, ...wish }, cont
     throw invalid('That appointment was cancelled. Book a new one.');
 
   if (isRestated) {
-    if (state === 'cancelled') await tellShopOfCancelling(tx, before);
-    else if (before.delivery === 'sent')
-      throw notAllowed('This shop answers through the link in its e-mail.');
+    if (state === 'cancelled') await cancelWithShop(tx, before);
+
     await updateAppointment(tx.db, id, { ...wish, state });
   } else if (isRewritten) {
     checkSlot(wish.slot ?? before.slot, tx.now);
@@ -94,13 +95,28 @@ export async function changeAppointment(tx, userId, id, { state, ...wish }, cont
 
 export async function removeAppointment(tx, userId, id) {
   await lockUser(tx.db, userId);
-  await tellShopOfCancelling(tx, await ownAppointment(tx.db, userId, id));
+  await cancelWithShop(tx, await ownAppointment(tx.db, userId, id));
   await deleteAppointment(tx.db, id);
   announceAppointments(tx, userId);
 }
 
-async function tellShopOfCancelling(tx, appointment) {
-  const isExpected =
-    appointment.tokenHash && OPEN_STATES.includes(appointment.state) && appointment.slot > tx.now;
-  if (isExpected) await cancelWithShop(tx, appointment);
+/** For a vehicle that is being deleted. Someone else who booked it is told too. */
+export async function cancelAppointmentsOf(tx, vehicle) {
+  for (const appointment of await findComingAppointments(
+    tx.db,
+    { vehicleId: vehicle.id },
+    tx.now,
+  )) {
+    const { userId, slot } = appointment;
+    await cancelWithShop(tx, appointment);
+    announceAppointments(tx, userId);
+    if (userId === vehicle.ownerId) continue;
+    const wordFor = (user) => ({
+      title: 'Your appointment is cancelled',
+      body: `The car that was booked for ${spellSlot(user, slot)} was deleted by its owner.`,
+    });
+    await raiseAlerts(tx, [
+      { userId, type: 'appointment', kind: 'cancelled', at: tx.now, about: {}, wordFor },
+    ]);
+  }
 }

@@ -11,7 +11,6 @@ import { insertIssue, updateOpenIssue } from '../models/issues.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { lockVehicle, saveReadingResults } from '../models/vehicles.js';
 import { raiseAlerts } from './alerts.js';
-import { reviewWhereReached } from './reminderWatch.js';
 import { loadHouseholds } from './vehicleAccess.js';
 
 const ISSUE_CHANGES = {
@@ -38,10 +37,6 @@ export async function storeHealth(tx, results, knowledge) {
     newest.map(({ vehicle }) => vehicle),
   );
   await scheduleJobs(tx.db, newest.flatMap(flatBatteryJobs));
-  await reviewWhereReached(
-    tx,
-    newest.map(({ vehicle }) => vehicle),
-  );
 
   const drafts = [];
   for (const { vehicle, driverId, events } of results) {

@@ -19,6 +19,7 @@ import { readingView, vehicleView } from '../views/vehicles.js';
 import { unconfirmedAlerts } from './alerts.js';
 import { storeHealth } from './health.js';
 import { routeRecords } from './recordRouting.js';
+import { reviewAfterMoves } from './reminderWatch.js';
 import { contentId } from './secrets.js';
 import { loadHouseholds } from './vehicleAccess.js';
 
@@ -61,6 +62,7 @@ export async function receiveReadings(tx, requests) {
     applied.map(({ row }) => row),
   );
   await storeHealth(tx, applied, knowledge);
+  await reviewAfterMoves(tx, applied);
 
   const newestByVehicle = new Map(applied.map(({ vehicle, row }) => [vehicle, row]));
   for (const [vehicle, row] of newestByVehicle) {
@@ -85,7 +87,7 @@ export async function receiveReadings(tx, requests) {
 
 function applyToVehicle({ id, vehicle, reading, driverId, isScan }, knowledge, now) {
   const severityOf = (code) => knowledge.guidance(ymmeOf(vehicle), code).severity;
-  const previousAt = vehicle.thinning?.at;
+  const [previousAt, fromKm] = [vehicle.thinning?.at, vehicle.odometer.km];
   const activity = activityAt(vehicle.healthState, reading);
   const { state, events } = applyReading(vehicle.healthState, reading, {
     receivedAt: now,
@@ -107,6 +109,7 @@ function applyToVehicle({ id, vehicle, reading, driverId, isScan }, knowledge, n
     vehicle,
     driverId,
     events,
+    fromKm,
     row: { id, vehicleId: vehicle.id, ...values, activity, expiresAt },
   };
 }

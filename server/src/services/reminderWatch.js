@@ -23,16 +23,15 @@ const reviewJob = ({ id }, runAt) => ({
 export const announceReminders = (tx, { id, ownerId }) =>
   tx.publish([ownerId], 'reminder.changed', { vehicleId: id });
 
-/** For vehicles whose odometer has moved. `reminderKm` spares each reading a look at the reminders. */
-export const reviewWhereReached = ({ db, now }, vehicles) =>
-  scheduleJobs(
+/** Each move is a `vehicle` with its odometer as it was, `fromKm`. `reminderKm` spares most a look at the reminders. */
+export function reviewAfterMoves({ db, now }, moves) {
+  const matters = ({ vehicle: { odometer, reminderKm }, fromKm }) =>
+    odometer.km < fromKm || Math.round(odometer.km) >= (reminderKm ?? Infinity);
+  return scheduleJobs(
     db,
-    vehicles
-      .filter(
-        ({ odometer, reminderKm }) => reminderKm != null && Math.round(odometer.km) >= reminderKm,
-      )
-      .map((vehicle) => reviewJob(vehicle, now)),
+    moves.filter(matters).map(({ vehicle }) => reviewJob(vehicle, now)),
   );
+}
 
 /** Alerts on each reminder that has moved on since the last look, and arranges the next look. */
 export async function reviewReminders(tx, { vehicleId }) {

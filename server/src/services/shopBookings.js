@@ -32,10 +32,8 @@ async function loadBooking(db, appointment) {
 }
 
 // A mail that is still waiting is replaced by the next about the same appointment.
-const queueMail = ({ db, now }, { id, userId }, payload) =>
-  scheduleJobs(db, [
-    { kind: 'sendMail', subject: id, runAt: now, payload: { userId, ...payload } },
-  ]);
+const queueMail = ({ db, now }, { id }, payload) =>
+  scheduleJobs(db, [{ kind: 'sendMail', subject: id, runAt: now, payload }]);
 
 export async function requestFromShop(tx, appointment, { config, mailer }) {
   const booking = await loadBooking(tx.db, appointment);
@@ -51,10 +49,14 @@ export async function requestFromShop(tx, appointment, { config, mailer }) {
   await queueMail(tx, appointment, {
     mail: bookingRequestMail(booking, `${config.publicUrl}/booking/${token}`),
     booking: tokenHash,
+    userId: appointment.userId,
   });
 }
 
+/** This mail outlives the appointment, and the account too. */
 export async function cancelWithShop(tx, appointment) {
+  const { tokenHash, state, slot } = appointment;
+  if (!tokenHash || !['requested', 'confirmed'].includes(state) || slot <= tx.now) return;
   const booking = await loadBooking(tx.db, appointment);
   if (booking.shop.email) await queueMail(tx, appointment, { mail: bookingCancelledMail(booking) });
 }

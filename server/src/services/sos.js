@@ -33,9 +33,10 @@ export async function raiseSos(tx, userId, { id = randomUUID(), ...sent }, { mai
     return { ...words, body: words.body + delay };
   }
 
-  const alerted = await alertGroups(tx, userId, sos, wordFor);
-  // An SOS is never refused, but it must not become a way to flood a mailbox.
+  // An SOS is never refused, but it must not become a way to flood a mailbox. Past the limit,
+  // members are mailed only if no phone of theirs shows it.
   const mayMail = await isWithinLimit(tx.db, 'sosMail', userId);
+  const alerted = await alertGroups(tx, userId, sos, { wordFor, isUrgent: !mayMail });
   const contacts = mayMail
     ? (await findContactsOf(tx.db, userId)).filter(({ email }) => email)
     : [];
@@ -82,7 +83,7 @@ function settleFacts({ lat, lng, accuracy, at, locatedAt }, now) {
 }
 
 /** Gives the users who were alerted. Someone in two of the groups is alerted once. */
-async function alertGroups(tx, userId, { at, lat, lng }, wordFor) {
+async function alertGroups(tx, userId, { at, lat, lng }, { wordFor, isUrgent }) {
   const groups = await lockGroupsOf(tx.db, [userId]);
   const members = await findMembers(
     tx.db,
@@ -98,6 +99,7 @@ async function alertGroups(tx, userId, { at, lat, lng }, wordFor) {
       type: 'sos',
       kind: 'sos',
       at,
+      isUrgent,
       about: { groupId: member.groupId, userId, lat, lng },
       wordFor(reader) {
         const { title, body } = wordFor(reader);

@@ -11,11 +11,11 @@ import {
   totalTrips,
 } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
-import { lockVehicle, saveVehicle } from '../models/vehicles.js';
+import { lockVehicle, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
 import { idTaken, invalid, notFound } from '../refusals.js';
 import { tripView, tripWithRouteView } from '../views/trips.js';
-import { reviewWhereReached } from './reminderWatch.js';
-import { announceVehicleChange, readVehicle } from './vehicleAccess.js';
+import { reviewAfterMoves } from './reminderWatch.js';
+import { announceVehicleChange, lockUsableVehicle, readVehicle } from './vehicleAccess.js';
 
 async function ownTrip(db, userId, id) {
   const trip = await findTrip(db, id);
@@ -53,7 +53,7 @@ export async function createTrip(
         `This trip is too short to keep: it is under ${SHORTEST_TRIP_KM} km.`,
         'distance',
       );
-    if (given.vehicleId) await readVehicle(tx.db, userId, given.vehicleId);
+    if (given.vehicleId) await lockUsableVehicle(tx.db, userId, given.vehicleId);
 
     const trip = {
       ...{ category: 'uncategorized', note: null, vehicleId: null, ...given },
@@ -72,6 +72,7 @@ export async function changeTrip(tx, userId, id, changes) {
   const before = await ownTrip(tx.db, userId, id);
   const trip = { ...before, ...changes };
   if (trip.vehicleId !== before.vehicleId) {
+    await lockVehiclesOf(tx.db, [userId]);
     if (trip.vehicleId) await readVehicle(tx.db, userId, trip.vehicleId);
     await advanceOdometer(tx, before, -1);
     await advanceOdometer(tx, trip, +1);
@@ -94,6 +95,6 @@ async function advanceOdometer(tx, { vehicleId, distance, endAt }, sign) {
   const odometer = vehicle && odometerAfterTrip(vehicle.odometer, sign * distance, endAt);
   if (!vehicle || odometer === vehicle.odometer) return;
   await saveVehicle(tx.db, { ...vehicle, odometer });
-  await reviewWhereReached(tx, [{ ...vehicle, odometer }]);
+  await reviewAfterMoves(tx, [{ vehicle: { ...vehicle, odometer }, fromKm: vehicle.odometer.km }]);
   await announceVehicleChange(tx, vehicle);
 }

@@ -9,9 +9,13 @@ export async function readVehicle(db, userId, id) {
   return vehicle;
 }
 
-export async function lockOwnVehicle(db, userId, id) {
+export async function lockUsableVehicle(db, userId, id) {
   await lockVehicle(db, id);
-  const vehicle = await readVehicle(db, userId, id);
+  return readVehicle(db, userId, id);
+}
+
+export async function lockOwnVehicle(db, userId, id) {
+  const vehicle = await lockUsableVehicle(db, userId, id);
   if (vehicle.ownerId !== userId) throw notAllowed('Only its owner can change this vehicle.');
   return vehicle;
 }

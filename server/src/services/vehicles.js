@@ -1,20 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, newHealthState, typedOdometer } from '@tracker/shared';
-import { deleteBulkOf, deleteTripsInSteps } from '../models/bulkRemoval.js';
-import { lockGroupsOf } from '../models/groups.js';
-import { saveMembers } from '../models/memberships.js';
-import { deleteTripsIn } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
-import {
-  deleteVehicle,
-  findVehicles,
-  findVehiclesOf,
-  lockVehiclesOf,
-  saveVehicle,
-} from '../models/vehicles.js';
+import { findVehicles, findVehiclesOf, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
 import { idTaken, invalid } from '../refusals.js';
 import { vehicleView } from '../views/vehicles.js';
-import { loadCircles, lockCircle } from './groupAccess.js';
+import { lockCircle } from './groupAccess.js';
 import { reviewReminders } from './reminderWatch.js';
 import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
 
@@ -64,36 +54,6 @@ export async function changeVehicle(tx, userId, id, { odometer, ...changes }) {
   );
   if (isCorrected) await reviewReminders(tx, { vehicleId: id });
   return changed;
-}
-
-export async function removeVehicle({ db, transact }, userId, id) {
-  await transact((tx) => lockOwnVehicle(tx.db, userId, id));
-  await deleteBulkOf(db, 'vehicleId', id);
-  await deleteTripsInSteps(db, userId, id);
-  await transact((tx) => eraseVehicle(tx, userId, id));
-}
-
-export async function eraseVehicle(tx, userId, id) {
-  const circles = await loadCircles(tx.db, await lockGroupsOf(tx.db, [userId]));
-  const vehicle = await lockOwnVehicle(tx.db, userId, id);
-  // Other drivers' trips are theirs, and stay.
-  await deleteTripsIn(tx.db, userId, id);
-  await deleteVehicle(tx.db, id);
-  await saveMembers(
-    tx.db,
-    circles.flatMap(({ members }) => members).map((member) => withoutCar(member, id)),
-  );
-  await announceVehicleChange(tx, vehicle);
-}
-
-function withoutCar({ cars, lastPing, ...member }, id) {
-  const { [id]: _gone, ...others } = cars;
-  const isInIt = lastPing?.vehicleId === id;
-  return {
-    ...member,
-    cars: others,
-    lastPing: isInIt ? { ...lastPing, vehicleId: null, vehicleName: null } : lastPing,
-  };
 }
 
 export async function pairDevice(tx, userId, id, { id: deviceId, firmware }) {

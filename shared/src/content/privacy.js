@@ -21,7 +21,7 @@ export const privacySections = [
   },
   {
     title: 'Shops',
-    body: 'Your position sorts the list of shops, and is not kept. A shop that you book is e-mailed your name and address, the kind of car, the faults you picked and your note.',
+    body: 'Your position sorts the list of shops, and is not kept. A shop that you book is e-mailed your name and e-mail address, the kind of car, the faults you picked and your note.',
   },
   {
     title: 'SOS',

@@ -22,7 +22,7 @@ const STATES = {
 };
 
 const DELIVERIES = {
-  sent: 'E-mailed to the shop. You will hear when it answers.',
+  sent: 'E-mailed to the shop. You will hear when it answers. If it answers by phone, note that here.',
   sending: 'The e-mail to the shop has not gone yet. Your server keeps trying.',
   none: 'This was not sent: the shop cannot be e-mailed from here. Ask them yourself, and note their answer.',
 };
@@ -68,7 +68,7 @@ export default function AppointmentCard({ appointment, isAhead }) {
         <Quiet tone={delivery === 'sent' ? 'neutral' : 'warning'}>{DELIVERIES[delivery]}</Quiet>
       )}
       {isAhead && <CallAction phone={shop.phone} />}
-      {isWaiting && delivery !== 'sent' && (
+      {isWaiting && (
         <Line wrap>
           {['confirmed', 'declined'].map((answer) => (
             <Action

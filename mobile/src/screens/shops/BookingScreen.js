@@ -1,4 +1,4 @@
-import { fields, newAppointmentSchema, toIso, vehicleName } from '@tracker/shared';
+import { fields, newAppointmentSchema, toIso } from '@tracker/shared';
 import moment from 'moment';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
@@ -87,7 +87,7 @@ export default withVehicle(function BookingScreen({ navigation, route, vehicle }
       <Field form={form} name="note" label="Note (optional)" multiline />
       <Quiet>
         {willBeMailed
-          ? `The shop gets this by e-mail, with your name and address and what ${vehicleName(vehicle)} is. You hear when it answers.`
+          ? `The shop gets this by e-mail, with your name, your e-mail address and the kind of car. You hear when it answers.`
           : 'This shop cannot be e-mailed from here. The request is saved for you, and you call the shop to agree on it.'}
       </Quiet>
       <Submit form={form} disabled={!isOnline}>

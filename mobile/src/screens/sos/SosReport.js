@@ -10,7 +10,7 @@ import { useContacts } from '../../stores/contacts';
 import { confirm } from '../../stores/feedback';
 import { useSos, useUnsentSos } from '../../stores/sos';
 import { countOf } from '../../wording/count';
-import { formatClock } from '../../wording/time';
+import { formatRecent } from '../../wording/time';
 
 const TEXTING = {
   sent: { isMet: true, detail: 'You sent the text.' },
@@ -19,6 +19,7 @@ const TEXTING = {
     detail: 'The text was opened for you. It has gone only if you pressed Send there.',
   },
   cancelled: { isMet: false, detail: 'The text was not sent.' },
+  failed: { isMet: false, detail: 'The text did not go. Try again, or call them.' },
   unavailable: { isMet: false, detail: 'This device cannot send texts. Call them.' },
 };
 const NOT_TEXTED = { isMet: false, detail: 'Not texted yet. A text needs no data.' };
@@ -53,7 +54,7 @@ export default function SosReport() {
       {!outcome && (
         <Notice tone="danger" icon="cloud-upload-outline" title="Not sent yet">
           {refusal ??
-            'It has not reached your server. The app keeps trying, ahead of everything else.'}
+            'It has not reached your server. Keep the app open: it keeps trying, ahead of everything else.'}
         </Notice>
       )}
       <Card flush>
@@ -64,7 +65,7 @@ export default function SosReport() {
             detail={
               outcome.alertedCount > 0
                 ? `An alert is on its way to ${countOf(outcome.alertedCount, 'member')}.`
-                : 'There is nobody in a group to alert.'
+                : 'Nobody in a group could be alerted.'
             }
           />
         )}
@@ -95,7 +96,7 @@ export default function SosReport() {
           detail={
             call.lat == null
               ? 'None could be found, so the SOS has none.'
-              : `${formatPlace(call)}, as of ${formatClock(call.locatedAt)}.`
+              : `${formatPlace(call)}, as of ${formatRecent(call.locatedAt)}.`
           }
         />
       </Card>

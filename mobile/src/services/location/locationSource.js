@@ -72,8 +72,14 @@ export const locationSource = {
     return true;
   },
 
+  // On Android the settings dialog would put the app in the background, which sends an SOS at once.
   currentFix: async () =>
-    toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    toFix(
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      }),
+    ),
 
   async lastKnownFix() {
     const location = await Location.getLastKnownPositionAsync();

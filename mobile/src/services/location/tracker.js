@@ -21,6 +21,8 @@ const measuringInterval = (points) => points.length * 2;
 // A batch of fixes can be on its way while the clock runs on.
 const FIX_DELAY = 10 * SECOND;
 
+const newestOf = (...fixes) => fixes.filter(Boolean).sort(byTime).at(-1);
+
 /**
  * Turns fixes into pings and trips. `configure` tells it what the account needs: `sharing` is null
  * or `{zones, since}`, and `hasDevice` keeps it ready for the ignition. Both outlast a restart.
@@ -44,7 +46,7 @@ export async function openTracker(account, source) {
     unattended(takeFixes(fixes)),
   );
   const serially = pLimit(1);
-  let [followedUntil, measuredAt, lastFix, storedText] = [0, 0, null, null];
+  let [followedUntil, measuredAt, lastFix, soughtFix, storedText] = [0, 0, null, null, null];
 
   // "While Using" allows trips only.
   const isSharing = () =>
@@ -52,7 +54,9 @@ export async function openTracker(account, source) {
 
   function modeNeeded() {
     if (isRecording(recorder.trip()) || (isSharing() && saved.cadence.isMoving)) return 'precise';
-    return isSharing() || saved.needs.hasDevice || recorder.trip() ? 'resting' : 'off';
+    // The location task is all that keeps a pocketed app trying to send an SOS.
+    const isNeeded = isSharing() || saved.needs.hasDevice || recorder.trip() || outbox.hasUrgent();
+    return isNeeded ? 'resting' : 'off';
   }
 
   /** Every change takes its turn, is stored, and then shows. The system can call the task twice at once. */
@@ -170,18 +174,16 @@ export async function openTracker(account, source) {
       return fix;
     },
 
-    /** Starts looking for a position, with no prompt. Gives a function for the newest so far, if any. */
+    /** Starts looking for a position, with no prompt. What it finds shows in `newestFix`. */
     seekFix() {
-      const found = [];
-      const lookUps =
-        state.getState().access.level === 'off' ? [] : [source.lastKnownFix, source.currentFix];
-      for (const lookUp of lookUps)
+      if (state.getState().access.level === 'off') return;
+      for (const lookUp of [source.lastKnownFix, source.currentFix])
         lookUp().then(
-          (fix) => found.push(fix),
+          (fix) => (soughtFix = newestOf(soughtFix, fix)),
           () => {},
         );
-      return () => [lastFix, ...found].filter(Boolean).sort(byTime).at(-1);
     },
+    newestFix: () => newestOf(lastFix, soughtFix),
 
     configure: (needs) => change(() => Object.assign(saved.needs, needs)),
     startTrip: (vehicleId) => now({ type: 'start', vehicleId }),

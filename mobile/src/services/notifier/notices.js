@@ -1,4 +1,5 @@
 import { worstFirst } from '@tracker/shared';
+import { planKey } from './plan';
 
 const URGENT_KINDS = ['late', 'check', 'sos'];
 
@@ -36,6 +37,7 @@ export function toNotices(alerts) {
     const isUrgent = lead.severity === 'high' || URGENT_KINDS.includes(lead.kind);
     const notice = {
       id: lead.id,
+      tag: lead.type === 'reminder' ? planKey(lead) : lead.id,
       type: lead.type,
       kind: lead.kind,
       title: lead.title,

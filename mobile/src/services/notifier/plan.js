@@ -16,7 +16,10 @@ export async function openPlan(storage) {
 
   return {
     /** Whether the system has already shown what this alert of the server's says. */
-    covers: (alert) => alert.type === 'reminder' && isAsGoodAsShown(planKey(alert)),
+    covers: (alert) =>
+      systemNotifications.showsAllThatWait &&
+      alert.type === 'reminder' &&
+      isAsGoodAsShown(planKey(alert)),
 
     /** Each notice has its time as `at`, and its `planKey` as `id`. */
     async replaceWith(notices) {

@@ -35,6 +35,9 @@ async function createChannels() {
 }
 
 export const systemNotifications = {
+  // Android drops one whose time passed while the phone was off.
+  showsAllThatWait: Platform.OS === 'ios',
+
   /** `granted`, `unasked`, `denied` or `unsupported`. */
   access: async () => toAccess(await Notifications.getPermissionsAsync()),
 
@@ -44,8 +47,8 @@ export const systemNotifications = {
     return toAccess(await Notifications.requestPermissionsAsync());
   },
 
-  /** Shows it now, or `at` a time. Gives whether it can be seen. One that waits under its `id` is replaced. */
-  async show({ id, type, title, body, isUrgent, target, at }) {
+  /** Shows it now, or `at` a time. Gives whether it can be seen. It replaces one with the same `tag`. */
+  async show({ id, tag = id, type, title, body, isUrgent, target, at }) {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
     const channelId = CHANNELS[type] ? type : 'arrival';
     if (Platform.OS === 'android') {
@@ -58,7 +61,7 @@ export const systemNotifications = {
     }
     const atOnce = Platform.OS === 'android' ? { channelId } : null;
     await Notifications.scheduleNotificationAsync({
-      identifier: id,
+      identifier: tag,
       content: {
         title,
         body,

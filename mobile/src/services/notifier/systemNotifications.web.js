@@ -1,5 +1,6 @@
 // In a browser, alerts show inside the page, and only while its tab is visible.
 export const systemNotifications = {
+  showsAllThatWait: false,
   access: async () => 'unsupported',
   ask: async () => 'unsupported',
   show: async () => false,

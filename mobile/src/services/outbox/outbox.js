@@ -128,6 +128,7 @@ export async function openOutbox(storage, senders) {
     flush,
     tick,
     discard: remove,
+    hasUrgent: () => waiting(true).length > 0,
     async retry(refused) {
       await replace(refused.map(({ problem: _problem, ...item }) => item));
       await flush();

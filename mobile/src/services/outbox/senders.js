@@ -1,6 +1,7 @@
 import { tripForApi } from '@tracker/shared';
 import { eraseRoute, readRoute } from '../location/routeLog';
 import { unattended } from '../unattended';
+import { withNewestPlace } from './sosCall';
 
 /** What was deleted, or left, meanwhile needs no change. */
 const unlessGone = (call) =>
@@ -9,7 +10,9 @@ const unlessGone = (call) =>
   });
 
 /** How each kind of outbox item reaches the server. Those with the same `batchOf` travel together. */
-export function outboxSenders({ api, storage, notifier, user }) {
+export function outboxSenders(account) {
+  const { api, storage, notifier, user } = account;
+
   // These answers carry the alerts that a phone with no socket would otherwise miss.
   async function withAlerts(call) {
     const answer = await call;
@@ -18,7 +21,13 @@ export function outboxSenders({ api, storage, notifier, user }) {
   }
 
   return {
-    sos: { isUrgent: true, send: (call) => api.sos.send(call) },
+    sos: {
+      isUrgent: true,
+      async send(queued) {
+        const call = withNewestPlace(queued, account.tracker.newestFix());
+        return { call, outcome: await api.sos.send(call) };
+      },
+    },
 
     ping: {
       batchOf: () => 'pings',

@@ -1,0 +1,43 @@
+import { deleteBulkOf, deleteTripsInSteps } from '../models/bulkRemoval.js';
+import { lockGroupsOf } from '../models/groups.js';
+import { saveMembers } from '../models/memberships.js';
+import { deleteTripsIn } from '../models/trips.js';
+import { lockUser } from '../models/users.js';
+import { deleteVehicle } from '../models/vehicles.js';
+import { cancelAppointmentsOf } from './appointments.js';
+import { loadCircles } from './groupAccess.js';
+import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
+
+export async function removeVehicle({ db, transact }, userId, id) {
+  await transact((tx) => lockOwnVehicle(tx.db, userId, id));
+  await deleteBulkOf(db, 'vehicleId', id);
+  await deleteTripsInSteps(db, userId, id);
+  await transact(async (tx) => {
+    await lockUser(tx.db, userId);
+    await eraseVehicle(tx, userId, id);
+  });
+}
+
+export async function eraseVehicle(tx, userId, id) {
+  const circles = await loadCircles(tx.db, await lockGroupsOf(tx.db, [userId]));
+  const vehicle = await lockOwnVehicle(tx.db, userId, id);
+  await cancelAppointmentsOf(tx, vehicle);
+  // Other drivers' trips are theirs, and stay.
+  await deleteTripsIn(tx.db, userId, id);
+  await deleteVehicle(tx.db, id);
+  await saveMembers(
+    tx.db,
+    circles.flatMap(({ members }) => members).map((member) => withoutCar(member, id)),
+  );
+  await announceVehicleChange(tx, vehicle);
+}
+
+function withoutCar({ cars, lastPing, ...member }, id) {
+  const { [id]: _gone, ...others } = cars;
+  const isInIt = lastPing?.vehicleId === id;
+  return {
+    ...member,
+    cars: others,
+    lastPing: isInIt ? { ...lastPing, vehicleId: null, vehicleName: null } : lastPing,
+  };
+}
