@@ -21,10 +21,13 @@ test.each(EVERYDAY_QUESTIONS.map(([question, right]) => [question, right]))(
   },
 );
 
-test.each([...OFF_TOPIC_QUESTIONS, 'my printer wont start', 'how much to repaint the car'])(
-  'does not know: %s',
-  (question) => expect(ask(question)).toMatch(UNKNOWN),
-);
+test.each([
+  ...OFF_TOPIC_QUESTIONS,
+  'my printer wont start',
+  'how much to repaint the car',
+  'red thing on my arm',
+  'how long is the trip to paris',
+])('does not know: %s', (question) => expect(ask(question)).toMatch(UNKNOWN));
 
 test.each([
   ...EVERYDAY_QUESTIONS.filter(([, , stop]) => stop).map(([question]) => question),
@@ -34,6 +37,19 @@ test.each([
   'p0455 and I smell gas',
   'P0420 P0171 P0300 P0442 P0217',
   'a red light came on',
+  'red oil logo is showing',
+  'i was at a red light and the battery light came on',
+  'a chunk missing from my tire',
+  'theres an egg shaped bump on my tire',
+  'have to stand on the brakes to get it to stop',
+  'i can barely turn the steering wheel',
+  'blue is smoking',
+  'how do i prevent damage my car is overheating',
+  'what causes my brakes to grind',
+  'what if it rains? my tire is flat',
+  'what does it mean if my brakes are grinding',
+  'can i keep going if the oil light is on',
+  'can you tell me if my brakes are failing, pedal is spongy',
 ])('says to stop first: %s', (question) => expect(ask(question)).toMatch(STOP));
 
 test.each([
@@ -45,6 +61,28 @@ test.each([
 ])('does not say to stop: %s', (question) => {
   expect(ask(question)).not.toMatch(STOP);
   expect(ask(question)).not.toMatch(UNKNOWN);
+});
+
+test.each([
+  ['orange engine picture showed up on my dashbord', /Check engine/],
+  ['got an orange wrench on the screen', /service/i],
+  ['blue thermometer thingy on dash', /cold/],
+  ['car shakes when im stoped at a red light', /Rough running/],
+  ['brakes squeak when i come up to a red light', /Squealing brakes/],
+  ['driving to my sisters this weekend its like 5 hours, is blue ok for that', /P0420[^]*63,000/],
+  ['can blue make it to florida and back', /Before a long drive/],
+  ['blue smoke when i accelerate', /Burning oil/],
+  ['whats my milage', /62,000 mi/],
+  ['my gas milage is bad', /fuel economy/],
+  ['how do I prevent overheating', /^Check the coolant level/],
+  ['what can i do so my car doesnt overheat', /^Check the coolant level/],
+  ['what should i do if my brakes fail', /^\*\*If this happens.*pump the pedal/],
+  ['my brakes are fine but the ac is weak', /refrigerant/],
+  ["why won't my car start", /jump start/],
+  ['locked my keys in the car', /locksmith/],
+])('answers with no false alarm: %s', (question, right) => {
+  expect(ask(question)).toMatch(right);
+  expect(ask(question)).not.toMatch(STOP);
 });
 
 test('an open issue that makes the car unsafe comes first, and nothing calls it safe', () => {
@@ -110,8 +148,33 @@ test.each([
   ['the glorp on my engine is wonky', 'can I still drive?', UNKNOWN],
   ['my brakes squeal', 'what is the weather', UNKNOWN],
 ])('after "%s", follows on with "%s"', (previousQuestion, question, right) =>
-  expect(ask(question, { previousQuestion })).toMatch(right),
+  expect(ask(question, { previousQuestions: [previousQuestion] })).toMatch(right),
 );
+
+test.each([
+  [['my brakes squeal', 'how much?'], 'can I still drive?', /Squealing brakes/],
+  [['my brakes squeal', 'thanks'], 'how much will it cost', /Brake pads.*\$/],
+  [['check engine light is on', 'its flashing now', 'how much'], 'is it safe', STOP],
+  [['how much is an oil change', 'and brakes?'], 'how often', /30,000–70,000 mi/],
+  [['my brakes squeal', 'the ac blows warm'], 'how much', /A\/C recharge/],
+])('after %j, keeps the subject for "%s"', (previousQuestions, question, right) =>
+  expect(ask(question, { previousQuestions })).toMatch(right),
+);
+
+test.each([
+  ['car wont start', /flat battery/],
+  ['battery keeps dying', /old battery/],
+  ['lights are dim', /weak battery/],
+  ['battery light is on', /^\*\*Stop driving[^]*not being charged/],
+  ['what is p0562', /P0562/],
+])('an electric car hears of no alternator or starter: %s', (question, right) => {
+  const answer = ask(question, {
+    codes: [],
+    vehicle: { make: 'Nissan', model: 'Leaf', engine: '' },
+  });
+  expect(answer).toMatch(right);
+  expect(answer).not.toMatch(/alternator|starter/i);
+});
 
 test('greetings and thanks get one line', () => {
   expect(ask('hi there!')).toMatch(/^Hello.*$/);
@@ -151,11 +214,16 @@ test('any mix of words gets a short, whole answer for any car', () => {
     { codes: [], records: [], reminders: [], vehicle: { deviceId: null, make: 'Tesla' } },
   );
   fc.assert(
-    fc.property(text, fc.option(text), car, (question, previousQuestion, overrides) => {
-      const answer = ask(question, { ...overrides, previousQuestion });
-      expect(answer).toMatch(/^\S[^]{20,2500}$/);
-      expect(answer).not.toMatch(/undefined|NaN|\bnull\b|\bfalse\b|\[object/);
-    }),
+    fc.property(
+      text,
+      fc.array(text, { maxLength: 2 }),
+      car,
+      (question, previousQuestions, overrides) => {
+        const answer = ask(question, { ...overrides, previousQuestions });
+        expect(answer).toMatch(/^\S[^]{20,2500}$/);
+        expect(answer).not.toMatch(/undefined|NaN|\bnull\b|\bfalse\b|\[object/);
+      },
+    ),
     { numRuns: 1000 },
   );
 });

@@ -29,13 +29,14 @@ test("an answer streams, draws on the car's own data, and is kept once", async (
   );
 });
 
-test('a follow-up is about the question before it', async () => {
+test('follow-ups in a row keep the subject of the first question', async () => {
   const user = await server.signIn();
   const { id } = await user.post('/vehicles', CAMRY);
   await askOnce(user, id, 'what is P0301');
   expect((await askOnce(user, id, 'how much will that cost?')).pop().data.text).toMatch(
     /misfir[^]*\$\d/i,
   );
+  expect((await askOnce(user, id, 'can I still drive?')).pop().data.text).toContain('P0301');
 });
 
 test.each([

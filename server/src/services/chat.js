@@ -17,6 +17,7 @@ import { readVehicle } from './vehicleAccess.js';
 const RECORDS_READ = 200;
 // After this long, "how much will that cost?" is not about the question before it.
 const FOLLOWS_WITHIN = HOUR;
+const QUESTIONS_REMEMBERED = 6;
 
 /** The messages about one vehicle, newest first. */
 export async function listMessages(db, userId, filter) {
@@ -55,14 +56,17 @@ async function describeCar({ db, config }, userId, vehicle, askedCodes) {
   const ymme = ymmeOf(vehicle);
   const ownIds = vehicle.ownerId === userId ? [vehicle.id] : [];
 
-  const [last] = (await pageChats(db, userId, { vehicleId: vehicle.id, limit: 1 })).items;
-  const previousQuestion = last && now - last.at < FOLLOWS_WITHIN ? last.question : null;
+  const chats = await pageChats(db, userId, { vehicleId: vehicle.id, limit: QUESTIONS_REMEMBERED });
+  const previousQuestions = chats.items
+    .filter(({ at }) => now - at < FOLLOWS_WITHIN)
+    .map(({ question }) => question)
+    .reverse();
   const issues = vehicle.deviceId
     ? (await listIssues({ db, config }, vehicle, { status: 'open' })).items
     : [];
   const knowledge = await loadKnowledge(db, [
     ...askedCodes,
-    ...codesIn(previousQuestion ?? ''),
+    ...previousQuestions.flatMap(codesIn),
     ...issues.map(({ code }) => code),
   ]);
 
@@ -72,7 +76,7 @@ async function describeCar({ db, config }, userId, vehicle, askedCodes) {
     now,
     today,
     issues,
-    previousQuestion,
+    previousQuestions,
     isOwner: ownIds.length > 0,
     reminders: (await findOpenReminders(db, ownIds))
       .map((reminder) => reminderView(reminder, { today, vehicle }))

@@ -81,7 +81,7 @@ export function askCar({ vehicle: vehicleFields, codes = ['P0420'], ...overrides
     ],
     advise,
     estimate,
-    previousQuestion: null,
+    previousQuestions: [],
     ...overrides,
   };
 }

@@ -6,12 +6,12 @@ import { answerLight, answerLights, answerSomeLight } from './answers/lights.js'
 import { escaped, paragraphs } from './answers/markdown.js';
 import { answerFromOwnEntries } from './answers/ownEntries.js';
 import { answerPart } from './answers/parts.js';
-import { modelOf, nameOf, STOP, VERDICTS } from './answers/wording.js';
+import { modelOf, nameOf, STOP, STOP_IF_SO, VERDICTS } from './answers/wording.js';
 import { mentions } from './language/reading.js';
 import { wordsOf } from './language/words.js';
 import { namesCarThing } from './matching/relevance.js';
 import { understand } from './matching/understand.js';
-import { hasPowertrain } from './powertrain.js';
+import { hasPowertrain, suitedTo } from './powertrain.js';
 
 export { codesIn } from './language/codes.js';
 
@@ -38,9 +38,10 @@ function lacksPart({ safeToDrive }, car) {
 }
 
 function write({ kind, entry }, car, question) {
-  return hasPowertrain(car.vehicle, entry.needs)
-    ? WRITERS[kind](entry, car, question)
+  const answer = hasPowertrain(car.vehicle, entry.needs)
+    ? WRITERS[kind](suitedTo(car.vehicle, entry), car, question)
     : lacksPart(entry, car);
+  return question.isSupposed && kind !== 'car' ? answer.replace(STOP, STOP_IF_SO) : answer;
 }
 
 /** An open issue that makes the car unsafe is said whatever was asked. */
@@ -52,19 +53,28 @@ function standingWarning(car) {
   );
 }
 
+const withSuitedAdvice = (car) => ({
+  ...car,
+  issues: car.issues.map((issue) => suitedTo(car.vehicle, issue)),
+  advise: (code) => suitedTo(car.vehicle, car.advise(code)),
+});
+
 /** The answer in Markdown, from the knowledge base and this car's own data. */
-export function answerQuestion(text, car) {
+export function answerQuestion(text, givenCar) {
+  const car = withSuitedAdvice(givenCar);
   const reply = smallTalk(text, car);
   if (reply) return reply;
 
   const { nickname, make, model } = car.vehicle;
   const carNames = wordsOf([nickname, make, model].join(' '));
-  const { subjects, intents, tokens } = understand(text, car.previousQuestion, carNames);
+  const earlier = car.previousQuestions.filter((question) => !smallTalk(question, car));
+  const { subjects, tokens, ...asked } = understand([...earlier, text], carNames);
+  const { intents } = asked;
   const warning = standingWarning(car);
   const reportsFault =
     mentions(tokens, 'broken', 'dead', 'leak', 'canDrive') && !mentions(tokens, 'signs');
   const answer =
-    paragraphs(subjects.map((subject) => write(subject, car, { intents, reportsFault }))) ||
+    paragraphs(subjects.map((subject) => write(subject, car, { ...asked, reportsFault }))) ||
     answerFromOwnEntries(car, { tokens, intents });
 
   if (!answer) return paragraphs(unknown(namesCarThing(tokens) || intents.driving), warning);

@@ -16,5 +16,31 @@ export function hasPowertrain(vehicle, needs) {
   return !isElectric(ymme) && (needs === 'engine' || !DIESEL.test(ymme));
 }
 
-export const isElectric = (ymme) =>
-  !HYBRID.test(ymme) && ELECTRIC.some((name) => mentions(ymme, name));
+const isElectric = (ymme) => !HYBRID.test(ymme) && ELECTRIC.some((name) => mentions(ymme, name));
+
+const ENGINE_CAUSE =
+  /\b(alternator|starter|spark|crank|fuel|exhaust|catalytic|misfire|throttle|vacuum|clutch|thermostat|oil|airflow sensor|(drive|slipping) belt)/i;
+// Advice loses less than the causes do, since the sentence may hold a safety step as well.
+const ENGINE_ADVICE = /alternator|starter/i;
+const ASK_A_SPECIALIST = 'Have it checked by a shop that works on electric cars.';
+
+const suitedSentences = (text) =>
+  text
+    // "…not being charged, often because of the alternator" is true up to the comma.
+    ?.replace(/, often because of the alternator[^.]*/, '')
+    .split(/(?<=\.) /)
+    .filter((sentence) => !ENGINE_ADVICE.test(sentence))
+    .join(' ');
+
+/** The guidance, less what it says of parts that an electric car does not have. */
+export function suitedTo(vehicle, guidance) {
+  if (hasPowertrain(vehicle, 'engine')) return guidance;
+  const { causes, meaning, advice, fix } = guidance;
+  return {
+    ...guidance,
+    causes: causes?.filter((cause) => !ENGINE_CAUSE.test(cause)),
+    meaning: suitedSentences(meaning) || meaning,
+    advice: suitedSentences(advice) || ASK_A_SPECIALIST,
+    fix: suitedSentences(fix) || ASK_A_SPECIALIST,
+  };
+}

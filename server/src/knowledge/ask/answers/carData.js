@@ -118,6 +118,13 @@ export function reminders(car) {
   );
 }
 
+const journey = (car, question) =>
+  paragraphs(
+    health(car, question),
+    'Before a long drive, check the tires, fluids and lights, and tell me of anything odd.',
+    car.reminders.length > 0 && reminders(car),
+  );
+
 function registration(car, { intents }) {
   if (car.isOwner === false) return OWNER_ONLY;
   const reminder = car.reminders.find(
@@ -191,6 +198,7 @@ const device = (car) =>
 
 const ANSWERS = {
   health,
+  journey,
   battery,
   reminders,
   registration,

@@ -18,7 +18,7 @@ const FAREWELL = /^(bye|goodbye|goodnight|night)$/;
 const PLEASANTRY = /^(good|there|lot|lots|bot|helps|helped|again|buddy|mate)$/;
 const ASKS_IF_OK = /\b(is (it|this|that|everything)|can i|should i|how much)\b|\b(ok|okay|good)\?/i;
 const ASKS_FOR_HELP =
-  /^(help( me)?|what (else )?(can|do) (you|u|i) (do|ask|help|know)( \w+){0,3}|(who|what) are you|how does this work)$/;
+  /^(help( me)?|what (else )?(can|do) (you|u|i) (do|ask|help|know)( \w+){0,3}|(who|what) are you|are you (real )?(person|human|bot|robot|ai)|how does this work)$/;
 
 /** A reply to words that ask nothing about the car, or null. */
 export function smallTalk(text, car) {

@@ -6,11 +6,15 @@ import { VERDICTS } from './wording.js';
 
 const CAR_NOTES = { battery: batteryNote, issues: openIssuesNote };
 
-export function answerSymptom(symptom, car, { intents }) {
-  const { name, safeToDrive, advice, causes, repairs = [], shows } = symptom;
+export function answerSymptom(symptom, car, { intents, isSupposed, asksPrevention }) {
+  const { name, safeToDrive, advice, causes, prevention, repairs = [], shows } = symptom;
+  const verdict = sentences(VERDICTS[safeToDrive], advice);
+  const background = [
+    asksPrevention && prevention,
+    causes?.length > 0 && [`${name}. The usual causes:`, bullets(causes)],
+  ];
   return paragraphs(
-    sentences(VERDICTS[safeToDrive], advice),
-    causes && [`${name}. The usual causes:`, bullets(causes)],
+    isSupposed && asksPrevention ? [background, verdict] : [verdict, background],
     CAR_NOTES[shows]?.(car),
     intents.cost && repairCosts(repairs, car),
   );

@@ -120,12 +120,14 @@ export function answerPart(part, car, { intents, reportsFault }) {
   }
   return paragraphs(
     stop,
+    // The question may describe damage in words that no symptom has.
+    !stop && part.warning && bold(part.warning),
     intents.howTo && !reportsFault && 'I have no steps for that, but here is what I know.',
     sentences(
       `${bold(part.name)}.`,
       part.about,
       signsOf(part),
-      !stop && (part.warning ?? IF_FAULTY[part.safeIfFaulty]),
+      !stop && !part.warning && IF_FAULTY[part.safeIfFaulty],
     ),
     (part.miles || part.months) && `Typically due every ${intervalOf(part, car)}.`,
     part.id === 'battery' && batteryNote(car),

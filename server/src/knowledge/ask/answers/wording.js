@@ -5,6 +5,7 @@ import { bold, escaped } from './markdown.js';
 const MOST_LISTED = 5;
 
 export const STOP = bold('Stop driving.');
+export const STOP_IF_SO = bold('If this happens, do not drive on.');
 export const VERDICTS = {
   no: STOP,
   caution: bold('Drive with care.'),

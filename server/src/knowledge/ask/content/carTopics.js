@@ -1,12 +1,24 @@
-/** Questions that the car's own data answers. `isBroad` ones fit only if nothing else is named. */
+/**
+ * Questions that the car's own data answers. `isBroad` ones fit only if nothing else is named,
+ * though one that `allowsStory` may name people and places.
+ */
 export const carTopics = [
   {
     id: 'health',
     isBroad: true,
-    cues: `wrong|broken|code|canDrive|roadTrip, car|engine|everything|it fine,
-      howIs car|engine|it, fine whatIs|check, fix need|whatIs|should, car check, need attention,
-      cost|howMuch fix, device say|find|found|result, cost|howMuch it|that|this,
-      roadTrip fine|prepare|canI, whatIs|about car about, whatIs code mean|car, fine report`,
+    cues: `car|engine|everything|it fine, howIs car|engine|it, fine whatIs|check,
+      fix need|whatIs|should, car check, need attention, cost|howMuch fix,
+      device say|find|found|result, cost|howMuch it|that|this, whatIs|about car about,
+      whatIs code mean|car, fine report, wrong|broken|code|canDrive`,
+  },
+  {
+    id: 'journey',
+    isBroad: true,
+    allowsStory: true,
+    cues: `car roadTrip, roadTrip fine|canDrive|canI,
+      car fine|canDrive|prepare|handle|survive|trust|reliable driving|going|take|hour|mile|weekend|far,
+      car take|driving can|should to, car due first|before, car up driving|going, canDrive to -with,
+      car trust|reliable`,
   },
   {
     id: 'battery',
@@ -28,7 +40,7 @@ export const carTopics = [
   {
     id: 'spending',
     isBroad: true,
-    cues: 'spent, spent service|fix|car|howMuch, past cost|howMuch far',
+    cues: 'spent, spent service|fix|car|howMuch, past cost|howMuch far, spent past|whatIs',
   },
   {
     id: 'odometer',
@@ -41,7 +53,7 @@ export const carTopics = [
     isBroad: true,
     cues: `plate, vin,
       whatIs|which car is|have|this -code -wrong -broken -fine -due -reminder -record -service,
-      whatIs|which year|model|engine, engine size`,
+      engine size, whatIs|which year|model|engine -spent -past`,
   },
   { id: 'device', isBroad: true, cues: 'device, device past|latest|connected|paired|pair' },
 ];

@@ -2,7 +2,7 @@
 export const facts = [
   {
     cues: `oil which|howMuch -cost -light -oilChange -mean, oil which use|need|take,
-      oilGrade, oil oilGrade, oil capacity, oil howMuch need|take|hold`,
+      oilGrade, oil oilGrade|mix, oil capacity, oil howMuch need|take|hold`,
     needs: 'engine',
     text: '**The oil grade and amount are in the owner’s manual**, and the grade is often on the oil filler cap. I don’t have them for this engine. Synthetic oil of the right grade is fine in almost any car, and can be mixed with conventional.',
   },
@@ -42,8 +42,17 @@ export const facts = [
     text: '**A compact spare is for about 50 miles (80 km), at under 50 mph (80 km/h).** Its limits and pressure are printed on its side. Have the tire repaired soon.',
   },
   {
-    cues: 'warm engine|car need|should|howLong|before|let -ac -heater -air -blow',
+    cues: 'warm engine|car need|should|howLong|before|let -ac -heater -air -blow, idle let|leave|howLong',
     text: '**Half a minute is enough.** An engine warms up best when driven gently. Never run it in a closed garage.',
+  },
+  {
+    cues: 'engine hot|temperature should|normal how|whatIs -light -gauge',
+    needs: 'engine',
+    text: '**A warm engine runs at about 195–220 °F (90–105 °C)**, with the gauge near the middle. Pull over if it nears the red.',
+  },
+  {
+    cues: 'hydroplane|aquaplane, skid howTo|whatNow',
+    text: '**If the car skids or rides up on water**, ease off the accelerator, steer where you want to go, and do not brake hard. Lower speed and good tread prevent it.',
   },
   {
     cues: 'obd',
@@ -78,7 +87,7 @@ export const facts = [
     text: '**Worth keeping in the car:** jumper cables, a tire gauge, a flashlight, a first aid kit, a warning triangle, water and a phone charger. In winter, add a blanket and a scraper.',
   },
   {
-    cues: 'rust car|under|door -brake -exhaust',
+    cues: 'rust car|under|door|stop|prevent -brake -exhaust',
     text: '**Surface rust** can be sanded and painted before it spreads. Have flaking rust underneath checked, since it weakens brake lines and the frame. Washing off road salt slows it.',
   },
 ];

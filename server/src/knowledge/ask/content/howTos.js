@@ -26,8 +26,8 @@ export const howTos = [
   },
   {
     name: 'To check the oil',
-    cues: `oil check|level|low -light -pressure, oil check|level howTo|when, dipstick,
-      oil add, oil add howTo`,
+    cues: `oil check|level|low -light -pressure, oil check|level howTo|when, dipstick, oil add,
+      oil add howTo, oil enough`,
     needs: 'engine',
     steps: [
       'Park on level ground, switch off and wait five minutes.',
@@ -87,7 +87,7 @@ export const howTos = [
   },
   {
     name: 'To check brake fluid',
-    cues: 'brakeFluid check|add|level|low -light, brakeFluid check|add howTo',
+    cues: 'brakeFluid check|add|level|low -light, brakeFluid check|add howTo, brakeFluid where',
     steps: [
       'Find the small reservoir under the hood, on the driver’s side.',
       'The level should be between MIN and MAX.',
@@ -146,7 +146,7 @@ export const howTos = [
   {
     name: 'To clean battery terminals',
     cues: `battery corrosion|clean, terminal corrosion|clean|white,
-      battery terminal corrosion|clean|white`,
+      battery terminal corrosion|clean|white, battery green|white|blue stuff|fuzz|buildup`,
     steps: [
       'Switch off, and wear gloves and eye protection.',
       'Undo the negative cable, then the positive.',
@@ -215,7 +215,7 @@ export const howTos = [
   },
   {
     name: 'To open the hood',
-    cues: 'hood open',
+    cues: 'hood open, hood stuck',
     steps: [
       'Pull the lever low down by the driver’s door.',
       'Slide the catch under the hood’s front edge, lift, and set the prop.',
@@ -263,7 +263,7 @@ export const howTos = [
   },
   {
     name: 'To leave a car parked for weeks',
-    cues: 'storage, car sit|unused howLong|month|week|while',
+    cues: 'storage, car sit|unused howLong|month|week|while, sit howLong canI',
     steps: [
       'Fill the tank and inflate the tires.',
       'Put the battery on a maintainer, or drive for half an hour every week or two.',

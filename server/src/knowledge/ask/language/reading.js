@@ -1,7 +1,8 @@
 import { groupBy } from '../../../collections.js';
-import { BROADER, CONCEPTS, DENIABLE } from '../content/words/index.js';
+import { BROADER, carThings, CONCEPTS, DENIABLE, sharedThings } from '../content/words/index.js';
 import { FILLER } from '../content/words/plainWords.js';
 import { isKnownWord, respell } from './spelling.js';
+import { asksPrevention } from './supposing.js';
 import { stemOf, wordsOf } from './words.js';
 
 // Bounds the time that a page of nonsense can take.
@@ -10,6 +11,16 @@ const MOST_RESPELLINGS = 10;
 const OWNER =
   /(?<!\b(?:to|at|from|after|before|near|by|during|for|with) )\b(?:my|our|the|his|her|your) (\w+)/g;
 const DENIAL_GAP = new Set(['is', 'see', 'seeing', 'hear', 'be', 'visible', 'other', 'of', 'sign']);
+// Words from any two of these groups suggest a dashboard light.
+const LIGHT_HINTS = [
+  ['red', 'amber', 'green', 'blue'],
+  ['picture'],
+  ['dashboard'],
+  ['appeared', 'flashing'],
+];
+const PRONOUNS = new Set(['it', 'they', 'them', 'one']);
+const BEFORE_NAME = new Set(['from', 'of', 'on', 'in', 'under', 'for', 'with', 'can', 'does']);
+const AFTER_NAME = new Set(['is', 'has', 'was', 'keeps', 'needs', 'not', 'ok', 'started']);
 
 const PHRASES_BY_FIRST_STEM = groupBy(
   Object.entries(CONCEPTS)
@@ -58,6 +69,46 @@ function withoutDenials(tokens) {
   return tokens.filter((token) => !denied.has(token));
 }
 
+/** "The brakes are fine but the A/C is weak" is not about the brakes. */
+function withoutAllClear(tokens) {
+  const but = tokens.findIndex(({ word }) => word === 'but');
+  const before = tokens.slice(0, Math.max(but, 0));
+  const isAllClear =
+    before.length <= 4 && mentions(before.slice(-1), 'fine') && !mentions(before, 'not');
+  const namesAnother = tokens
+    .slice(but)
+    .some(({ named }) => named.some((name) => name in carThings || name in sharedThings));
+  return isAllClear && namesAnother && !tokens.slice(but).some(({ word }) => PRONOUNS.has(word))
+    ? tokens.slice(but)
+    : tokens;
+}
+
+/** A nickname may be a word too: "Blue is smoking" is only the car, "blue smoke" may be either. */
+const withCarNames = (tokens, carNames) =>
+  tokens.map((token, at) => {
+    if (!carNames.includes(token.word)) return token;
+    const isOnlyName =
+      BEFORE_NAME.has(tokens[at - 1]?.word) || AFTER_NAME.has(tokens[at + 1]?.word.split(' ')[0]);
+    return {
+      ...token,
+      concepts: [...(isOnlyName ? [] : token.concepts), 'car'],
+      isCarName: token.isForeign || isOnlyName,
+      isForeign: false,
+    };
+  });
+
+/** "An orange engine picture" and "a thing came up on the dash" are lights, without the word. */
+function withImpliedLight(tokens) {
+  if (mentions(tokens, 'light', 'leak', 'smoke', 'fluid', 'gauge', 'noise', 'under')) return tokens;
+  const hints = LIGHT_HINTS.map((concepts) =>
+    tokens.find((token) => mentions([token], ...concepts)),
+  ).filter(Boolean);
+  if (hints.length < 2) return tokens;
+  return tokens.map((token) =>
+    token === hints[0] ? { ...token, concepts: [...token.concepts, 'light'] } : token,
+  );
+}
+
 /** Text as it stands, in tokens: each a word or phrase, with the concepts that it means. */
 export const readLabel = (text) => toTokens(wordsOf(text));
 
@@ -70,20 +121,13 @@ export function readQuestion(text, carNames) {
       : wordsOf(respell(word).join(' ')),
   );
   const owners = [...text.toLowerCase().matchAll(OWNER)].map(([, word]) => word);
-  const tokens = withoutDenials(toTokens(words)).map((token) => ({
+  // "What can I do so it doesn't overheat" denies nothing.
+  const stated = asksPrevention(text) ? toTokens(words) : withoutDenials(toTokens(words));
+  const tokens = stated.map((token) => ({
     ...token,
     isOwner: owners.includes(token.word),
   }));
-  return tokens.map((token) =>
-    carNames.includes(token.word)
-      ? {
-          ...token,
-          concepts: [...token.concepts, 'car'],
-          isCarName: token.isForeign,
-          isForeign: false,
-        }
-      : token,
-  );
+  return withImpliedLight(withCarNames(withoutAllClear(tokens), carNames));
 }
 
 export const mentions = (tokens, ...concepts) =>

@@ -59,12 +59,20 @@ const swapsOf = (word) =>
 
 const rankOf = (word) => TARGET_RANKS.get(word) ?? TARGETS.length;
 
+const undoubled = (word) => word.replace(/(.)\1/g, '$1');
+// People mostly get the consonants right: "milage" is "mileage", however near it is to other words.
+const soundOf = (word) => undoubled(word.replace(/[aeiouy]/g, ''));
+
 function nearest(word, edits) {
   const near = dictionary.search(word, { fuzzy: edits }).map(({ id }) => id);
   // A typo seldom changes the first letter, and a short word with one letter changed is another word.
   const isPlausible = (target) =>
-    target[0] === word[0] && (word.length > 4 || target.length !== word.length);
-  return near.filter(isPlausible).sort((a, b) => rankOf(a) - rankOf(b))[0];
+    target[0] === word[0] &&
+    (word.length > 4 || target.length > word.length || undoubled(word) === target);
+  const soundsOff = (target) => Number(soundOf(target) !== soundOf(word));
+  return near
+    .filter(isPlausible)
+    .sort((a, b) => soundsOff(a) - soundsOff(b) || rankOf(a) - rankOf(b))[0];
 }
 
 function splitOf(word) {

@@ -8,8 +8,14 @@ const EXCLUSION_REACH = 4;
 const keyOf = (term) => (Object.hasOwn(CONCEPTS, term) ? term : `~${stemOf(term)}`);
 
 /**
- * Cues are separated by commas. "brake|pedal soft -clutch" needs a brake or a pedal, and softness,
- * in any order, with no clutch nearby. A term is a concept's name, or else a plain word.
+ * A topic's `cues` are the ways of asking about it, separated by commas. Any one is enough.
+ *
+ *   brake soft     both terms, in any order
+ *   brake|pedal    either term
+ *   -clutch        not with this term nearby
+ *
+ * A term is the name of a concept in content/words, or else a plain word in any of its forms.
+ * The more terms a cue has and the closer together they stand, the higher it scores.
  */
 export function parseCues(text) {
   return text.split(',').map((cue) => {

@@ -50,13 +50,15 @@ const queryOf = (tokens) =>
     .join(' ');
 
 export const colorIn = (tokens) =>
-  COLORS[tokens.find(({ word }) => Object.hasOwn(COLORS, word))?.word];
+  COLORS[tokens.find(({ word, isCarName }) => !isCarName && Object.hasOwn(COLORS, word))?.word];
 
 /** The warning lights that fit a description such as "a yellow horseshoe", best first. */
 export function lightsDescribed(tokens) {
   const color = colorIn(tokens);
   const describes = (token) =>
-    isSubject(token) && !colorIn([token]) && !mentions([token], 'light', 'dashboard', 'flashing');
+    isSubject(token) &&
+    !colorIn([token]) &&
+    !mentions([token], 'light', 'dashboard', 'flashing', 'picture', 'appeared', 'idle', 'driving');
   const shape = tokens.filter(describes);
   const found = lightIndex
     .search(queryOf(shape), {

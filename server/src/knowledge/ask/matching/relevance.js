@@ -1,4 +1,4 @@
-import { asking, carThings, LIKELY_ABOUT_CARS } from '../content/words/index.js';
+import { asking, carThings, LIKELY_ABOUT_CARS, signs } from '../content/words/index.js';
 import {
   CIRCUMSTANCES,
   DESCRIBING,
@@ -28,7 +28,7 @@ export const namesCarThing = (tokens) =>
   tokens.some(({ named, isCarName }) => isCarName || named.some((name) => name in carThings));
 
 export function isAboutSomethingElse(tokens) {
-  if (mentions(tokens, 'car')) return false;
+  if (mentions(tokens, 'car', 'veer')) return false;
   if (mentions(tokens, 'elsewhere')) return true;
   // In "it smells like a wet dog" the dog is not the subject.
   const simile = tokens.findIndex(({ word }, at) => at > 0 && word === 'like');
@@ -67,21 +67,36 @@ function suggestsCar(match, tokens) {
   const allowed = used.length + (match.entry.safeToDrive === 'no' ? 2 : 0);
   if (hasOtherOwner || foreign > allowed) return false;
   const isTelling =
-    used.length > 1 || tokens[used[0]].concepts.some((concept) => LIKELY_ABOUT_CARS.has(concept));
-  return isTelling || leftOver.every((token) => token.concepts.length > 0 || describes(token));
+    used.length > 1 ||
+    mentions(tokens, 'driving') ||
+    tokens[used[0]].concepts.some((concept) => LIKELY_ABOUT_CARS.has(concept));
+  const isPlainDanger = match.entry.safeToDrive === 'no' && foreign === 0;
+  return (
+    isTelling ||
+    isPlainDanger ||
+    leftOver.every((token) => token.concepts.length > 0 || describes(token))
+  );
 }
+
+const needsNoCarWord = ({ entry }, tokens) =>
+  entry.allowsStory
+    ? mentions(tokens, 'car') || tokens.some(({ stems }) => stems.includes('drive'))
+    : entry.isBroad;
 
 /** The matches that can still be believed, given the words that they leave over. */
 export function believable(matches, tokens, intents) {
   const fitting = matches.filter((match) => {
+    if (match.entry.allowsStory) return !leftOverBy(match, tokens).some(namesPartOrFault);
     if (match.entry.isBroad) return leftOverBy(match, tokens).every(isCircumstance);
     return match.kind !== 'part' || !isOtherPart(match, tokens, intents);
   });
   const isAboutCar =
     namesCarThing(tokens) ||
-    fitting.some((match) => match.entry.isBroad || suggestsCar(match, tokens));
+    fitting.some((match) => needsNoCarWord(match, tokens) || suggestsCar(match, tokens));
   return isAboutCar ? fitting : [];
 }
 
 const isCircumstance = ({ word, named }) =>
   [word, ...named].some((name) => CIRCUMSTANCES.has(name));
+
+const namesPartOrFault = ({ named }) => named.some((name) => name in carThings || name in signs);

@@ -1,18 +1,20 @@
 import { codesIn } from '../language/codes.js';
 import { intentsOf } from '../language/intents.js';
 import { mentions, readQuestion } from '../language/reading.js';
+import { asksPrevention, withoutSupposing } from '../language/supposing.js';
 import { isExplainedAway } from './cues.js';
 import { codeDescribed, colorIn, lightsDescribed } from './descriptions.js';
 import { believable, isAboutSomethingElse, isSubject, namesCarThing } from './relevance.js';
 import { matchTopics } from './topics.js';
 
 const POINTS_BACK = new Set(['it', 'that', 'this', 'them', 'those', 'they', 'one']);
+const SWITCHES_SUBJECT = /^\W*(and|(what|how) about)\b/i;
 
 const isDanger = ({ entry }) => entry.safeToDrive === 'no';
 const isLoose = ({ kind, entry }) =>
   ['part', 'someLight'].includes(kind) || entry.isVague || entry.isBroad;
 
-const SHAPE_WORDS = /^(exclamation|squiggl|wavy|triangle|picture|horseshoe)/;
+const SHAPE_WORDS = /^(exclamation|squiggl|wavy|triangle|horseshoe)/;
 const LIT_WORDS = new Set(['on', 'came', 'warning', 'lit', 'mean', 'symbol', 'icon']);
 
 /** A light that no cue names: found by its shape, or else known only by its color. */
@@ -28,8 +30,13 @@ function unnamedLight(tokens, best) {
 
   const color = colorIn(tokens);
   const isLit =
-    color || mentions(tokens, 'flashing') || tokens.some(({ word }) => LIT_WORDS.has(word));
-  const isOnCar = namesCarThing(tokens) || !tokens.some(({ isForeign }) => isForeign);
+    color ||
+    mentions(tokens, 'flashing', 'appeared') ||
+    tokens.some(({ word }) => LIT_WORDS.has(word));
+  const isStray = (token) => isSubject(token) && token.concepts.length === 0;
+  const isOnlyImplied = !tokens.some(({ named }) => named.includes('light'));
+  const isOnCar =
+    namesCarThing(tokens) || !tokens.some(isOnlyImplied ? isStray : ({ isForeign }) => isForeign);
   return mentions(tokens, 'light') && isLit && isOnCar && (!best || best.kind === 'car')
     ? { kind: 'someLight', entry: { color } }
     : undefined;
@@ -56,6 +63,14 @@ function subjectsOf({ tokens, codes }, intents) {
 
 const read = (text, carNames) => ({ tokens: readQuestion(text, carNames), codes: codesIn(text) });
 
+/** Whether the question supposes something, and reports no danger besides. */
+function onlySupposes(text, carNames) {
+  const stated = withoutSupposing(text);
+  if (stated === text) return false;
+  const question = read(stated, carNames);
+  return question.codes.length === 0 && !subjectsOf(question, {}).some(isDanger);
+}
+
 /** "How much will that cost?" names nothing, and takes its subject from the question before. */
 function leansOnPrevious({ tokens, codes }) {
   if (codes.length > 0 || tokens.some(isSubject)) return false;
@@ -69,40 +84,56 @@ function leansOnPrevious({ tokens, codes }) {
 }
 
 /** "It's flashing now" adds a detail, and the two questions are read as one. */
-function withDetail(question, previous, intents) {
+function withDetail(question, topic, intents) {
   if (question.codes.length > 0 || question.tokens.some(({ isForeign }) => isForeign)) return [];
   if (isAboutSomethingElse(question.tokens)) return [];
-  const tokens = [...previous.tokens, ...question.tokens];
-  const isNew = (at) => at >= previous.tokens.length;
+  const tokens = [...topic, ...question.tokens];
+  const isNew = (at) => at >= topic.length;
   return subjectsOf({ tokens, codes: [] }, intents).filter(
     ({ used, kind }) => kind !== 'car' && used?.some(isNew) && !used.every(isNew),
   );
 }
 
-/** `{subjects, intents, tokens}` for a question. With no subjects, it is not understood. */
-export function understand(text, previousText, carNames) {
+/**
+ * One turn of the chat, given the turn before it. `topic` holds the tokens that its subjects came
+ * from, which for a follow-up are an earlier question's.
+ */
+function takeTurn(previous, text, carNames) {
   const question = read(text, carNames);
   const { tokens } = question;
   const intents = intentsOf(tokens);
   const subjects = subjectsOf(question, intents);
-  if (!previousText) return { subjects, intents, tokens };
+  const turn = {
+    subjects,
+    intents,
+    tokens,
+    topic: tokens,
+    isSupposed: onlySupposes(text, carNames),
+    asksPrevention: asksPrevention(text),
+  };
+  if (!previous) return turn;
 
-  const previous = read(previousText, carNames);
-  const previousIntents = intentsOf(previous.tokens);
   if (leansOnPrevious(question)) {
-    const earlier = subjectsOf(previous, previousIntents);
+    const { topic } = previous;
     // After a fault that was not understood, "no issues found" would be false comfort.
-    const isLost =
-      earlier.length === 0 && namesCarThing(previous.tokens) && previous.tokens.some(isSubject);
-    if (earlier.length > 0 || isLost) return { subjects: earlier, intents, tokens };
-  } else if (subjects.every(isLoose)) {
-    const asksNothing = !Object.values(intents).includes(true);
-    const isSwitch =
-      asksNothing && subjects.length > 0 && /^\W*(and|(what|how) about)\b/i.test(text);
-    if (isSwitch) return { subjects, intents: previousIntents, tokens };
-    const mayAddDetail = asksNothing || intents.driving || subjects.length === 0;
-    const detailed = mayAddDetail ? withDetail(question, previous, intents) : [];
-    if (detailed.length > 0) return { subjects: detailed, intents, tokens };
+    const isLost = namesCarThing(topic) && topic.some(isSubject);
+    const isSupposed = previous.isSupposed && !intents.driving;
+    return previous.subjects.length > 0 || isLost
+      ? { ...turn, subjects: previous.subjects, topic, isSupposed }
+      : turn;
   }
-  return { subjects, intents, tokens };
+  if (!subjects.every(isLoose)) return turn;
+
+  const asksNothing = !Object.values(intents).includes(true);
+  if (asksNothing && subjects.length > 0 && SWITCHES_SUBJECT.test(text))
+    return { ...turn, intents: previous.intents };
+  const mayAddDetail = asksNothing || intents.driving || subjects.length === 0;
+  const detailed = mayAddDetail ? withDetail(question, previous.topic, intents) : [];
+  return detailed.length > 0
+    ? { ...turn, subjects: detailed, topic: [...previous.topic, ...tokens] }
+    : turn;
 }
+
+/** The last of the questions, read in the light of the others. With no subjects, it is not understood. */
+export const understand = (texts, carNames) =>
+  texts.reduce((previous, text) => takeTurn(previous, text, carNames), null);

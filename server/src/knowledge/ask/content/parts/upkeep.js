@@ -36,7 +36,7 @@ export default [
   {
     id: 'tires',
     name: 'Set of four tires',
-    warning: 'Do not drive on a tire that is flat, bulging or cut.',
+    warning: 'Do not drive on a tire that is flat, bulging, cut or missing rubber.',
     cues: 'tire',
     about: 'One tire costs about a quarter of a set.',
     signs: 'tread down to the wear bars, cracks or bulges',

@@ -4,11 +4,14 @@ export default [
     cues: `brake|pedal soft|floor -gasPedal -clutch -floorMat, noBrakes,
       brake lost|weak -light -power -shake, brake notWorking -light,
       brake|pedal stiff -steering -clutch -gasPedal -shift -tire -key -suddenStop,
-      brake nothingHappens -start -noStart -key, pedal low|lost -gasPedal -clutch`,
+      brake nothingHappens -start -noStart -key, pedal low|lost -gasPedal -clutch,
+      roll through foot|brake|pedal`,
     safeToDrive: 'no',
     advice:
       'Brakes that feel soft, sink or barely work can fail altogether. If you are moving, shift down, pump the pedal and ease on the parking brake. Have the car towed.',
     causes: ['A brake fluid leak, or air in the lines', 'A failing master cylinder or booster'],
+    prevention:
+      'Have the brakes inspected yearly and their fluid changed on schedule. Use a low gear on long descents.',
     repairs: ['brakeLine', 'masterCylinder'],
   },
   {
@@ -78,7 +81,8 @@ export default [
     name: 'Heavy or failing steering',
     cues: `steering stiff|lost|notWorking|heavy -light -heated -button -powerSteeringFluid -tire,
       noSteering, steering stuck driving, tire stiff turning,
-      steering stuck|lock driving|highSpeed|turning -key, steering not turning -key -park`,
+      steering stuck|lock driving|highSpeed|turning -key, steering not turning -key -park,
+      weak turning steering|tire -noise -signal`,
     safeToDrive: 'no',
     advice:
       'You may not be able to steer clear of trouble. Hold the wheel firmly, slow down and pull over. Have the car towed unless the cause is simply a soft tire.',
@@ -91,7 +95,8 @@ export default [
   },
   {
     name: 'Loose steering',
-    cues: 'steering loose, tieRod|ballJoint loose|snapped, axle|suspension|controlArm snapped',
+    cues: `tieRod|ballJoint loose|snapped, axle|suspension|controlArm snapped,
+      steering loose -cover, steering itself`,
     safeToDrive: 'no',
     advice: 'A worn steering or suspension joint can come apart. Have it inspected first.',
     causes: ['A worn tie rod end or ball joint', 'A worn steering rack or coupling'],
@@ -100,7 +105,8 @@ export default [
   {
     name: 'A loose or wobbling wheel',
     cues: `tire|lugNut loose -steering -pressure -torque, lugNut missing|snapped,
-      tire wobble -steering, tire fallOff`,
+      tire wobble -steering, tire fallOff, lugNut gone|fallOff|lost,
+      tire leaning|tilted|crooked -steering -side`,
     safeToDrive: 'no',
     advice: 'The wheel could come off. Check that every lug nut is there and tight, or call a tow.',
     causes: ['Loose lug nuts', 'A failed wheel bearing', 'A bent wheel or a tire coming apart'],
@@ -181,8 +187,9 @@ export default [
   },
   {
     name: 'A flat or damaged tire',
-    cues: `flatTire, tire flat|bulge|blown|cords|gash -battery -heater -ac,
-      tire wiring -light, pop|bang pull clunk|shake|stiff, tire tread fallOff`,
+    cues: `flatTire, tire flat|bulge|blown|cords|gash -battery -heater -ac, tire wiring -light,
+      pop|bang pull clunk|shake|stiff, tire tread fallOff, tire missing rubber|piece|part|tread,
+      tire hole side|big, tire egg -smell, tire out air -howTo -let, tire empty, bang gash`,
     safeToDrive: 'no',
     advice:
       'A flat, bulging or cut tire can come apart. Hold the wheel straight, slow gently and pull well off the road. Fit the spare or call roadside assistance.',
@@ -190,12 +197,15 @@ export default [
       'A puncture in the tread, which can often be repaired',
       'Sidewall damage, which cannot',
     ],
+    prevention:
+      'Check the pressures and look over the tires monthly, do not overload the car, and replace tires that are worn or cracked.',
     repairs: ['tireRepair', 'tires'],
   },
   {
     name: 'A tire that loses air',
     cues: `tire nail, tire leak|lost|low|soft -light -tread -oil -coolant -steering -brake,
-      tire lost|low pressure|air -light, slowPuncture, tire flat constant|slowly|overnight`,
+      tire lost|low pressure|air -light, slowPuncture, tire flat constant|slowly|overnight,
+      nail ran|run|hit|driving|over`,
     safeToDrive: 'caution',
     advice:
       'Leave any nail in, inflate to the pressure on the sticker in the driver’s door jamb, and go to a tire shop today. If it looks flat, fit the spare.',
@@ -228,7 +238,7 @@ export default [
     name: 'Brake trouble',
     cues: `brake broken|wrong|not|odd|weird|strange|funny|different -light -signs -cost -howMuch,
       brake slip|slow|struggle|hesitate|scary|delay -light -shift -transmission,
-      brake red -fluid -leak`,
+      brake red -fluid -leak, brake feel like -should -new -fine`,
     isVague: true,
     safeToDrive: 'no',
     advice:

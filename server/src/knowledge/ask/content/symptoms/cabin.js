@@ -23,7 +23,7 @@ export default [
   },
   {
     name: 'A weak or noisy fan',
-    cues: 'blower|vent broken|weak|not|noise, ac|heater noise, not air vent',
+    cues: 'blower|vent broken|weak|not|noise, ac|heater noise, not air vent, blower only',
     safeToDrive: 'yes',
     advice: 'Check the cabin air filter and the fuse first.',
     causes: ['A clogged cabin air filter, or leaves', 'A worn blower motor or resistor'],
@@ -33,9 +33,10 @@ export default [
     name: 'Dim or flickering lights',
     cues: 'headlight|light|dashboard dim -oil -checkEngine -battery -brake, headlight flashing',
     safeToDrive: 'caution',
-    advice: 'Have the battery and alternator tested in a day or two.',
+    advice: 'Have the battery and its charging tested in a day or two.',
     causes: [
-      'A weak alternator or battery',
+      'A weak battery',
+      'A weak alternator',
       'A loose or corroded terminal',
       'Old bulbs or cloudy lenses, if they are always dim',
     ],
@@ -44,7 +45,8 @@ export default [
   },
   {
     name: 'A lamp that is out',
-    cues: 'headlight|bulb broken|out|blown|dead|not, brakeLampOut, turnSignal fast|broken|not|out',
+    cues: `headlight|bulb broken|out|blown|dead|not, brakeLampOut, turnSignal fast|broken|not|out,
+      indicator fast|faster`,
     safeToDrive: 'caution',
     advice: 'Replace it before you drive in the dark. The owner’s manual lists the bulb.',
     causes: [
@@ -90,8 +92,8 @@ export default [
   },
   {
     name: 'A key fob that does not work',
-    cues: `keyFob broken|dead|not|low, keyFob battery,
-      keyFob battery dead|replace|howTo|low, key not detect`,
+    cues: `keyFob broken|dead|not|low, keyFob battery, keyFob battery dead|replace|howTo|low,
+      key not detect, keyFob not lock|unlock`,
     advice:
       'Most fobs hide a metal key for the door, and start the car when held against the start button. To change the coin battery, pry the case open and match the number on the old one.',
     causes: ['A flat battery in the key fob', 'A flat car battery, if the spare fails too'],

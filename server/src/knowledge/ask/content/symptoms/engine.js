@@ -47,12 +47,15 @@ export default [
     cues: `battery dead|flat|drain|lost -keyFob -light,
       battery dead|flat|drain constant|overnight, battery not charge|hold -light, leftLightsOn`,
     advice:
-      'Jump start it and drive for half an hour, or use a charger. If it goes flat again, have the battery and alternator tested.',
+      'Jump start it and drive for half an hour, or use a charger. If it goes flat again, have the battery and its charging tested.',
     causes: [
       'A light or charger left on, or another drain while parked',
       'An old battery: most last 3 to 5 years',
-      'A weak alternator, or only short trips',
+      'Only short trips',
+      'A weak alternator',
     ],
+    prevention:
+      'Switch everything off when you park, drive for half an hour each week, and have the battery tested yearly.',
     repairs: ['battery', 'alternator'],
     shows: 'battery',
   },
@@ -92,7 +95,8 @@ export default [
   {
     name: 'Rough running',
     cues: `misfire -flashing, idle rough|shake|uneven|high|low|surge|bouncy|hesitate,
-      engine rough|shake, runRough, rpm surge|bouncy|uneven`,
+      engine rough|shake, runRough, rpm surge|bouncy|uneven, idle shake steering|driving,
+      idle not|broken -ac -heater, rpm itself`,
     safeToDrive: 'caution',
     needs: 'engine',
     advice:
@@ -122,7 +126,7 @@ export default [
   },
   {
     name: 'A stuck accelerator',
-    cues: 'gasPedal|throttle stuck, accelerate itself|stuck',
+    cues: 'gasPedal|throttle stuck, accelerate itself|stuck, accelerate itself not',
     safeToDrive: 'no',
     advice:
       'Brake firmly without pumping, shift to Neutral, pull over and then switch off. Have the car towed.',
@@ -249,7 +253,8 @@ export default [
   },
   {
     name: 'Clutch trouble',
-    cues: 'clutch slip|soft|floor|smell|stuck|shake|noise|stiff|burning, clutch smell burning',
+    cues: `clutch slip|soft|floor|smell|stuck|shake|noise|stiff|burning, clutch smell burning,
+      clutch high|low|broken`,
     safeToDrive: 'caution',
     advice: 'Avoid hills and loads, and book a check. Call a tow if you cannot select gears.',
     causes: ['A worn clutch', 'A leak in its hydraulics, if the pedal is soft'],

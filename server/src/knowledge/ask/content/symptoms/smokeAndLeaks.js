@@ -4,7 +4,7 @@ export default [
     cues: 'fire -extinguisher -noStart',
     safeToDrive: 'no',
     advice:
-      'Switch off, get everyone out and well away from the car, and call 911 or your emergency number. Do not open the hood or go back for anything.',
+      'In a fire, switch off, get everyone out and well away from the car, and call 911 or your emergency number. Do not open the hood or go back for anything.',
   },
   {
     name: 'Overheating',
@@ -18,6 +18,8 @@ export default [
     advice:
       'An overheating engine can be ruined in minutes. Pull over, switch off and let it cool for 30 minutes. Never open the radiator cap while it is hot. If the coolant is gone or it heats up again, call a tow.',
     causes: ['Low coolant, from a leak', 'A stuck thermostat', 'A failed fan or water pump'],
+    prevention:
+      'Check the coolant level monthly with the engine cold, change it on schedule, and have leaks and worn hoses fixed early. Watch the gauge in traffic and when towing.',
     repairs: ['thermostat', 'waterPump', 'radiator'],
   },
   {
@@ -97,7 +99,8 @@ export default [
   },
   {
     name: 'Exhaust fumes in the car',
-    cues: 'exhaust smell|fumes -egg -sweet, fumes, carbonMonoxide, dizzy driving|car|smell|heater',
+    cues: `exhaust smell|fumes -egg -sweet, fumes, carbonMonoxide,
+      dizzy driving|canDrive|car|smell|heater`,
     safeToDrive: 'no',
     needs: 'engine',
     advice:

@@ -3,7 +3,7 @@ import carThings from './carThings.js';
 import sharedThings from './sharedThings.js';
 import signs from './signs.js';
 
-export { asking, carThings, signs };
+export { asking, carThings, sharedThings, signs };
 
 /** Each concept, with the phrases that mean it. The longest phrase wins, and may mean several. */
 export const CONCEPTS = { ...carThings, ...sharedThings, ...signs, ...asking };
@@ -26,7 +26,9 @@ export const BROADER = {
 
 /** These say little by themselves, so they count for less in a match. */
 export const WEAK_CONCEPTS = new Set(
-  'noise broken not car which whatIs when where driving constant howMuch canI fine it'.split(' '),
+  'noise broken not car which whatIs when where driving constant howMuch canI fine it picture'.split(
+    ' ',
+  ),
 );
 
 /** "No smoke" and "not overheating" report that there is none. */

@@ -16,19 +16,23 @@ export const FILLER =
   something anything everything thing things stuff kind sort typical typically usual usually average
   normally roughly approximately approx probably maybe likely new current open active right sure yes yeah
   hi hello hey thanks thank ok okay um well oh wondering question quick expect take takes mine else
-  happen happens happening happened exactly possible able rough summary overall found detected front rear back`);
+  happen happens happening happened exactly possible able rough summary overall found detected front
+  rear back bruh bro dude yo lol lmao omg ngl tbh idk af rn fr btw plz ugh wtf uh umm hmm sir dear
+  kindly r ur whip period`);
 
 /** These say how, when or how much, and name nothing. */
 export const DESCRIBING =
   setOf(`weird strange odd awful terrible horrible strong slight small big huge
   large bad faint constant sudden sometimes often yesterday tonight night day days week weeks month
-  started starts noticed notice saw seen heard found thing kind metallic deep sharp random`);
+  started starts noticed notice saw seen heard found thing kind metallic deep sharp random full
+  basic major minor regular best`);
 
 /** These may stand beside a broad question, as in "is it safe to drive to work tomorrow". */
 export const CIRCUMSTANCES =
   setOf(`work home school tomorrow tonight week weekend month year far trip
   long miles money time number service record reminder code device highSpeed roadTrip mechanic odometer
-  running run doing stored showing shows aware moment important engine start side saved logged`);
+  running run doing stored showing shows aware moment important engine start side saved logged
+  working exact first`);
 
 /** Ordinary words in a story about a car, which are never taken for a typo or another subject. */
 export const EVERYDAY =
@@ -66,7 +70,8 @@ export const EVERYDAY =
   paint painted repaint dent scratch bumper mirror fender wrap tint detail insurance license lease loan
   sold trade value brand cheapest fastest safest stream steak stamp stale stable leaf leaves lake
   prevent avoid protect ensure cause causes handle deal manage maintain extend improve
-  round sound pound found count court could world would order older power lower tower flower player`);
+  round sound pound found count court could world would order older power lower tower flower player
+  piece eyes sting convert finish finished plan planning planned`);
 
 /** Owners of trouble that is not a car's. */
 export const OTHER_SUBJECTS =
@@ -90,4 +95,5 @@ export const OTHER_MACHINES = setOf(`motorcycle motorbike bike bicycle scooter m
 /** The stemmer would make these the same as a car word. */
 export const UNSTEMMED = setOf(`tired tiring alternative alternatives alternate engineer engineers
   engineering exhausted exhausting shocked shocking news evening stopping stopped balancing rotation
-  heated heating pouring seized signs tags tabs tracking storing pinking turned recorder`);
+  heated heating pouring seized signs tags tabs tracking storing pinking turned recorder slowing
+  shaped drawing leaning convert stepping steps`);
