@@ -1,4 +1,5 @@
 import { LIMITS } from '@tracker/shared';
+import { gather } from './gather.js';
 
 /**
  * Lets requests that arrive together share one transaction, and so one sync to disk.
@@ -38,7 +39,7 @@ export function createBatcher(transact, work) {
   async function drain() {
     isRunning = true;
     while (waiting.length > 0) {
-      await new Promise(setImmediate);
+      await gather(() => waiting.length);
       await run(takeBatch());
     }
     isRunning = false;

@@ -7,14 +7,16 @@ export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAd
 
 /** Converts between a model and its row. `json` and `flags` name the columns that need it. */
 export function rowCodec({ json = [], flags = [] }) {
-  const convert = (onJson, onFlag) => (source) => {
-    if (!source) return undefined;
-    const result = { ...source };
-    for (const name of json) if (result[name] != null) result[name] = onJson(result[name]);
-    for (const name of flags) if (result[name] != null) result[name] = onFlag(result[name]);
-    return result;
+  function convert(row, onJson, onFlag) {
+    for (const name of json) if (row[name] != null) row[name] = onJson(row[name]);
+    for (const name of flags) if (row[name] != null) row[name] = onFlag(row[name]);
+    return row;
+  }
+  return {
+    toRow: (model) => convert({ ...model }, JSON.stringify, Number),
+    // A row that was just read is nobody else's, so it is changed in place.
+    fromRow: (row) => row && convert(row, JSON.parse, Boolean),
   };
-  return { toRow: convert(JSON.stringify, Number), fromRow: convert(JSON.parse, Boolean) };
 }
 
 /**

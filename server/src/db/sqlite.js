@@ -13,6 +13,8 @@ export function sqliteDialect(file) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // A multi-row statement would otherwise keep its undo log in a temporary file.
+  database.pragma('temp_store = MEMORY');
   // Busy pages are copied out of the log once for many commits. Much more than this would be a stall.
   database.pragma('wal_autocheckpoint = 4000');
 

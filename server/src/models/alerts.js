@@ -1,4 +1,5 @@
 import { DAY } from '@tracker/shared';
+import { groupBy } from '../collections.js';
 import { mapPage, pageOf } from '../db/paging.js';
 import { inChunks, insertRows, rowCodec } from '../db/queries.js';
 
@@ -31,28 +32,31 @@ export const pageAlerts = async (db, userId, paging) =>
     fromRow,
   );
 
-/** The oldest alerts that each sign-in has not confirmed, at most `limit` for each. */
+/** A map from each sign-in to the oldest alerts that it has not confirmed, at most `limit`. */
 export async function findUnconfirmed(db, sessionIds, limit) {
-  const rows = await inChunks(sessionIds, (chunk) => {
-    const ranked = db
+  const rows = await inChunks(sessionIds, (chunk) =>
+    db
       .selectFrom('unconfirmedAlerts')
       .innerJoin('alerts', 'alerts.id', 'alertId')
-      .selectAll('alerts')
-      .select(({ fn }) => [
+      .select([
         'sessionId',
-        fn
-          .agg('row_number')
-          .over((over) => over.partitionBy('sessionId').orderBy('raisedAt').orderBy('at'))
-          .as('place'),
+        'id',
+        'type',
+        'kind',
+        'title',
+        'body',
+        'about',
+        'at',
+        'raisedAt',
+        'readAt',
       ])
-      .where('sessionId', 'in', chunk);
-    return db
-      .selectFrom(ranked.as('ranked'))
-      .selectAll()
-      .where('place', '<=', limit)
-      .orderBy('place');
-  });
-  return rows.map(fromRow);
+      .where('sessionId', 'in', chunk),
+  );
+  rows.sort((a, b) => a.raisedAt - b.raisedAt || a.at - b.at);
+  const bySession = groupBy(rows, ({ sessionId }) => sessionId);
+  for (const [sessionId, own] of bySession)
+    bySession.set(sessionId, own.slice(0, limit).map(fromRow));
+  return bySession;
 }
 
 export async function confirmAlerts(db, session, ids) {

@@ -17,8 +17,14 @@ export const findGroupsOf = (db, userId) =>
     .orderBy('id')
     .execute();
 
-export const lockGroupsOf = (db, userIds) =>
-  locking(db, groups(db).where('id', 'in', joinedBy(db, userIds))).execute();
+/** Gives their ids. */
+export const lockGroupsOf = async (db, userIds) =>
+  (
+    await locking(
+      db,
+      db.selectFrom('groups').select('id').where('id', 'in', joinedBy(db, userIds)),
+    ).execute()
+  ).map(({ id }) => id);
 
 export const lockGroupByInvite = (db, code, now) =>
   locking(

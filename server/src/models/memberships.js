@@ -19,6 +19,19 @@ export async function findMembers(db, groupIds) {
   return rows.map(fromRow);
 }
 
+/** Just who is in each group. */
+export const findRosters = (db, groupIds) =>
+  inChunks(groupIds, (chunk) =>
+    db.selectFrom('memberships').select(['groupId', 'userId']).where('groupId', 'in', chunk),
+  );
+
+export const findMembershipsOf = async (db, userIds) =>
+  (
+    await inChunks(userIds, (chunk) =>
+      db.selectFrom('memberships').selectAll().where('userId', 'in', chunk),
+    )
+  ).map(fromRow);
+
 export const saveMembers = (db, members) =>
   upsertRows(
     db,

@@ -10,6 +10,18 @@ export const findZones = async (db, groupIds) =>
     )
   ).map(fromRow);
 
+/** What the zone rules need, which is all in one index. `isDestination` is 0 or 1. */
+export const findZoneShapes = (db, groupIds) =>
+  inChunks(groupIds, (chunk) =>
+    db
+      .selectFrom('zones')
+      .select(['groupId', 'id', 'lat', 'lng', 'radiusM', 'isDestination'])
+      .where('groupId', 'in', chunk)
+      .orderBy('groupId')
+      .orderBy('createdAt')
+      .orderBy('id'),
+  );
+
 export const findZone = async (db, id) =>
   fromRow(await zones(db).where('id', '=', id).executeTakeFirst());
 

@@ -18,12 +18,12 @@ export async function removeAccount({ db, transact }, userId) {
 
   await transact(async (tx) => {
     const user = await lockUser(tx.db, userId);
-    const groups = await lockGroupsOf(tx.db, [userId]);
+    const groupIds = await lockGroupsOf(tx.db, [userId]);
     await lockVehiclesOf(tx.db, [userId]);
     for (const appointment of await findComingAppointments(tx.db, { userId }, tx.now))
       await cancelWithShop(tx, appointment);
     for (const { id } of await readOwnVehicles(tx.db, userId)) await eraseVehicle(tx, userId, id);
-    for (const { id } of groups) await removeMember(tx, userId, { groupId: id, userId });
+    for (const groupId of groupIds) await removeMember(tx, userId, { groupId, userId });
 
     tx.endSessions((await findSessionsOf(tx.db, [userId])).map(({ id }) => id));
     await deleteSignInCode(tx.db, user.email);

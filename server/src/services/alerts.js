@@ -66,8 +66,7 @@ export async function raiseAlerts(tx, drafts) {
 
 /** Gives a look-up from a sign-in's id to the alerts that it has yet to confirm. */
 export async function unconfirmedAlerts(db, sessionIds) {
-  const alerts = await findUnconfirmed(db, distinct(sessionIds), DELIVERED_AT_ONCE);
-  const bySession = groupBy(alerts, ({ sessionId }) => sessionId);
+  const bySession = await findUnconfirmed(db, distinct(sessionIds), DELIVERED_AT_ONCE);
   return (sessionId) => (bySession.get(sessionId) ?? []).map(alertView);
 }
 

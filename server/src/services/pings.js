@@ -1,11 +1,13 @@
 import { byTime, coversTime, isPaused, toIso, vehicleName } from '@tracker/shared';
 import { byId, distinct, groupBy } from '../collections.js';
 import { lockGroupsOf } from '../models/groups.js';
+import { findMembershipsOf, findRosters } from '../models/memberships.js';
 import { insertNewPings } from '../models/pings.js';
 import { findVehicles } from '../models/vehicles.js';
+import { findZoneShapes } from '../models/zones.js';
 import { followersOf, pingView } from '../views/groups.js';
 import { unconfirmedAlerts } from './alerts.js';
-import { announceGroupChange, loadCircles, memberIds } from './groupAccess.js';
+import { announceGroupChange, memberIds } from './groupAccess.js';
 import { contentId } from './secrets.js';
 import { followPings, stopWaiting, storeProgress } from './zoneWatch.js';
 
@@ -26,7 +28,7 @@ export async function receivePings(tx, requests) {
   const pings = await withCarNames(db, await insertNewPings(db, wanted, now), seatsOf);
 
   const moved = [];
-  const crossings = [];
+  const events = [];
   for (const [userId, own] of groupBy(pings.sort(byTime), (ping) => ping.userId)) {
     const viewersByPin = new Map();
     for (const { circle, member } of seatsOf(userId)) {
@@ -35,14 +37,14 @@ export async function receivePings(tx, requests) {
       if (placeCars(member, visible)) announceGroupChange(tx, circle);
       const pin = movePin(member, visible.at(-1));
       if (pin) viewersByPin.set(pin, [...(viewersByPin.get(pin) ?? []), ...memberIds(circle)]);
-      crossings.push(...followPings(circle, member, visible, now));
+      events.push(...followPings(circle, member, visible, now));
       if (isPaused(member.consent)) stopWaiting(member);
       moved.push(member);
     }
     for (const [pin, viewerIds] of viewersByPin)
       tx.publish(viewerIds, 'ping.update', pingView(pin));
   }
-  await storeProgress(tx, moved, crossings);
+  await storeProgress(tx, moved, events);
 
   const alertsFor = await unconfirmedAlerts(
     db,
@@ -90,10 +92,18 @@ function bringToPresent(pings, now) {
   }
 }
 
-/** Each user's seats: the circles they are in, and their membership of each. */
+/**
+ * Each user's seats: their membership of each group, with an outline of its circle. Most pings
+ * cross no edge, and need no more than the members' ids and the zones' shapes.
+ */
 async function lockSeats(db, userIds) {
-  const circles = await loadCircles(db, await lockGroupsOf(db, userIds));
-  const seats = circles.flatMap((circle) => circle.members.map((member) => ({ circle, member })));
+  const groupIds = await lockGroupsOf(db, userIds);
+  const rosters = groupBy(await findRosters(db, groupIds), ({ groupId }) => groupId);
+  const zones = groupBy(await findZoneShapes(db, groupIds), ({ groupId }) => groupId);
+  const outline = (id) => ({ group: { id }, members: rosters.get(id), zones: zones.get(id) ?? [] });
+  const seats = (await findMembershipsOf(db, userIds))
+    .filter(({ groupId }) => rosters.has(groupId))
+    .map((member) => ({ circle: outline(member.groupId), member }));
   return groupBy(seats, ({ member }) => member.userId);
 }
 
@@ -107,11 +117,10 @@ async function withCarNames(db, pings, seatsOf) {
       vehicle &&
       (vehicle.ownerId === ping.userId ||
         seatsOf(ping.userId).some(({ member }) => member.groupId === vehicle.groupId));
-    return {
-      ...ping,
+    return Object.assign(ping, {
       vehicleId: mayDrive ? vehicle.id : null,
       vehicleName: mayDrive ? vehicleName(vehicle) : null,
-    };
+    });
   });
 }
 

@@ -10,7 +10,7 @@ import {
   weighReading,
   ymmeOf,
 } from '@tracker/shared';
-import { distinct } from '../collections.js';
+import { distinct, groupBy } from '../collections.js';
 import { loadKnowledge } from '../knowledge/knowledgeBase.js';
 import { findStoredReadingIds, insertReadings } from '../models/readings.js';
 import { lockVehiclesOf } from '../models/vehicles.js';
@@ -34,12 +34,14 @@ export async function receiveReadings(tx, requests) {
     distinct(requests.map(({ session }) => session.userId)),
   );
   const householdOf = await loadHouseholds(db, vehicles);
-  const outcomes = requests.map((request) => {
-    const usable = vehicles.filter((vehicle) =>
-      householdOf(vehicle).includes(request.session.userId),
-    );
-    return routeRecords(request, usable, now);
-  });
+  const uses = groupBy(
+    vehicles.flatMap((vehicle) =>
+      distinct(householdOf(vehicle)).map((userId) => ({ userId, vehicle })),
+    ),
+    ({ userId }) => userId,
+  );
+  const usableBy = ({ userId }) => (uses.get(userId) ?? []).map(({ vehicle }) => vehicle);
+  const outcomes = requests.map((request) => routeRecords(request, usableBy(request.session), now));
 
   const arrivals = outcomes.flatMap(({ accepted = [] }) =>
     accepted.sort((a, b) => byTime(a.reading, b.reading)),
@@ -67,9 +69,9 @@ export async function receiveReadings(tx, requests) {
   const newestByVehicle = new Map(applied.map(({ vehicle, row }) => [vehicle, row]));
   for (const [vehicle, row] of newestByVehicle) {
     const data = {
-      ...readingView(row),
       health: healthBadge(vehicle.healthState),
       vehicle: vehicleView(vehicle),
+      ...readingView(row),
     };
     tx.publish(householdOf(vehicle), 'device.reading', data);
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@tracker/shared';
 import DataLoader from 'dataloader';
+import { gather } from '../db/gather.js';
 import { deleteSession, extendSession, findSessions, insertSession } from '../models/sessions.js';
 import { findUserByEmail, insertUser } from '../models/users.js';
 import { notSignedIn } from '../refusals.js';
@@ -37,6 +38,7 @@ export async function startSession({ db, now }, email) {
 
 /** Gives `authenticate(token)`. Requests that arrive together share one query, and none is cached. */
 export function createAuthenticator(db) {
+  let asked = 0;
   const sessions = new DataLoader(
     async (tokenHashes) => {
       const found = new Map(
@@ -47,10 +49,11 @@ export function createAuthenticator(db) {
       );
       return tokenHashes.map((tokenHash) => found.get(tokenHash));
     },
-    { cache: false, batchScheduleFn: setImmediate },
+    { cache: false, batchScheduleFn: (dispatch) => gather(() => asked).then(dispatch) },
   );
 
   return async function authenticate(token) {
+    asked++;
     const session = token && (await sessions.load(digest(token)));
     if (!session) throw notSignedIn();
     const expiresAt = Date.now() + LASTS_UNUSED;

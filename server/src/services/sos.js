@@ -4,7 +4,7 @@ import { sosMail } from '../mailers/sosMail.js';
 import { findContactsOf } from '../models/contacts.js';
 import { lockGroupsOf } from '../models/groups.js';
 import { scheduleJobs } from '../models/jobs.js';
-import { findMembers } from '../models/memberships.js';
+import { findRosters } from '../models/memberships.js';
 import { findSosCall, insertSosCall } from '../models/sosCalls.js';
 import { findUsers, lockUser } from '../models/users.js';
 import { idTaken } from '../refusals.js';
@@ -84,11 +84,7 @@ function settleFacts({ lat, lng, accuracy, at, locatedAt }, now) {
 
 /** Gives the users who were alerted. Someone in two of the groups is alerted once. */
 async function alertGroups(tx, userId, { at, lat, lng }, { wordFor, isUrgent }) {
-  const groups = await lockGroupsOf(tx.db, [userId]);
-  const members = await findMembers(
-    tx.db,
-    groups.map(({ id }) => id),
-  );
+  const members = await findRosters(tx.db, await lockGroupsOf(tx.db, [userId]));
   const others = new Map(
     members.filter((member) => member.userId !== userId).map((member) => [member.userId, member]),
   );

@@ -1,5 +1,5 @@
 import { distinct, groupBy } from '../collections.js';
-import { findMembers } from '../models/memberships.js';
+import { findRosters } from '../models/memberships.js';
 import { findVehicleOf, lockVehicle } from '../models/vehicles.js';
 import { notAllowed, notFound } from '../refusals.js';
 
@@ -23,7 +23,7 @@ export async function lockOwnVehicle(db, userId, id) {
 /** Gives a look-up from each of these vehicles to its owner and the group it is shared with. */
 export async function loadHouseholds(db, vehicles) {
   const groupIds = distinct(vehicles.map(({ groupId }) => groupId).filter(Boolean));
-  const members = groupBy(await findMembers(db, groupIds), ({ groupId }) => groupId);
+  const members = groupBy(await findRosters(db, groupIds), ({ groupId }) => groupId);
   return ({ ownerId, groupId }) => [
     ownerId,
     ...(members.get(groupId) ?? []).map(({ userId }) => userId),

@@ -1,11 +1,10 @@
 import { deleteBulkOf, deleteTripsInSteps } from '../models/bulkRemoval.js';
 import { lockGroupsOf } from '../models/groups.js';
-import { saveMembers } from '../models/memberships.js';
+import { findMembers, saveMembers } from '../models/memberships.js';
 import { deleteTripsIn } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
 import { deleteVehicle } from '../models/vehicles.js';
 import { cancelAppointmentsOf } from './appointments.js';
-import { loadCircles } from './groupAccess.js';
 import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
 
 export async function removeVehicle({ db, transact }, userId, id) {
@@ -19,7 +18,7 @@ export async function removeVehicle({ db, transact }, userId, id) {
 }
 
 export async function eraseVehicle(tx, userId, id) {
-  const circles = await loadCircles(tx.db, await lockGroupsOf(tx.db, [userId]));
+  const members = await findMembers(tx.db, await lockGroupsOf(tx.db, [userId]));
   const vehicle = await lockOwnVehicle(tx.db, userId, id);
   await cancelAppointmentsOf(tx, vehicle);
   // Other drivers' trips are theirs, and stay.
@@ -27,7 +26,7 @@ export async function eraseVehicle(tx, userId, id) {
   await deleteVehicle(tx.db, id);
   await saveMembers(
     tx.db,
-    circles.flatMap(({ members }) => members).map((member) => withoutCar(member, id)),
+    members.map((member) => withoutCar(member, id)),
   );
   await announceVehicleChange(tx, vehicle);
 }

@@ -5,41 +5,31 @@ import {
   newPresence,
   presenceAfterPause,
 } from '@tracker/shared';
-import { groupBy } from '../collections.js';
+import { distinct, groupBy } from '../collections.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { saveMembers } from '../models/memberships.js';
 import { insertZoneEvents } from '../models/zoneEvents.js';
 import { zoneEventView } from '../views/groups.js';
 import { raiseAlerts } from './alerts.js';
-import { lockSeat, memberIds } from './groupAccess.js';
+import { loadCircles, lockSeat, memberIds, memberOf, zoneOf } from './groupAccess.js';
 import { closeJourneys } from './journeyWatch.js';
 import { zoneAlertDrafts } from './zoneAlerts.js';
 
 // Of a long backlog every event is stored, but nobody needs an alert for each.
 const TOLD_OF_A_BACKLOG = 100;
 
-// A `crossing` is a zone rule's event, with the circle, zone and member that it is about.
-
-function advance(circle, member, step) {
-  return circle.zones.flatMap((zone) => {
-    const { presence, events } = step(member.presence[zone.id] ?? newPresence(zone, null), zone);
-    member.presence[zone.id] = presence;
-    return events.map((event) => ({
-      circle,
-      zone,
-      member,
-      event: {
-        id: randomUUID(),
-        groupId: zone.groupId,
-        zoneId: zone.id,
-        userId: member.userId,
-        ...event,
-      },
-    }));
-  });
+function advance({ zones }, { groupId, userId, presence }, step) {
+  const events = [];
+  for (const zone of zones) {
+    const next = step(presence[zone.id] ?? newPresence(zone, null), zone);
+    presence[zone.id] = next.presence;
+    for (const event of next.events)
+      events.push({ id: randomUUID(), groupId, zoneId: zone.id, userId, ...event });
+  }
+  return events;
 }
 
-/** Moves the member's presence in each zone along the pings, and gives the crossings. */
+/** Moves the member's presence in each zone along the pings, and gives the zone events. */
 export const followPings = (circle, member, pings, now) =>
   pings.flatMap((ping) =>
     advance(circle, member, (presence, zone) => applyPingToZone(presence, zone, ping, now)),
@@ -62,14 +52,12 @@ export async function checkSilentArrival(tx, { groupId, userId }) {
   );
 }
 
-export async function storeProgress(tx, members, crossings) {
+export async function storeProgress(tx, members, events) {
   await saveMembers(tx.db, members);
   await scheduleJobs(tx.db, members.flatMap(silenceJobs));
 
-  await insertZoneEvents(
-    tx.db,
-    crossings.map(({ event }) => event),
-  );
+  await insertZoneEvents(tx.db, events);
+  const crossings = await toCrossings(tx.db, events);
 
   const byMember = groupBy(await closeJourneys(tx, crossings), ({ member }) => member);
   const told = [...byMember.values()].flatMap((own) =>
@@ -78,6 +66,23 @@ export async function storeProgress(tx, members, crossings) {
   for (const { circle, event } of told)
     tx.publish(memberIds(circle), 'zone.event', zoneEventView(event));
   await raiseAlerts(tx, zoneAlertDrafts(told, tx.now));
+}
+
+/** A `crossing` is a zone event with the circle, zone and member that it is about. */
+async function toCrossings(db, events) {
+  const groups = distinct(events.map(({ groupId }) => groupId)).map((id) => ({ id }));
+  const circles = new Map(
+    (await loadCircles(db, groups)).map((circle) => [circle.group.id, circle]),
+  );
+  return events.map((event) => {
+    const circle = circles.get(event.groupId);
+    return {
+      circle,
+      zone: zoneOf(circle, event.zoneId),
+      member: memberOf(circle, event.userId),
+      event,
+    };
+  });
 }
 
 function silenceJobs({ groupId, userId, presence }) {

@@ -14,7 +14,6 @@ export const notificationsView = ({ notifications }) =>
   Object.fromEntries(ALERT_TYPES.map((type) => [type, notifications[type] ?? true]));
 
 export const alertView = ({ id, type, kind, title, body, about, at, raisedAt, readAt }) => ({
-  ...about,
   id,
   type,
   kind,
@@ -23,4 +22,5 @@ export const alertView = ({ id, type, kind, title, body, about, at, raisedAt, re
   at: toIso(at),
   raisedAt: toIso(raisedAt),
   isRead: readAt != null,
+  ...about,
 });

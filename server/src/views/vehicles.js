@@ -17,22 +17,19 @@ function deviceView(vehicle) {
 }
 
 export function vehicleView(vehicle) {
-  const {
-    id,
-    ownerId,
-    groupId,
-    vin,
-    year,
-    make,
-    model,
-    engine,
-    nickname,
-    plate,
-    deviceId,
-    healthState,
-  } = vehicle;
+  const { deviceId, healthState } = vehicle;
   return {
-    ...{ id, ownerId, groupId, vin, year, make, model, engine, nickname, plate, deviceId },
+    id: vehicle.id,
+    ownerId: vehicle.ownerId,
+    groupId: vehicle.groupId,
+    vin: vehicle.vin,
+    year: vehicle.year,
+    make: vehicle.make,
+    model: vehicle.model,
+    engine: vehicle.engine,
+    nickname: vehicle.nickname,
+    plate: vehicle.plate,
+    deviceId,
     odometer: Math.round(vehicle.odometer.km),
     odometerIsEstimate: vehicle.odometer.isEstimate,
     health: deviceId ? healthBadge(healthState) : 'ok',

@@ -21,7 +21,12 @@ alter table "newPings" rename to pings;
 create index "pingsByExpiry" on pings ("expiresAt")
 `;
 
+const BOTH = `
+drop index "zonesByGroup";
+create index "zonesByGroup" on zones ("groupId", "createdAt", id, lat, lng, "radiusM", "isDestination")
+`;
+
 export async function up(db) {
-  for (const statement of (isPostgres(db) ? POSTGRES : SQLITE).split(';'))
+  for (const statement of `${isPostgres(db) ? POSTGRES : SQLITE};${BOTH}`.split(';'))
     await sql.raw(statement).execute(db);
 }
