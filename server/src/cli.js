@@ -44,6 +44,18 @@ program
   .option('--encoding <name>', 'of a CSV that is not Unicode, such as windows-1252')
   .action(run('importShops'));
 
+program
+  .command('backup')
+  .description('write all data to one file, also while the server runs')
+  .argument('<file>', 'a file that does not exist yet')
+  .action(run('backup'));
+
+program
+  .command('restore')
+  .description('fill an empty database, of either kind, from a backup')
+  .argument('<file>', 'a backup')
+  .action(run('restore'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -16,6 +16,23 @@ const settingsSchema = z
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
     PUBLIC_URL: url(/^https?$/, 'https://family.example.com').optional(),
     TRUST_PROXY: z.stringbool('must be true or false').default(false),
+    SIGN_UP_EMAILS: z
+      .string()
+      .toLowerCase()
+      .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+      .pipe(
+        z
+          .array(
+            z
+              .string()
+              .regex(
+                /^[^@<>"]*@[^@<>"]+\.[^@<>"]+$/,
+                'must list addresses like jo@example.com, or domains like @example.com',
+              ),
+          )
+          .min(1, 'must list an address'),
+      )
+      .optional(),
     TILE_URL: url(/^https?$/, 'https://tiles.example.com/{z}/{x}/{y}.png').optional(),
     TILE_CREDIT: z.string().optional(),
     LABOR_RATE: z.coerce.number('must be a number of US dollars an hour').positive().default(130),
@@ -44,6 +61,7 @@ export function readConfig(env) {
     mailFrom: data.MAIL_FROM ?? 'Family Tracker <tracker@localhost>',
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: data.TRUST_PROXY,
+    signUpEmails: data.SIGN_UP_EMAILS,
     tiles: data.TILE_URL ? { url: data.TILE_URL, credit: data.TILE_CREDIT ?? '' } : null,
     laborRate: data.LABOR_RATE,
     logLevel: data.LOG_LEVEL,

@@ -15,6 +15,7 @@ export const notFound = (thing, field) => {
 };
 export const tooLarge = (message) => new Refusal(413, message);
 export const invalid = (message, field) => new Refusal(422, message, field && { [field]: message });
+export const notJson = () => invalid('The request is not valid JSON.');
 export const tooFast = (message) => new Refusal(429, message);
 
 export const idTaken = () => notAllowed('That id is already in use.');

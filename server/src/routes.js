@@ -18,6 +18,7 @@ import { vehiclesController } from './controllers/vehicles.js';
 import { zonesController } from './controllers/zones.js';
 import { requireSignIn } from './http/authentication.js';
 import { answerErrors } from './http/errors.js';
+import { markRoutes, serveOpenApi } from './http/openApi.js';
 import { limitAccounts, protect, protectPages } from './http/protection.js';
 import { validateWithZod } from './http/validation.js';
 import { serveWebApp } from './http/webApp.js';
@@ -53,9 +54,11 @@ export async function addRoutes(app, context, extend) {
     errorHandler: (error, socket) => socket.terminate(),
   });
   await extend?.(app, context);
+  await serveOpenApi(app);
 
   publicController(app, context);
   await app.register(async (signedIn) => {
+    markRoutes(signedIn, { needsSignIn: true });
     requireSignIn(signedIn, context);
     limitAccounts(signedIn);
     // Every answer is JSON, also where there is nothing to say.
@@ -66,6 +69,7 @@ export async function addRoutes(app, context, extend) {
     for (const controller of SIGNED_IN_CONTROLLERS) controller(signedIn, context);
   });
   await app.register(async (pages) => {
+    markRoutes(pages, { isPage: true });
     await protectPages(pages, context.config);
     await pages.register(async (scope) => bookingPageController(scope, context));
     await serveWebApp(pages);

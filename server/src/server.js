@@ -1,4 +1,4 @@
-import { LIMITS } from '@tracker/shared';
+import { LIMITS, SECOND } from '@tracker/shared';
 import Fastify from 'fastify';
 import { createHub } from './channels/hub.js';
 import { openRelay } from './channels/relay.js';
@@ -9,7 +9,9 @@ import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
 import { addRoutes } from './routes.js';
 import { createAuthenticator } from './services/sessions.js';
-import { createVinDecoder } from './vin/decoder.js';
+import { createWorker } from './workers/createWorker.js';
+
+const DRAIN_TIME = 10 * SECOND;
 
 /** Starts the whole server. `print` shows a line to whoever runs it. */
 export async function startServer(settings, { print = console.log, logStream, extend } = {}) {
@@ -21,7 +23,6 @@ export async function startServer(settings, { print = console.log, logStream, ex
     // One hop: any earlier address in X-Forwarded-For is the caller's own claim.
     trustProxy: config.trustProxy && ((address, hop) => hop === 0),
   });
-
   const db = await openDatabase(config);
   const hub = createHub();
   const relay = await openRelay(config, hub);
@@ -34,7 +35,10 @@ export async function startServer(settings, { print = console.log, logStream, ex
     print,
     log: app.log,
     mailer: createMailer(config),
-    vins: createVinDecoder(config, app.log),
+    workers: {
+      tripRoutes: createWorker(new URL('workers/tripRoutes.js', import.meta.url), app.log),
+      vins: createWorker(new URL('vin/worker.js', import.meta.url), app.log),
+    },
     transact: createTransactor(db, relay),
     authenticate: createAuthenticator(db),
   };
@@ -42,16 +46,15 @@ export async function startServer(settings, { print = console.log, logStream, ex
   let stopJobs;
   async function close() {
     hub.dropAll();
-    await app.close();
+    await drain(app);
     await stopJobs?.();
-    await context.vins.close();
-    await relay.close();
+    await Promise.all([...Object.values(context.workers), relay].map((part) => part.close()));
     await db.destroy();
   }
 
   try {
     await addRoutes(app, context, extend);
-    const url = await app.listen({ port: config.port, host: config.host });
+    const url = await listen(app, config);
     config.publicUrl ??= url;
     stopJobs = await startJobs(context);
     return { url, context, close };
@@ -59,4 +62,22 @@ export async function startServer(settings, { print = console.log, logStream, ex
     await close();
     throw error;
   }
+}
+
+const listen = (app, { host, port }) =>
+  app.listen({ host, port }).catch((error) => {
+    if (!error.syscall) throw error;
+    const setting = ['EADDRINUSE', 'EACCES'].includes(error.code) ? 'PORT' : 'HOST';
+    throw new Error(`${setting}: cannot listen on ${host}:${port} (${error.code}).`, {
+      cause: error,
+    });
+  });
+
+/** Lets requests under way finish, but waits neither for their idle connections nor for a stuck client. */
+async function drain(app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIME);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }

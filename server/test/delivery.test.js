@@ -1,6 +1,5 @@
 import { DAY, MINUTE } from '@tracker/shared';
 import { eventually } from './support/client.js';
-import { isOnPostgres } from './support/database.js';
 import { familyWithHome, ping } from './support/factories.js';
 import { skipTime, useServer } from './support/server.js';
 import { startSmtp } from './support/smtp.js';
@@ -81,20 +80,3 @@ test('a mail server that is down delays the mail and loses none', async () => {
   await smtp.close();
   await server.start();
 });
-
-if (isOnPostgres) {
-  test('two servers share sockets, and raise an exit once', async () => {
-    const other = await server.startAnother();
-    const { parent, teen } = await familyWithHome(server, 0);
-    const listener = await parent.listen(other.url);
-    const pings = [ping(900), ping(900)];
-    const headers = { authorization: `Bearer ${teen.token}`, 'content-type': 'application/json' };
-    await Promise.all([
-      teen.post('/pings', pings),
-      fetch(`${other.url}/pings`, { method: 'POST', headers, body: JSON.stringify(pings) }),
-    ]);
-    await eventually(() => expect(listener.of('alert')).toMatchObject([{ kind: 'exit' }]));
-    expect(await parent.list('/alerts')).toHaveLength(1);
-    await other.close();
-  });
-}

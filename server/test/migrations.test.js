@@ -1,7 +1,7 @@
-import { Migrator } from 'kysely';
 import { readConfig } from '../src/config.js';
 import { connect, openDatabase } from '../src/db/connect.js';
-import * as initial from '../src/db/migrations/001-initial.js';
+import { migrate } from '../src/db/migrate.js';
+import { totalTrips } from '../src/models/tripTotals.js';
 import { emptyStorage } from './support/database.js';
 
 const user = (id) => ({
@@ -47,6 +47,18 @@ const FIRST_RELEASE = {
     alert('c', { vehicleId: 'deleted since' }),
   ],
   pings: [{ userId: 'dana', id: 'p', at: 1, lat: 40, lng: -75, accuracy: 10, expiresAt: 2 }],
+  trips: ['a', 'b'].map((id) => ({
+    id,
+    userId: 'dana',
+    startAt: 1,
+    endAt: 2,
+    utcOffsetMinutes: 0,
+    date: '1970-01-01',
+    distance: 1.005,
+    category: 'school',
+    source: 'manual',
+    isTypedIn: 1,
+  })),
   jobs: [
     {
       key: 'checkJourney:1',
@@ -62,10 +74,7 @@ test("the first release's data opens whole, and is then deleted with the account
   const storage = await emptyStorage();
   const config = readConfig(storage.settings);
   const old = connect(config);
-  await new Migrator({
-    db: old,
-    provider: { getMigrations: async () => ({ '001-initial': initial }) },
-  }).migrateToLatest();
+  await migrate(old, '001-initial');
   for (const [table, rows] of Object.entries(FIRST_RELEASE))
     await old.insertInto(table).values(rows).execute();
   await old.destroy();
@@ -79,6 +88,7 @@ test("the first release's data opens whole, and is then deleted with the account
       .execute();
   for (const [table, rows] of Object.entries(FIRST_RELEASE))
     expect(await rowsOf(table)).toMatchObject(rows);
+  expect(await totalTrips(db, 'dana', {})).toEqual({ count: 2, distance: 2.01 });
   await db.deleteFrom('users').where('id', '=', 'riley').execute();
   expect([await rowsOf('alerts'), await rowsOf('jobs')]).toMatchObject([[{ id: 'c' }], []]);
 

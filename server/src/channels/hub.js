@@ -1,3 +1,5 @@
+import { LIMITS } from '@tracker/shared';
+
 // A socket that reads nothing must not grow the server's memory. It catches up on reconnecting.
 const MOST_UNREAD_BYTES = 1024 * 1024;
 const SIGNED_OUT = 4401;
@@ -12,6 +14,10 @@ export function createHub() {
     const connection = { session, socket };
     const connections = connectionsByUser.get(session.userId) ?? new Set();
     connectionsByUser.set(session.userId, connections.add(connection));
+    // The oldest are the likeliest to be dead already.
+    [...connections]
+      .slice(0, -LIMITS.socketsPerUser)
+      .forEach((oldest) => oldest.socket.terminate());
     socket.on('close', () => {
       connections.delete(connection);
       if (connections.size === 0) connectionsByUser.delete(session.userId);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { backoffMs } from '@tracker/shared';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { connectionOptions } from '../db/postgres.js';
 
 const CHANNEL = 'tracker_frames';
 // A notification holds under 8,000 bytes.
@@ -44,7 +45,7 @@ async function listen(connectionString, hub) {
 
   async function connect() {
     let encoded = '';
-    client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 5000 });
+    client = new pg.Client(connectionOptions(connectionString));
     client.on('notification', ({ payload }) => {
       const [, remaining, piece] = payload.split(' ');
       encoded += piece;

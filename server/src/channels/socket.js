@@ -1,4 +1,4 @@
-import { HEARTBEAT_MS, SILENCE_LIMIT_MS } from '@tracker/shared';
+import { HEARTBEAT_MS, LIMITS, SECOND, SILENCE_LIMIT_MS } from '@tracker/shared';
 import { tokenOf } from '../http/authentication.js';
 import { unconfirmedAlerts } from '../services/alerts.js';
 import { chatChannel } from './chat.js';
@@ -14,6 +14,7 @@ export function socketChannel(app, context) {
     const { session } = request;
     const send = (type, data) => sendText(socket, JSON.stringify({ type, data }));
     hub.add(session, socket);
+    limitFrames(socket);
     keepAlive(socket, () => send('heartbeat', {}));
     hearFrames(socket, { 'chat.send': chatChannel(context, session.userId, send) });
 
@@ -24,9 +25,20 @@ export function socketChannel(app, context) {
   });
 }
 
+// Pings count too, since each is answered whether or not the client reads.
+function limitFrames(socket) {
+  let [count, since] = [0, performance.now()];
+  function countFrame() {
+    if (performance.now() - since > 10 * SECOND) [count, since] = [0, performance.now()];
+    if (++count > LIMITS.socketFramesIn10s) socket.terminate();
+  }
+  for (const event of ['message', 'ping', 'pong']) socket.on(event, countFrame);
+}
+
 /** Hands each frame's data to the handler of its type. What is not a known frame is passed over. */
 function hearFrames(socket, handlers) {
   socket.on('message', (bytes) => {
+    if (socket.readyState !== socket.OPEN) return;
     const frame = parseFrame(bytes);
     if (typeof frame?.type === 'string' && Object.hasOwn(handlers, frame.type))
       handlers[frame.type](frame.data);

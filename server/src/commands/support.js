@@ -23,3 +23,6 @@ export async function withDatabase(work) {
     await db.destroy();
   }
 }
+
+export const describeCounts = ({ users, vehicles, trips }) =>
+  `everything (accounts: ${users}, vehicles: ${vehicles}, trips: ${trips})`;

@@ -8,7 +8,7 @@ import {
 } from '@tracker/shared';
 import * as z from 'zod';
 import { createBatcher } from '../db/batcher.js';
-import { receiveBatch } from '../http/validation.js';
+import { oneOrMany, receiveBatch } from '../http/validation.js';
 import { invalid } from '../refusals.js';
 import {
   batteryChart,
@@ -39,7 +39,10 @@ export function healthController(app, context) {
 
   app.post(
     '/devices/readings',
-    { schema: { querystring: z.object({ deviceId: deviceIdSchema.optional() }) } },
+    {
+      schema: { querystring: z.object({ deviceId: deviceIdSchema.optional() }) },
+      config: oneOrMany(deviceRecordSchema),
+    },
     ({ session, query, body }) =>
       receiveBatch(body, deviceRecordSchema, (items) =>
         receive({ session, items, deviceId: query.deviceId }),
@@ -48,7 +51,7 @@ export function healthController(app, context) {
 
   app.post(
     '/vehicles/:id/scans',
-    { schema: { params: ids('id') } },
+    { schema: { params: ids('id') }, config: { body: deviceRecordSchema } },
     async ({ session, params, body }) => {
       if (Array.isArray(body)) throw invalid('A scan is one device record.');
       return receiveBatch(body, deviceRecordSchema, (items) =>

@@ -18,19 +18,23 @@ import {
 import { ids, wholeList } from './params.js';
 
 export function journeysController(app, { db, transact }) {
-  const journey = ids('id').partial();
   app.get('/journeys', ({ userId }) => wholeList(listJourneys(db, userId)));
   app.post('/journeys', { schema: { body: newJourneySchema } }, ({ userId, body }) =>
     transact((tx) => startJourney(tx, userId, body)),
   );
-  app.patch(
-    '/journeys/:id?',
-    { schema: { params: journey, body: journeyChangeSchema } },
-    ({ userId, params, body }) => transact((tx) => postponeJourney(tx, userId, params.id, body)),
-  );
-  app.delete('/journeys/:id?', { schema: { params: journey } }, ({ userId, params }) =>
-    transact((tx) => cancelJourney(tx, userId, params.id)),
-  );
+  for (const [path, params] of [
+    ['/journeys', ids()],
+    ['/journeys/:id', ids('id')],
+  ]) {
+    app.patch(
+      path,
+      { schema: { params, body: journeyChangeSchema } },
+      ({ userId, params: { id }, body }) => transact((tx) => postponeJourney(tx, userId, id, body)),
+    );
+    app.delete(path, { schema: { params } }, ({ userId, params: { id } }) =>
+      transact((tx) => cancelJourney(tx, userId, id)),
+    );
+  }
 
   const arrivals = '/groups/:groupId/expected-arrivals';
   const arrival = ids('groupId', 'id');

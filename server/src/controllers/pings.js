@@ -1,11 +1,11 @@
 import { pingSchema } from '@tracker/shared';
 import { createBatcher } from '../db/batcher.js';
-import { receiveBatch } from '../http/validation.js';
+import { oneOrMany, receiveBatch } from '../http/validation.js';
 import { receivePings } from '../services/pings.js';
 
 export function pingsController(app, { transact }) {
   const receive = createBatcher(transact, receivePings);
-  app.post('/pings', ({ session, body }) =>
+  app.post('/pings', { config: oneOrMany(pingSchema) }, ({ session, body }) =>
     receiveBatch(body, pingSchema, (items) => receive({ session, items })),
   );
 }

@@ -1,31 +1,43 @@
 import { LIMITS, newTripSchema, tripChangeSchema, tripFilterSchema } from '@tracker/shared';
-import { tooLarge } from '../refusals.js';
+import { takeLargeBodies } from '../http/largeBodies.js';
+import { Refusal } from '../refusals.js';
 import { changeTrip, createTrip, listTrips, readTrip, removeTrip } from '../services/trips.js';
+import { measureUpload, spellRoute } from '../workers/tripRoutes.js';
 import { ids } from './params.js';
 
-async function refuseTooManyPoints({ body }) {
-  if (body?.points?.length > LIMITS.tripPoints)
-    throw tooLarge(`A trip can have at most ${LIMITS.tripPoints} points.`);
-}
+// Less than this takes a few milliseconds, where waking the worker takes hundreds.
+const LONG_ROUTE_BYTES = 200_000;
 
-export function tripsController(app, context) {
-  const { db, transact } = context;
+export function tripsController(app, { db, transact, workers }) {
   const params = ids('id');
+  const onRoute = (task, input) =>
+    input.length < LONG_ROUTE_BYTES ? task(input) : workers.tripRoutes.run(task.name, input);
+
+  async function sendWithRoute(reply, { trip, packedRoute }) {
+    const points = await onRoute(spellRoute, packedRoute);
+    return reply
+      .type('application/json; charset=utf-8')
+      .send(`${JSON.stringify(trip).slice(0, -1)},"points":${points}}`);
+  }
+
+  app.register(async (uploads) => {
+    takeLargeBodies(uploads, LONG_ROUTE_BYTES);
+    uploads.post(
+      '/trips',
+      { bodyLimit: LIMITS.tripBytes, config: { body: newTripSchema } },
+      async ({ userId, body = Buffer.alloc(0) }, reply) => {
+        const { refusal, ...upload } = await onRoute(measureUpload, body);
+        if (refusal) throw new Refusal(...refusal);
+        return sendWithRoute(reply, await transact((tx) => createTrip(tx, userId, upload)));
+      },
+    );
+  });
 
   app.get('/trips', { schema: { querystring: tripFilterSchema } }, ({ userId, query }) =>
     listTrips(db, userId, query),
   );
-  app.post(
-    '/trips',
-    {
-      schema: { body: newTripSchema },
-      bodyLimit: LIMITS.tripBytes,
-      preValidation: refuseTooManyPoints,
-    },
-    ({ userId, body }) => createTrip(context, userId, body),
-  );
-  app.get('/trips/:id', { schema: { params } }, ({ userId, params: { id } }) =>
-    readTrip(db, userId, id),
+  app.get('/trips/:id', { schema: { params } }, async ({ userId, params: { id } }, reply) =>
+    sendWithRoute(reply, await readTrip(db, userId, id)),
   );
   app.patch(
     '/trips/:id',

@@ -1,5 +1,6 @@
 import { LIMITS } from '@tracker/shared';
 import { gather } from './gather.js';
+import { isOutage } from './outage.js';
 
 /**
  * Lets requests that arrive together share one transaction, and so one sync to disk.
@@ -21,7 +22,7 @@ export function createBatcher(transact, work) {
         (results[i] instanceof Error ? reject : resolve)(results[i]),
       );
     } catch (error) {
-      if (batch.length === 1) batch[0].reject(error);
+      if (batch.length === 1 || isOutage(error)) batch.forEach(({ reject }) => reject(error));
       // One caller's bad luck must not become another's.
       else for (const entry of batch) await run([entry]);
     }

@@ -1,30 +1,23 @@
-import { Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
+import { Kysely } from 'kysely';
 import { migrate } from './migrate.js';
+import { postgresDialect } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
 export const connect = ({ databaseUrl, sqliteFile }) =>
-  new Kysely({ dialect: databaseUrl ? postgres(databaseUrl) : sqliteDialect(sqliteFile) });
+  new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile) });
 
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(config) {
-  const db = connect(config);
+  let db;
   try {
+    db = connect(config);
     await migrate(db);
+    return db;
   } catch (error) {
-    await db.destroy();
-    throw error;
+    await db?.destroy();
+    const setting = config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new Error(`${setting}: the database cannot be opened. ${error.message || error.code}`, {
+      cause: error,
+    });
   }
-  return db;
-}
-
-function postgres(connectionString) {
-  // Instants are stored as epoch milliseconds, which a JavaScript number holds exactly.
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000 });
-  // A dropped connection fails the query that meets it; unheard, it would end the process.
-  const ignore = () => {};
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
 }

@@ -1,21 +1,40 @@
 import { Migrator, sql } from 'kysely';
 import * as initial from './migrations/001-initial.js';
 import * as upkeepAndSos from './migrations/002-upkeep-and-sos.js';
-import * as pingsByUser from './migrations/003-pings-by-user.js';
+import * as speed from './migrations/003-speed.js';
 import { isPostgres } from './queries.js';
 
 const migrations = {
   '001-initial': initial,
   '002-upkeep-and-sos': upkeepAndSos,
-  '003-pings-by-user': pingsByUser,
+  '003-speed': speed,
 };
 
-export async function migrate(db) {
+/** The last migration that the database has had, if any. */
+export async function versionOf(db) {
+  if (
+    !(await db.introspection.getTables({ withInternalKyselyTables: true })).some(
+      ({ name }) => name === 'kysely_migration',
+    )
+  )
+    return undefined;
+  const last = await db
+    .selectFrom('kysely_migration')
+    .select('name')
+    .orderBy('name', 'desc')
+    .executeTakeFirst();
+  if (last && !migrations[last.name])
+    throw new Error('It was written by a newer release. Upgrade this one.');
+  return last?.name;
+}
+
+export async function migrate(db, version = Object.keys(migrations).at(-1)) {
+  if ((await versionOf(db)) === version) return;
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   // Kysely wraps only PostgreSQL's migrations in a transaction, though SQLite can roll back too.
   const needsTransaction = !isPostgres(db);
-  if (needsTransaction) await sql`begin immediate`.execute(db);
-  const { error } = await migrator.migrateToLatest();
+  if (needsTransaction) await sql`begin`.execute(db);
+  const { error } = await migrator.migrateTo(version);
   if (needsTransaction) await sql.raw(error ? 'rollback' : 'commit').execute(db);
   if (error) throw error;
 }

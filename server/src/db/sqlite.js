@@ -13,6 +13,7 @@ export function sqliteDialect(file) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma(`journal_size_limit = ${32 * 1024 * 1024}`);
   // A multi-row statement would otherwise keep its undo log in a temporary file.
   database.pragma('temp_store = MEMORY');
   // Busy pages are copied out of the log once for many commits. Much more than this would be a stall.
@@ -20,7 +21,12 @@ export function sqliteDialect(file) {
 
   // Kysely prepares every statement anew, which costs more than running most of them.
   const statements = new LruMap(STATEMENTS_KEPT.count);
-  function prepare(sql) {
+  function prepare(asked) {
+    // Taking the write lock first lets a transaction wait for a command's, where it would otherwise fail.
+    const sql = asked === 'begin' ? 'begin immediate' : asked;
+    // A full disk has rolled back already, and saying so again would hide that cause.
+    if (sql === 'rollback' && !database.inTransaction) return { run: () => ({}) };
+
     const statement = statements.get(sql) ?? withPlainRows(database.prepare(sql));
     if (sql.length <= STATEMENTS_KEPT.length) statements.set(sql, statement);
     return statement;
@@ -41,5 +47,11 @@ function withPlainRows(statement) {
     for (let i = 0; i < names.length; i++) row[names[i]] = values[i];
     return row;
   }
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
 }

@@ -1,10 +1,6 @@
-import { invalid, Refusal, tooLarge } from '../refusals.js';
-
-// SQLite's, the network's and PostgreSQL's ways of saying that the database is out of service.
-const OUTAGE_CODE =
-  /^(SQLITE_(FULL|BUSY|IOERR|CANTOPEN|READONLY)|E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH|NOENT)|08|53|57P|40P01)/;
-const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+import { LIMITS } from '@tracker/shared';
+import { isDeadlock, isOutage } from '../db/outage.js';
+import { invalid, notJson, Refusal, tooLarge } from '../refusals.js';
 
 function toRefusal(error, request) {
   if (error instanceof Refusal) return error;
@@ -15,7 +11,7 @@ function toRefusal(error, request) {
   }
   if (error.statusCode === 415)
     return invalid('Send JSON, with the header Content-Type: application/json.');
-  if (error.statusCode === 400) return invalid('The request is not valid JSON.');
+  if (error.statusCode === 400) return notJson();
   if (error.statusCode < 500)
     return new Refusal(error.statusCode, 'That request cannot be served.');
 
@@ -26,14 +22,25 @@ function toRefusal(error, request) {
 export function refusalFor(error, log, route) {
   if (error instanceof Refusal) return error;
   log.error({ err: error, route }, 'A request failed');
-  return OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)
+  return isOutage(error) || isDeadlock(error)
     ? new Refusal(503, 'The server cannot use its database right now. Try again shortly.')
     : new Refusal(500, 'Something went wrong on the server. Try again.');
+}
+
+const MOST_BYTES_DISCARDED = 4 * LIMITS.tripBytes;
+
+/** Cut off while it is still sending, a client sees a network error and never the refusal, and tries for ever. */
+function letSenderFinish({ headers, raw }, reply) {
+  if (Number(headers['content-length']) <= MOST_BYTES_DISCARDED) {
+    reply.removeHeader('connection');
+    raw.resume();
+  }
 }
 
 export function answerErrors(app) {
   app.setErrorHandler((error, request, reply) => {
     const { status, message, fields } = toRefusal(error, request);
+    if (status === 413) letSenderFinish(request, reply);
     reply.code(status).send({ message, fields });
   });
   app.setNotFoundHandler((request, reply) =>

@@ -1,9 +1,25 @@
 import { LIMITS } from '@tracker/shared';
+import * as z from 'zod';
 import { invalid, invalidInput, notFound, tooLarge } from '../refusals.js';
+
+const tooManyItems = () => tooLarge(`Send at most ${LIMITS.batchItems} items at a time.`);
+
+// Zod checks every item of a list before its length.
+const hasLongList = (input) =>
+  typeof input === 'object' &&
+  Object.values(input ?? {}).some(
+    (value) => Array.isArray(value) && value.length > LIMITS.batchItems,
+  );
+
+/** For the API's description of a route that calls `receiveBatch`. */
+export const oneOrMany = (schema) => ({
+  body: z.union([schema, z.array(schema).max(LIMITS.batchItems)]),
+});
 
 /** Checks requests against the zod schemas that routes declare. */
 export function validateWithZod(app) {
   app.setValidatorCompiler(({ schema, httpPart }) => (input) => {
+    if (hasLongList(input)) return { error: tooManyItems() };
     const { data, error } = schema.safeParse(input ?? {});
     if (!error) return { value: data };
     // An id that cannot exist is simply not there.
@@ -24,8 +40,7 @@ export function validateWithZod(app) {
  */
 export async function receiveBatch(body, schema, receive) {
   const isBatch = Array.isArray(body);
-  if (isBatch && body.length > LIMITS.batchItems)
-    throw tooLarge(`Send at most ${LIMITS.batchItems} items at a time.`);
+  if (isBatch && body.length > LIMITS.batchItems) throw tooManyItems();
 
   const items = [];
   const malformed = [];

@@ -1,55 +1,53 @@
 import { mapPage, pageOf } from '../db/paging.js';
-import { rowCodec } from '../db/queries.js';
+import { rowCodec, rowsById } from '../db/queries.js';
+import { addToTotals, matchingTrips } from './tripTotals.js';
 
-const { toRow, fromRow } = rowCodec({ flags: ['isTypedIn'] });
+const codec = rowCodec({ flags: ['isTypedIn'] });
+const trips = rowsById('trips', codec);
 
-export const findTrip = async (db, id) =>
-  fromRow(await db.selectFrom('trips').selectAll().where('id', '=', id).executeTakeFirst());
+// Write a user's trips only while holding that user's lock, which also guards their totals.
 
-export async function findTripPoints(db, tripId) {
-  const route = await db
-    .selectFrom('tripRoutes')
-    .select('points')
-    .where('tripId', '=', tripId)
-    .executeTakeFirst();
-  return route ? JSON.parse(route.points).map(([lat, lng, at]) => ({ lat, lng, at })) : [];
+export const findTrip = trips.find;
+
+export const findPackedRoute = async (db, tripId) =>
+  (
+    await db
+      .selectFrom('tripRoutes')
+      .select('points')
+      .where('tripId', '=', tripId)
+      .executeTakeFirst()
+  )?.points ?? '[]';
+
+export async function insertTrip(db, trip, packedRoute) {
+  await trips.insert(db, trip);
+  await db.insertInto('tripRoutes').values({ tripId: trip.id, points: packedRoute }).execute();
+  await addToTotals(db, [trip], +1);
 }
 
-export async function insertTrip(db, trip, points) {
-  await db.insertInto('trips').values(toRow(trip)).execute();
-  const packed = JSON.stringify(points.map(({ lat, lng, at }) => [lat, lng, at]));
-  await db.insertInto('tripRoutes').values({ tripId: trip.id, points: packed }).execute();
+export async function updateTrip(db, trip, changes) {
+  await trips.update(db, trip.id, changes);
+  await addToTotals(db, [trip], -1);
+  await addToTotals(db, [{ ...trip, ...changes }], +1);
 }
 
-export const saveTrip = (db, { id, ...trip }) =>
-  db.updateTable('trips').set(toRow(trip)).where('id', '=', id).execute();
-
-export const deleteTrip = (db, id) => db.deleteFrom('trips').where('id', '=', id).execute();
-
-export const deleteTripsIn = (db, userId, vehicleId) =>
-  db.deleteFrom('trips').where('userId', '=', userId).where('vehicleId', '=', vehicleId).execute();
-
-function filtered(db, userId, { from, to, category }) {
-  let trips = db.selectFrom('trips').where('userId', '=', userId);
-  if (from) trips = trips.where('date', '>=', from);
-  if (to) trips = trips.where('date', '<=', to);
-  return category ? trips.where('category', '=', category) : trips;
+/** Deletes at most `limit` of the trips whose columns `match`, and gives how many that was. */
+export async function deleteTrips(db, match, limit = Number.MAX_SAFE_INTEGER) {
+  const chosen = db
+    .selectFrom('trips')
+    .select('id')
+    .where((eb) => eb.and(match))
+    .limit(limit);
+  const deleted = await db.deleteFrom('trips').where('id', 'in', chosen).returningAll().execute();
+  await addToTotals(db, deleted, -1);
+  return deleted.length;
 }
 
 export const pageTrips = async (db, userId, filter) =>
   mapPage(
     await pageOf(
-      filtered(db, userId, filter).selectAll(),
+      matchingTrips(db, userId, filter).selectAll(),
       filter.sort === 'distance' ? 'distance' : 'startAt',
       filter,
     ),
-    fromRow,
+    codec.fromRow,
   );
-
-export const totalTrips = (db, userId, filter) =>
-  filtered(db, userId, filter)
-    .select(({ fn, lit }) => [
-      fn.countAll().as('count'),
-      fn.coalesce(fn.sum('distance'), lit(0)).as('distance'),
-    ])
-    .executeTakeFirstOrThrow();

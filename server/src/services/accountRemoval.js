@@ -1,11 +1,11 @@
 import { findComingAppointments } from '../models/appointments.js';
-import { deleteBulkOf } from '../models/bulkRemoval.js';
 import { lockGroupsOf } from '../models/groups.js';
 import { findSessionsOf } from '../models/sessions.js';
 import { deleteSignInCode } from '../models/signInCodes.js';
 import { deleteUser, lockUser } from '../models/users.js';
 import { lockVehiclesOf } from '../models/vehicles.js';
 import { forgetAttempts } from './attempts.js';
+import { removeBulkOfUser, removeBulkOfVehicle } from './bulkRemoval.js';
 import { removeMember } from './members.js';
 import { cancelWithShop } from './shopBookings.js';
 import { readOwnVehicles } from './upkeepAccess.js';
@@ -13,8 +13,9 @@ import { eraseVehicle } from './vehicleRemoval.js';
 
 /** Removes everything that is the user's, and all that others' data says of them. */
 export async function removeAccount({ db, transact }, userId) {
-  for (const { id } of await readOwnVehicles(db, userId)) await deleteBulkOf(db, 'vehicleId', id);
-  await deleteBulkOf(db, 'userId', userId);
+  for (const vehicle of await readOwnVehicles(db, userId))
+    await removeBulkOfVehicle({ db, transact }, vehicle);
+  await removeBulkOfUser({ db, transact }, userId);
 
   await transact(async (tx) => {
     const user = await lockUser(tx.db, userId);

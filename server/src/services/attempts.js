@@ -5,6 +5,7 @@ import { digest } from './secrets.js';
 
 const HOURLY_LIMITS = {
   codeRequest: { most: 10, message: 'Too many codes were asked for. Try again in an hour.' },
+  mailboxRequest: { most: 30, message: 'Too many codes were asked for. Try again in an hour.' },
   codeGuess: { most: 20, message: 'Too many codes were tried. Try again in an hour.' },
   testAlert: { most: 10, message: 'That is enough test alerts for one hour.' },
   inviteGuess: { most: 20, message: 'Too many invite codes were tried. Try again in an hour.' },

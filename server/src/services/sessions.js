@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@tracker/shared';
 import DataLoader from 'dataloader';
 import { gather } from '../db/gather.js';
+import { isOutage } from '../db/outage.js';
 import { deleteSession, extendSession, findSessions, insertSession } from '../models/sessions.js';
 import { findUserByEmail, insertUser } from '../models/users.js';
 import { notSignedIn } from '../refusals.js';
@@ -57,7 +58,11 @@ export function createAuthenticator(db) {
     const session = token && (await sessions.load(digest(token)));
     if (!session) throw notSignedIn();
     const expiresAt = Date.now() + LASTS_UNUSED;
-    if (expiresAt - session.expiresAt > HOUR) await extendSession(db, session.id, expiresAt);
+    if (expiresAt - session.expiresAt > HOUR)
+      // It can wait for the next request, so a full disk does not stop reading.
+      await extendSession(db, session.id, expiresAt).catch(
+        (error) => isOutage(error) || Promise.reject(error),
+      );
     return session;
   };
 }

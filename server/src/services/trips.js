@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { localDay, measureRoute, odometerAfterTrip, SHORTEST_TRIP_KM } from '@tracker/shared';
+import { localDay, odometerAfterTrip, SHORTEST_TRIP_KM } from '@tracker/shared';
 import { mapPage } from '../db/paging.js';
 import {
-  deleteTrip,
+  deleteTrips,
+  findPackedRoute,
   findTrip,
-  findTripPoints,
   insertTrip,
   pageTrips,
-  saveTrip,
-  totalTrips,
+  updateTrip,
 } from '../models/trips.js';
+import { totalTrips } from '../models/tripTotals.js';
 import { lockUser } from '../models/users.js';
 import { lockVehicle, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
 import { idTaken, invalid, notFound } from '../refusals.js';
-import { tripView, tripWithRouteView } from '../views/trips.js';
+import { tripView } from '../views/trips.js';
 import { reviewAfterMoves } from './reminderWatch.js';
 import { announceVehicleChange, lockUsableVehicle, readVehicle } from './vehicleAccess.js';
 
@@ -29,42 +29,38 @@ export async function listTrips(db, userId, filter) {
   return filter.cursor ? page : { ...page, totals: await totalTrips(db, userId, filter) };
 }
 
-export const readTrip = async (db, userId, id) =>
-  tripWithRouteView(await ownTrip(db, userId, id), await findTripPoints(db, id));
+export const readTrip = async (db, userId, id) => ({
+  trip: tripView(await ownTrip(db, userId, id)),
+  packedRoute: await findPackedRoute(db, id),
+});
 
-export async function createTrip(
-  { transact },
-  userId,
-  { id = randomUUID(), points: fixes, distance: typedKm, ...given },
-) {
-  // Measured before the transaction, which would otherwise be held for a long route.
-  const isTypedIn = fixes.length === 0 && typedKm != null;
-  const { points, distanceKm } = isTypedIn
-    ? { points: [], distanceKm: typedKm }
-    : measureRoute(fixes);
+export async function createTrip(tx, userId, { trip: measured, packedRoute }) {
+  const { id = randomUUID(), distance, vehicleId = null, startAt, utcOffsetMinutes } = measured;
+  await lockUser(tx.db, userId);
+  const existing = await findTrip(tx.db, id);
+  if (existing && existing.userId !== userId) throw idTaken();
+  if (existing) return readTrip(tx.db, userId, id);
+  if (distance < SHORTEST_TRIP_KM)
+    throw invalid(
+      `This trip is too short to keep: it is under ${SHORTEST_TRIP_KM} km.`,
+      'distance',
+    );
+  if (vehicleId) await lockUsableVehicle(tx.db, userId, vehicleId);
 
-  return transact(async (tx) => {
-    await lockUser(tx.db, userId);
-    const existing = await findTrip(tx.db, id);
-    if (existing && existing.userId !== userId) throw idTaken();
-    if (existing) return readTrip(tx.db, userId, id);
-    if (distanceKm < SHORTEST_TRIP_KM)
-      throw invalid(
-        `This trip is too short to keep: it is under ${SHORTEST_TRIP_KM} km.`,
-        'distance',
-      );
-    if (given.vehicleId) await lockUsableVehicle(tx.db, userId, given.vehicleId);
-
-    const trip = {
-      ...{ category: 'uncategorized', note: null, vehicleId: null, ...given },
-      ...{ id, userId, isTypedIn, distance: Math.round(distanceKm * 1000) / 1000 },
-      date: localDay(given.startAt, given.utcOffsetMinutes),
-    };
-    await insertTrip(tx.db, trip, points);
-    await advanceOdometer(tx, trip, +1);
-    tx.publish([userId], 'trip.changed', { tripId: id });
-    return tripWithRouteView(trip, points);
-  });
+  const trip = {
+    category: 'uncategorized',
+    note: null,
+    ...measured,
+    id,
+    userId,
+    vehicleId,
+    distance: Math.round(distance * 1000) / 1000,
+    date: localDay(startAt, utcOffsetMinutes),
+  };
+  await insertTrip(tx.db, trip, packedRoute);
+  await advanceOdometer(tx, trip, +1);
+  tx.publish([userId], 'trip.changed', { tripId: id });
+  return { trip: tripView(trip), packedRoute };
 }
 
 export async function changeTrip(tx, userId, id, changes) {
@@ -77,7 +73,7 @@ export async function changeTrip(tx, userId, id, changes) {
     await advanceOdometer(tx, before, -1);
     await advanceOdometer(tx, trip, +1);
   }
-  await saveTrip(tx.db, trip);
+  await updateTrip(tx.db, before, changes);
   tx.publish([userId], 'trip.changed', { tripId: id });
   return tripView(trip);
 }
@@ -86,7 +82,7 @@ export async function removeTrip(tx, userId, id) {
   await lockUser(tx.db, userId);
   const trip = await ownTrip(tx.db, userId, id);
   await advanceOdometer(tx, trip, -1);
-  await deleteTrip(tx.db, id);
+  await deleteTrips(tx.db, { id });
   tx.publish([userId], 'trip.changed', { tripId: id });
 }
 

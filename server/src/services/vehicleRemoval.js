@@ -1,16 +1,15 @@
-import { deleteBulkOf, deleteTripsInSteps } from '../models/bulkRemoval.js';
 import { lockGroupsOf } from '../models/groups.js';
 import { findMembers, saveMembers } from '../models/memberships.js';
-import { deleteTripsIn } from '../models/trips.js';
+import { deleteTrips } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
 import { deleteVehicle } from '../models/vehicles.js';
 import { cancelAppointmentsOf } from './appointments.js';
+import { removeBulkOfVehicle } from './bulkRemoval.js';
 import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
 
-export async function removeVehicle({ db, transact }, userId, id) {
-  await transact((tx) => lockOwnVehicle(tx.db, userId, id));
-  await deleteBulkOf(db, 'vehicleId', id);
-  await deleteTripsInSteps(db, userId, id);
+export async function removeVehicle(context, userId, id) {
+  const { transact } = context;
+  await removeBulkOfVehicle(context, await transact((tx) => lockOwnVehicle(tx.db, userId, id)));
   await transact(async (tx) => {
     await lockUser(tx.db, userId);
     await eraseVehicle(tx, userId, id);
@@ -22,7 +21,7 @@ export async function eraseVehicle(tx, userId, id) {
   const vehicle = await lockOwnVehicle(tx.db, userId, id);
   await cancelAppointmentsOf(tx, vehicle);
   // Other drivers' trips are theirs, and stay.
-  await deleteTripsIn(tx.db, userId, id);
+  await deleteTrips(tx.db, { userId, vehicleId: id });
   await deleteVehicle(tx.db, id);
   await saveMembers(
     tx.db,

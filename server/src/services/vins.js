@@ -3,9 +3,9 @@ import { limitAttempts } from './attempts.js';
 
 const NOT_DECODED = 'That VIN could not be looked up. Enter the year, make and model.';
 
-async function decode({ db, vins }, userId, vin) {
+async function decode({ db, workers, config }, userId, vin) {
   await limitAttempts(db, 'vinLookup', userId);
-  return vins.decode(vin);
+  return workers.vins.run('default', { vin, dataDir: config.dataDir });
 }
 
 export async function lookUpVin(context, userId, vin) {

@@ -5,8 +5,3 @@ export const tripView = (trip) => ({
   startAt: toIso(trip.startAt),
   endAt: toIso(trip.endAt),
 });
-
-export const tripWithRouteView = (trip, points) => ({
-  ...tripView(trip),
-  points: points.map(({ lat, lng, at }) => ({ lat, lng, at: toIso(at) })),
-});

@@ -1,3 +1,4 @@
+import { tmpdir } from 'node:os';
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -10,9 +11,9 @@ const CLI = path.join(ROOT, 'server/src/cli.js');
 
 const CLOCK = pathToFileURL(path.join(ROOT, 'server/test/support/skippableClock.js')).href;
 
-// Run from the data folder, where no developer's .env can reach it.
+// Run from where no developer's .env can reach it.
 const options = (settings) => ({
-  cwd: settings.DATA_DIR,
+  cwd: tmpdir(),
   env: { PATH: process.env.PATH, TZ: process.env.TZ, ...settings },
 });
 
@@ -36,7 +37,7 @@ export async function spawnServer(settings, args = ['serve']) {
     return (await exited)[0];
   }
   const skipTime = (ms) => child.send(ms) && once(child, 'message');
-  return { url, printed, stop, skipTime };
+  return { url, pid: child.pid, printed, stop, skipTime };
 }
 
 export const runCommand = (args, settings) =>

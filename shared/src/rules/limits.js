@@ -13,6 +13,8 @@ export const LIMITS = {
   tripPoints: 50_000,
   tripBytes: 8 * 1024 * 1024,
   bodyBytes: 1024 * 1024,
+  socketsPerUser: 20,
+  socketFramesIn10s: 100,
   socketFrameBytes: 16 * 1024,
   deviceRecordBytes: 4096,
   codesPerRecord: 100,

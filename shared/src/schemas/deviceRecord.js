@@ -13,7 +13,14 @@ const number = (least, most) => numberOrDigits.pipe(z.number().min(least).max(mo
 export const tidyCode = (code) => String(code).trim().toUpperCase();
 
 function tidyCodes(codes) {
-  const sound = [...new Set(codes.map(tidyCode).filter(isTroubleCode))].sort();
+  const sound = [
+    ...new Set(
+      codes
+        .filter((code) => typeof code === 'string')
+        .map(tidyCode)
+        .filter(isTroubleCode),
+    ),
+  ].sort();
   // A list of nothing but garbled codes does not show that the car has none.
   return sound.length === 0 && codes.length > 0 ? undefined : sound.slice(0, LIMITS.codesPerRecord);
 }
@@ -40,7 +47,7 @@ export const deviceRecordSchema = z
       batt: lenient(number(1, 36)),
       ign: lenient(z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()])),
       odo: lenient(number(0, LIMITS.odometerKm)),
-      dtc: lenient(z.array(z.string().catch('')).transform(tidyCodes)),
+      dtc: lenient(z.array(z.unknown()).transform(tidyCodes)),
       mon: lenient(z.record(z.string(), z.unknown()).transform(tidyMonitors)),
     },
     'A device record is a JSON object.',

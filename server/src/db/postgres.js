@@ -1,0 +1,28 @@
+import { MINUTE, SECOND } from '@tracker/shared';
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+
+/** A machine that vanishes closes no connection, so each is probed. */
+export const connectionOptions = (connectionString) => ({
+  connectionString,
+  connectionTimeoutMillis: 5 * SECOND,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+});
+
+export function postgresDialect(connectionString) {
+  // Instants are stored as epoch milliseconds, which a JavaScript number holds exactly.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    ...connectionOptions(connectionString),
+    types,
+    // A server that froze must not hold its families' rows locked against the others.
+    idle_in_transaction_session_timeout: MINUTE,
+  });
+  // A dropped connection fails the query that meets it; unheard, it would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool, cursor: Cursor });
+}

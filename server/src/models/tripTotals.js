@@ -1,0 +1,90 @@
+import { DAY } from '@tracker/shared';
+import moment from 'moment';
+
+// Each month's count and distance are kept as trips come and go, so a total need not read years of them.
+
+const toMetres = (km) => Math.round(km * 1000);
+
+/** Counts these trips in, or with a `sign` of -1 out again. */
+export async function addToTotals(db, trips, sign) {
+  for (const { userId, date, category, distance } of trips) {
+    await db
+      .insertInto('tripMonths')
+      .values({
+        userId,
+        month: date.slice(0, 7),
+        category,
+        count: sign,
+        metres: sign * toMetres(distance),
+      })
+      .onConflict((conflict) =>
+        conflict.columns(['userId', 'month', 'category']).doUpdateSet((eb) => ({
+          count: eb('tripMonths.count', '+', eb.ref('excluded.count')),
+          metres: eb('tripMonths.metres', '+', eb.ref('excluded.metres')),
+        })),
+      )
+      .execute();
+  }
+}
+
+/** A user's trips of these local days and this category. Any part of the filter may be missing. */
+export function matchingTrips(db, userId, { from, to, category }) {
+  let trips = db.selectFrom('trips').where('userId', '=', userId);
+  // The index is by instant, and a local day is within a day of the same one in UTC.
+  if (from) trips = trips.where('date', '>=', from).where('startAt', '>', Date.parse(from) - DAY);
+  if (to) trips = trips.where('date', '<=', to).where('startAt', '<', Date.parse(to) + 2 * DAY);
+  return category ? trips.where('category', '=', category) : trips;
+}
+
+const sumOf = (query, count, amount) =>
+  query
+    .select((eb) => [
+      eb.cast(count(eb.fn), 'double precision').as('count'),
+      eb.cast(eb.fn.sum(amount), 'double precision').as('amount'),
+    ])
+    .executeTakeFirstOrThrow();
+
+async function totalDays(db, userId, filter) {
+  const { count, amount } = await sumOf(
+    matchingTrips(db, userId, filter),
+    (fn) => fn.countAll(),
+    'distance',
+  );
+  return { count, metres: toMetres(amount ?? 0) };
+}
+
+async function totalMonths(db, userId, { from, to, category }) {
+  let months = db.selectFrom('tripMonths').where('userId', '=', userId);
+  if (from) months = months.where('month', '>=', from.slice(0, 7));
+  if (to) months = months.where('month', '<=', to.slice(0, 7));
+  const { count, amount } = await sumOf(
+    category ? months.where('category', '=', category) : months,
+    (fn) => fn.sum('count'),
+    'metres',
+  );
+  return { count: count ?? 0, metres: amount ?? 0 };
+}
+
+const spell = (date) => date.format('YYYY-MM-DD');
+const shifted = (day, days) => moment.utc(day).add(days, 'days');
+
+/** The whole months in the range, and the odd days at each end. */
+export async function totalTrips(db, userId, filter) {
+  const { from, to } = filter;
+  const whole = {
+    from: from && spell(shifted(from, -1).endOf('month').add(1, 'day')),
+    to: to && spell(shifted(to, 1).startOf('month').subtract(1, 'day')),
+  };
+  const parts =
+    whole.from > whole.to
+      ? [await totalDays(db, userId, filter)]
+      : [
+          await totalMonths(db, userId, { ...filter, ...whole }),
+          from !== whole.from &&
+            (await totalDays(db, userId, { ...filter, to: spell(shifted(whole.from, -1)) })),
+          to !== whole.to &&
+            (await totalDays(db, userId, { ...filter, from: spell(shifted(whole.to, 1)) })),
+        ].filter(Boolean);
+  const sum = (name) => parts.reduce((total, part) => total + part[name], 0);
+  return { count: sum('count'), distance: sum('metres') / 1000 };
+}
