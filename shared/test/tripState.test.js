@@ -206,7 +206,7 @@ describe('the mileage log', () => {
   test.each([
     ['1,234', /Is that 1234/],
     ['1.2.3', /Enter (a number|the distance)/],
-    ['', /Enter a number/],
+    ['', /Enter the distance/],
     ['0.1', /too short/],
   ])('asks about a distance typed as %j', (text, message) => {
     expect(typed(text).error.issues[0].message).toMatch(message);

@@ -5,9 +5,11 @@ const words = (text) =>
     .trim()} `;
 
 /** Whether the text names this make, model or engine, whatever its case, spaces or hyphens. */
-export function mentions(ymme, name) {
+export const mentions = (ymme, name) => new RegExp(` ${patternOf(name)} `).test(words(ymme));
+
+function patternOf(name) {
   const letters = [...words(name).replaceAll(' ', '')].map((letter) => letter.replace('.', '\\.'));
-  return new RegExp(` ${letters.join(' ?')} `).test(words(ymme));
+  return letters.join(' ?');
 }
 
 // Checked in order: a premium pickup is priced as premium.
@@ -21,6 +23,11 @@ const CLASSES = {
     'accent, aveo, civic, corolla, elantra, fiesta, fit, focus, forte, mazda2, mazda3, mirage, rio, sentra, sonic, spark, versa, yaris',
 };
 
+const CLASS_PATTERNS = Object.entries(CLASSES).map(([name, names]) => [
+  name,
+  new RegExp(` (${names.split(', ').map(patternOf).join('|')}) `),
+]);
+
 function cylindersOf(ymme) {
   const stated = /\b[vi]-?(3|4|5|6|8|10|12)\b|\b(3|4|5|6|8|10|12)[ -]?cyl/i.exec(ymme);
   if (stated) return Number(stated[1] ?? stated[2]);
@@ -31,10 +38,10 @@ function cylindersOf(ymme) {
 
 /** What a line like "2019 Toyota Camry 2.5L" says about the cost of repairs. */
 export function profileOf(ymme) {
-  const inClass = ([, names]) => names.split(', ').some((name) => mentions(ymme, name));
   return {
     year: Number(ymme.slice(0, 4)),
-    vehicleClass: Object.entries(CLASSES).find(inClass)?.[0] ?? 'standard',
+    vehicleClass:
+      CLASS_PATTERNS.find(([, pattern]) => pattern.test(words(ymme)))?.[0] ?? 'standard',
     cylinders: cylindersOf(ymme),
   };
 }

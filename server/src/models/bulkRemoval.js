@@ -1,21 +1,45 @@
-/** Deletes at most `limit` of the rows whose columns `match`, and gives how many that was. */
-export async function deleteSomeRows(db, table, match, limit) {
-  const matching = (eb) => eb.and(match);
-  const chosen = db.selectFrom(table).select('id').where(matching).limit(limit);
+const KEYS = {
+  pings: ['userId', 'id'],
+  chats: ['userId', 'id'],
+  signInCodes: ['email'],
+  attempts: ['key'],
+};
+
+export const EXPIRING_TABLES = [
+  'pings',
+  'readings',
+  'zoneEvents',
+  'journeys',
+  'alerts',
+  'sosCalls',
+  'sessions',
+  'signInCodes',
+  'attempts',
+];
+
+async function deleteSome(db, table, condition, limit) {
+  const key = KEYS[table] ?? ['id'];
+  const chosen = db.selectFrom(table).select(key).where(condition).limit(limit);
   const { numDeletedRows } = await db
     .deleteFrom(table)
-    .where(matching)
-    .where('id', 'in', chosen)
+    .where(({ eb, refTuple }) => eb(refTuple(...key), 'in', chosen))
     .executeTakeFirst();
   return Number(numDeletedRows);
 }
 
-export async function detachOthersTrips(db, vehicleId, ownerId, limit) {
+// Each of these changes at most `limit` rows, and gives how many that was.
+
+export const deleteMatchingRows = (db, table, match, limit) =>
+  deleteSome(db, table, (eb) => eb.and(match), limit);
+
+export const deleteExpiredRows = (db, table, now, limit) =>
+  deleteSome(db, table, (eb) => eb('expiresAt', '<=', now), limit);
+
+export async function detachTrips(db, vehicleId, limit) {
   const chosen = db
     .selectFrom('trips')
     .select('id')
     .where('vehicleId', '=', vehicleId)
-    .where('userId', '!=', ownerId)
     .limit(limit);
   const { numUpdatedRows } = await db
     .updateTable('trips')

@@ -4,6 +4,18 @@ import { inChunks, upsertRows } from '../db/queries.js';
 // A shop that a later import dropped has no `importId`. It stays for its appointments' sake.
 const COLUMNS = ['name', 'lat', 'lng', 'phone', 'email', 'address'];
 
+const RADIANS = Math.PI / 180;
+
+// Stored beside each shop, it makes nearness three products, with no trigonometry and no date line.
+function onUnitSphere({ lat, lng }) {
+  const radius = Math.cos(lat * RADIANS);
+  return {
+    x: radius * Math.cos(lng * RADIANS),
+    y: radius * Math.sin(lng * RADIANS),
+    z: Math.sin(lat * RADIANS),
+  };
+}
+
 export const findShops = (db, ids) =>
   inChunks(ids, (chunk) =>
     db
@@ -16,8 +28,8 @@ export const saveShops = (db, shops, importId) =>
   upsertRows(
     db,
     'shops',
-    shops.map((shop) => ({ ...shop, importId })),
-    { key: ['id'], columns: [...COLUMNS, 'importId'] },
+    shops.map((shop) => ({ ...shop, ...onUnitSphere(shop), importId })),
+    { key: ['id'], columns: [...COLUMNS, 'x', 'y', 'z', 'importId'] },
   );
 
 export async function unlistOtherShops(db, importId) {
@@ -30,19 +42,16 @@ export async function unlistOtherShops(db, importId) {
 }
 
 /** The ids of the listed shops within so many degrees of arc of a place, nearest first. */
-export async function findShopIdsWithin(db, { lat, lng }, degrees, limit) {
-  const radians = Math.PI / 180;
-  const cosineOfArc = sql`${Math.sin(lat * radians)} * sin(radians(lat)) + ${Math.cos(lat * radians)} * cos(radians(lat)) * cos(radians(lng - ${lng}))`;
-  const lngReach =
-    Math.abs(lat) + degrees >= 90 ? 180 : degrees / Math.cos((Math.abs(lat) + degrees) * radians);
+export async function findShopIdsWithin(db, place, degrees, limit) {
+  const { x, y, z } = onUnitSphere(place);
+  const cosineOfArc = sql`x * ${x} + y * ${y} + z * ${z}`;
+  const heightAt = (lat) => Math.sin(Math.max(-90, Math.min(90, lat)) * RADIANS);
   const rows = await db
     .selectFrom('shops')
     .select('id')
     .where('importId', 'is not', null)
-    .where((eb) => eb.between('lat', lat - degrees, lat + degrees))
-    // Measured both ways round the globe.
-    .where(sql`180 - abs(180 - abs(lng - ${lng}))`, '<=', lngReach)
-    .$if(degrees < 180, (query) => query.where(cosineOfArc, '>=', Math.cos(degrees * radians)))
+    .where((eb) => eb.between('z', heightAt(place.lat - degrees), heightAt(place.lat + degrees)))
+    .$if(degrees < 180, (query) => query.where(cosineOfArc, '>=', Math.cos(degrees * RADIANS)))
     .orderBy(cosineOfArc, 'desc')
     .orderBy('id')
     .limit(limit)

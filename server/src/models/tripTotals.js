@@ -1,39 +1,50 @@
 import { DAY } from '@tracker/shared';
 import moment from 'moment';
+import { groupBy } from '../collections.js';
+import { inChunks } from '../db/queries.js';
 
 // Each month's count and distance are kept as trips come and go, so a total need not read years of them.
 
 const toMetres = (km) => Math.round(km * 1000);
 
 /** Counts these trips in, or with a `sign` of -1 out again. */
-export async function addToTotals(db, trips, sign) {
-  for (const { userId, date, category, distance } of trips) {
-    await db
+export function addToTotals(db, trips, sign) {
+  const months = groupBy(trips, ({ userId, date, category }) =>
+    [userId, date.slice(0, 7), category].join(),
+  );
+  const rows = [...months.values()].map((same) => ({
+    userId: same[0].userId,
+    month: same[0].date.slice(0, 7),
+    category: same[0].category,
+    count: sign * same.length,
+    metres: sign * same.reduce((sum, { distance }) => sum + toMetres(distance), 0),
+  }));
+  return inChunks(rows, (chunk) =>
+    db
       .insertInto('tripMonths')
-      .values({
-        userId,
-        month: date.slice(0, 7),
-        category,
-        count: sign,
-        metres: sign * toMetres(distance),
-      })
+      .values(chunk)
       .onConflict((conflict) =>
         conflict.columns(['userId', 'month', 'category']).doUpdateSet((eb) => ({
           count: eb('tripMonths.count', '+', eb.ref('excluded.count')),
           metres: eb('tripMonths.metres', '+', eb.ref('excluded.metres')),
         })),
-      )
-      .execute();
-  }
+      ),
+  );
 }
 
 /** A user's trips of these local days and this category. Any part of the filter may be missing. */
 export function matchingTrips(db, userId, { from, to, category }) {
   let trips = db.selectFrom('trips').where('userId', '=', userId);
-  // The index is by instant, and a local day is within a day of the same one in UTC.
-  if (from) trips = trips.where('date', '>=', from).where('startAt', '>', Date.parse(from) - DAY);
-  if (to) trips = trips.where('date', '<=', to).where('startAt', '<', Date.parse(to) + 2 * DAY);
+  if (from) trips = trips.where('date', '>=', from);
+  if (to) trips = trips.where('date', '<=', to);
   return category ? trips.where('category', '=', category) : trips;
+}
+
+/** The same, found by the index of instants: a local day is within a day of the same one in UTC. */
+export function matchingTripsByTime(db, userId, filter) {
+  let trips = matchingTrips(db, userId, filter);
+  if (filter.from) trips = trips.where('startAt', '>', Date.parse(filter.from) - DAY);
+  return filter.to ? trips.where('startAt', '<', Date.parse(filter.to) + 2 * DAY) : trips;
 }
 
 const sumOf = (query, count, amount) =>
@@ -46,7 +57,7 @@ const sumOf = (query, count, amount) =>
 
 async function totalDays(db, userId, filter) {
   const { count, amount } = await sumOf(
-    matchingTrips(db, userId, filter),
+    matchingTripsByTime(db, userId, filter),
     (fn) => fn.countAll(),
     'distance',
   );

@@ -1,6 +1,8 @@
 import { mapPage, pageOf } from '../db/paging.js';
 import { rowCodec, rowsById } from '../db/queries.js';
-import { addToTotals, matchingTrips } from './tripTotals.js';
+import { addToTotals, matchingTrips, matchingTripsByTime, totalTrips } from './tripTotals.js';
+
+const FEW_TO_SORT = 1500;
 
 const codec = rowCodec({ flags: ['isTypedIn'] });
 const trips = rowsById('trips', codec);
@@ -42,12 +44,16 @@ export async function deleteTrips(db, match, limit = Number.MAX_SAFE_INTEGER) {
   return deleted.length;
 }
 
-export const pageTrips = async (db, userId, filter) =>
-  mapPage(
-    await pageOf(
-      matchingTrips(db, userId, filter).selectAll(),
-      filter.sort === 'distance' ? 'distance' : 'startAt',
-      filter,
-    ),
-    codec.fromRow,
+/** Gives the page with the `totals` of all that match. */
+export async function pageTrips(db, userId, filter) {
+  const totals = await totalTrips(db, userId, filter);
+  const isByDistance = filter.sort === 'distance';
+  // With many matches, walking down from the longest fills a page sooner than sorting them all.
+  const find = isByDistance && totals.count > FEW_TO_SORT ? matchingTrips : matchingTripsByTime;
+  const page = await pageOf(
+    find(db, userId, filter).selectAll(),
+    isByDistance ? 'distance' : 'startAt',
+    filter,
   );
+  return { ...mapPage(page, codec.fromRow), totals };
+}

@@ -1,5 +1,5 @@
 import { setImmediate as yieldTurn } from 'node:timers/promises';
-import { deleteSomeRows, detachOthersTrips } from '../models/bulkRemoval.js';
+import { deleteMatchingRows, detachTrips } from '../models/bulkRemoval.js';
 import { deleteTrips } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
 
@@ -7,7 +7,7 @@ import { lockUser } from '../models/users.js';
 
 const ROWS_A_STEP = 500;
 // A trip's route is large.
-const TRIPS_A_STEP = 25;
+const TRIPS_A_STEP = 100;
 
 async function inSteps(size, deleteSome) {
   while ((await deleteSome(size)) === size) await yieldTurn();
@@ -15,7 +15,7 @@ async function inSteps(size, deleteSome) {
 
 async function removeBulk({ db, transact }, rowsByTable, tripMatch) {
   for (const [table, match] of Object.entries(rowsByTable))
-    await inSteps(ROWS_A_STEP, (size) => deleteSomeRows(db, table, match, size));
+    await inSteps(ROWS_A_STEP, (size) => deleteMatchingRows(db, table, match, size));
   await inSteps(TRIPS_A_STEP, (size) =>
     transact(async (tx) => {
       await lockUser(tx.db, tripMatch.userId);
@@ -30,7 +30,8 @@ export async function removeBulkOfVehicle(context, { id: vehicleId, ownerId: use
     { readings: { vehicleId }, chats: { vehicleId } },
     { userId, vehicleId },
   );
-  await inSteps(ROWS_A_STEP, (size) => detachOthersTrips(context.db, vehicleId, userId, size));
+  // What is left is other drivers', and stays.
+  await inSteps(ROWS_A_STEP, (size) => detachTrips(context.db, vehicleId, size));
 }
 
 export const removeBulkOfUser = (context, userId) =>

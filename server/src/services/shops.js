@@ -1,3 +1,4 @@
+import { setImmediate as yieldTurn } from 'node:timers/promises';
 import { distanceM, LIMITS } from '@tracker/shared';
 import { byId } from '../collections.js';
 import { findShopIdsWithin, findShops } from '../models/shops.js';
@@ -12,6 +13,7 @@ export async function listNearbyShops(db, { cursor, limit = 50, ...place }) {
   for (const degrees of REACHES) {
     ids = await findShopIdsWithin(db, place, degrees, end + 1);
     if (ids.length > end) break;
+    await yieldTurn();
   }
   const wanted = ids.slice(cursor, end);
   const shops = byId(await findShops(db, wanted));

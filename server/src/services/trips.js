@@ -9,7 +9,6 @@ import {
   pageTrips,
   updateTrip,
 } from '../models/trips.js';
-import { totalTrips } from '../models/tripTotals.js';
 import { lockUser } from '../models/users.js';
 import { lockVehicle, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
 import { idTaken, invalid, notFound } from '../refusals.js';
@@ -25,8 +24,8 @@ async function ownTrip(db, userId, id) {
 
 /** The first page also carries the totals of every trip that the filter matches. */
 export async function listTrips(db, userId, filter) {
-  const page = mapPage(await pageTrips(db, userId, filter), tripView);
-  return filter.cursor ? page : { ...page, totals: await totalTrips(db, userId, filter) };
+  const { totals, ...page } = await pageTrips(db, userId, filter);
+  return { ...mapPage(page, tripView), ...(!filter.cursor && { totals }) };
 }
 
 export const readTrip = async (db, userId, id) => ({

@@ -1,8 +1,9 @@
-import { resourceApi } from './http.js';
+import { resourceApi, UPLOAD_TIMEOUT_MS } from './http.js';
 
 export const vehiclesApi = (http) => ({
   ...resourceApi(http, '/vehicles'),
   read: (id) => http.get(`/vehicles/${id}`),
+  remove: (id) => http.delete(`/vehicles/${id}`, { timeout: UPLOAD_TIMEOUT_MS }),
   lookUpVin: (vin) => http.get('/vin', { params: { vin } }),
   pair: (id, device) => http.put(`/vehicles/${id}/device`, device),
   unpair: (id) => http.delete(`/vehicles/${id}/device`),

@@ -60,9 +60,12 @@ create table shops (
   phone text,
   email text,
   address text,
+  x double precision not null,
+  y double precision not null,
+  z double precision not null,
   "importId" text
 );
-create index "shopsByPlace" on shops (lat, lng, id) where "importId" is not null;
+create index "shopsByPlace" on shops (z, x, y, "importId", id) where "importId" is not null;
 
 create table appointments (
   id text primary key,

@@ -28,6 +28,7 @@ create index "zonesByGroup" on zones ("groupId", "createdAt", id, lat, lng, "rad
 create index "tripsByCategory" on trips ("userId", category, "startAt", id, date, distance);
 drop index "tripsByDistance";
 create index "tripsByDistance" on trips ("userId", distance, id, "startAt", date, category);
+create index "tripsByCategoryAndDistance" on trips ("userId", category, distance, id, date);
 drop index "tripsByVehicle";
 create index "tripsByVehicle" on trips ("vehicleId", "userId");
 
