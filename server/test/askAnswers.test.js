@@ -227,3 +227,13 @@ test('any mix of words gets a short, whole answer for any car', () => {
     { numRuns: 1000 },
   );
 });
+
+test("a light's picture is not taken for a symptom, nor a ticket for a light", () => {
+  expect(ask('a red light that looks like an oil can dripping')).toMatch(
+    /^\*\*Stop driving[^]*oil pressure/i,
+  );
+  expect(ask('a red light shaped like a genie lamp with a drip')).toMatch(
+    /^\*\*Stop driving[^]*oil pressure/i,
+  );
+  expect(ask('what is the fine on a red light ticket')).toMatch(/^I don't know/);
+});

@@ -205,7 +205,7 @@ describe('the mileage log', () => {
 
   test.each([
     ['1,234', /Is that 1234/],
-    ['1.2.3', /Enter (a number|the distance)/],
+    ['1.2.3', /Enter a number/],
     ['', /Enter the distance/],
     ['0.1', /too short/],
   ])('asks about a distance typed as %j', (text, message) => {

@@ -19,7 +19,20 @@ const LIT_WORDS = new Set(['on', 'came', 'warning', 'lit', 'mean', 'symbol', 'ic
 
 /** A light that no cue names: found by its shape, or else known only by its color. */
 function unnamedLight(tokens, best) {
-  if (best && !isLoose(best)) return undefined;
+  // In "a light that looks like a can dripping", nothing is dripping.
+  const isPictured =
+    mentions(tokens, 'light') && tokens.some(({ word }) => /^(looks?|shaped?)$/.test(word));
+  if (
+    best &&
+    !isLoose(best) &&
+    !(
+      isPictured &&
+      best.kind === 'symptom' &&
+      colorIn(tokens) &&
+      lightsDescribed(tokens).length > 0
+    )
+  )
+    return undefined;
   const saysLight =
     mentions(tokens, 'light') || (!best && mentions(tokens, 'dashboard', 'flashing'));
   if (!saysLight && !tokens.some(({ word }) => SHAPE_WORDS.test(word))) return undefined;

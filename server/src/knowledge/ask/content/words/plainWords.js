@@ -84,7 +84,7 @@ export const OTHER_SUBJECTS =
   olive coconut vegetable salad sourdough milk wine beer restaurant food
   dog cat puppy pet baby knee chest stomach throat tooth teeth ear skin hair feet foot leg hands neck body
   breath doctor fever flu virus disease medicine blood heart diet workout cigarettes weed
-  stock stocks bitcoin crypto invest taxes mortgage rent salary bank passport visa flight hotel
+  stock stocks bitcoin crypto invest taxes mortgage rent salary bank ticket passport visa flight hotel
   movie song music poem joke story essay homework game football soccer basketball president election
   girlfriend boyfriend wedding birthday forecast planet earth painting guitar piano netflix library drill toothbrush toy shirt clothes jeans laundry dentist plants garden flashlight drone vape candle`);
 
