@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import FeedbackHost from './src/components/FeedbackHost';
+import GestureRoot from './src/components/GestureRoot';
 import { paperIcon } from './src/components/Icon';
 import RootNavigator from './src/navigation/RootNavigator';
 import { useAppearance } from './src/stores/appearance';
@@ -16,7 +16,7 @@ export default function App() {
   const theme = isDark ? themes.dark : themes.light;
 
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+    <GestureRoot style={[styles.root, { backgroundColor: theme.colors.background }]}>
       <SafeAreaProvider>
         <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
@@ -24,7 +24,7 @@ export default function App() {
           <FeedbackHost />
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,5 +1,7 @@
 // Expo's own fetch is a native module, and under Jest it would answer every call with nothing.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// With crash reports on, the fake of Sentry hears of every fault in unattended work.
+process.env.EXPO_PUBLIC_SENTRY_DSN = 'https://key@sentry.example.com/1';
 
 const ES_MODULES = [
   '(jest-)?react-native.*',

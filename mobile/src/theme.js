@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bundle every component for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 // LOOK.md describes these choices. Every one of Paper's colour roles is set, so none stays purple.
 

@@ -121,12 +121,20 @@ test("a type that is turned off is not shown, even when it is the phone's own al
 });
 
 test('crash reports are off with no DSN, and carry no message, request or breadcrumb', () => {
-  const { startCrashReports } = require('../src/services/platform/crashReports');
-  startCrashReports(undefined);
-  expect(phone().sentry).toBeUndefined();
+  function startWith(dsn) {
+    process.env.EXPO_PUBLIC_SENTRY_DSN = dsn;
+    jest.resetModules();
+    const reports = require('../src/services/platform/crashReports');
+    reports.startCrashReports();
+    return reports;
+  }
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  startWith('').reportCrash(new Error('Not sent'));
+  expect([phone().sentry, phone().crashes]).toEqual([undefined, []]);
 
-  startCrashReports('https://key@sentry.example.com/1');
+  startWith(dsn);
   expect(phone().sentry).toMatchObject({
+    dsn,
     maxBreadcrumbs: 0,
     enableNetworkBreadcrumbs: false,
     sendDefaultPii: false,

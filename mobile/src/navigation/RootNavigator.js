@@ -7,17 +7,17 @@ import {
 import { useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import EmptyState from '../components/EmptyState';
-import CodeScreen from '../screens/auth/CodeScreen';
-import NameScreen from '../screens/auth/NameScreen';
-import SignInScreen from '../screens/auth/SignInScreen';
 import { AccountContext } from '../stores/accountStore';
 import { useProfile } from '../stores/profile';
 import { openStores, restoreSession, useSession } from '../stores/session';
 import MainTabs from './MainTabs';
 import { stackOf } from './stackOf';
 
-const SignInStack = stackOf({ SignIn: SignInScreen, Code: CodeScreen });
-const NameStack = stackOf({ Name: NameScreen });
+const SignInStack = stackOf({
+  SignIn: () => require('../screens/auth/SignInScreen').default,
+  Code: () => require('../screens/auth/CodeScreen').default,
+});
+const NameStack = stackOf({ Name: () => require('../screens/auth/NameScreen').default });
 
 export default function RootNavigator() {
   const { isRestored, account } = useSession((state) => state);

@@ -1,51 +1,16 @@
-import AlertsScreen from '../screens/alerts/AlertsScreen';
-import ExpectedArrivalFormScreen from '../screens/arrivals/ExpectedArrivalFormScreen';
-import ExpectedArrivalsScreen from '../screens/arrivals/ExpectedArrivalsScreen';
-import OnMyWayScreen from '../screens/arrivals/OnMyWayScreen';
-import AskScreen from '../screens/ask/AskScreen';
-import GarageScreen from '../screens/garage/GarageScreen';
-import VehicleFormScreen from '../screens/garage/VehicleFormScreen';
-import GroupMapScreen from '../screens/groups/GroupMapScreen';
-import GroupsScreen from '../screens/groups/GroupsScreen';
-import InviteScreen from '../screens/groups/InviteScreen';
-import JoinScreen from '../screens/groups/JoinScreen';
-import MembersScreen from '../screens/groups/MembersScreen';
-import NewGroupScreen from '../screens/groups/NewGroupScreen';
-import IssueScreen from '../screens/health/IssueScreen';
-import PairDeviceScreen from '../screens/health/PairDeviceScreen';
-import ScanResultScreen from '../screens/health/ScanResultScreen';
-import VehicleDetailScreen from '../screens/health/VehicleDetailScreen';
-import WarningLightScreen from '../screens/lights/WarningLightScreen';
-import WarningLightsScreen from '../screens/lights/WarningLightsScreen';
-import AlertDeliveryScreen from '../screens/settings/AlertDeliveryScreen';
-import LocationAccessScreen from '../screens/settings/LocationAccessScreen';
-import NotificationsScreen from '../screens/settings/NotificationsScreen';
-import PrivacyScreen from '../screens/settings/PrivacyScreen';
-import ProfileScreen from '../screens/settings/ProfileScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
-import StandInScreen from '../screens/settings/StandInScreen';
-import UnsentScreen from '../screens/settings/UnsentScreen';
-import AppointmentsScreen from '../screens/shops/AppointmentsScreen';
-import BookingScreen from '../screens/shops/BookingScreen';
-import FindShopScreen from '../screens/shops/FindShopScreen';
-import ContactFormScreen from '../screens/sos/ContactFormScreen';
-import ContactsScreen from '../screens/sos/ContactsScreen';
-import SosAlertScreen from '../screens/sos/SosAlertScreen';
-import SosScreen from '../screens/sos/SosScreen';
-import MissedTripScreen from '../screens/trips/MissedTripScreen';
-import TripDetailScreen from '../screens/trips/TripDetailScreen';
-import TripsScreen from '../screens/trips/TripsScreen';
-import RecordFormScreen from '../screens/upkeep/RecordFormScreen';
-import RecordsScreen from '../screens/upkeep/RecordsScreen';
-import ReminderFormScreen from '../screens/upkeep/ReminderFormScreen';
-import RemindersScreen from '../screens/upkeep/RemindersScreen';
-import TimelineScreen from '../screens/zones/TimelineScreen';
-import ZoneEditorScreen from '../screens/zones/ZoneEditorScreen';
-import ZonesScreen from '../screens/zones/ZonesScreen';
 import { stackOf } from './stackOf';
 
-const LIGHTS = { WarningLights: WarningLightsScreen, WarningLight: WarningLightScreen };
-const CONTACTS = { Contacts: ContactsScreen, ContactForm: ContactFormScreen };
+const LIGHTS = {
+  WarningLights: () => require('../screens/lights/WarningLightsScreen').default,
+  WarningLight: () => require('../screens/lights/WarningLightScreen').default,
+};
+const CONTACTS = {
+  Contacts: () => require('../screens/sos/ContactsScreen').default,
+  ContactForm: () => require('../screens/sos/ContactFormScreen').default,
+};
+const LOCATION_ACCESS = {
+  LocationAccess: () => require('../screens/settings/LocationAccessScreen').default,
+};
 
 export const TABS = [
   {
@@ -53,21 +18,21 @@ export const TABS = [
     title: 'Garage',
     icon: 'garage-variant',
     stack: stackOf({
-      Garage: GarageScreen,
-      VehicleForm: VehicleFormScreen,
-      VehicleDetail: VehicleDetailScreen,
-      PairDevice: PairDeviceScreen,
-      ScanResult: ScanResultScreen,
-      Issue: IssueScreen,
-      Alerts: AlertsScreen,
-      Reminders: RemindersScreen,
-      ReminderForm: ReminderFormScreen,
-      Records: RecordsScreen,
-      RecordForm: RecordFormScreen,
-      FindShop: FindShopScreen,
-      Booking: BookingScreen,
-      Appointments: AppointmentsScreen,
-      LocationAccess: LocationAccessScreen,
+      Garage: () => require('../screens/garage/GarageScreen').default,
+      VehicleForm: () => require('../screens/garage/VehicleFormScreen').default,
+      VehicleDetail: () => require('../screens/health/VehicleDetailScreen').default,
+      PairDevice: () => require('../screens/health/PairDeviceScreen').default,
+      ScanResult: () => require('../screens/health/ScanResultScreen').default,
+      Issue: () => require('../screens/health/IssueScreen').default,
+      Alerts: () => require('../screens/alerts/AlertsScreen').default,
+      Reminders: () => require('../screens/upkeep/RemindersScreen').default,
+      ReminderForm: () => require('../screens/upkeep/ReminderFormScreen').default,
+      Records: () => require('../screens/upkeep/RecordsScreen').default,
+      RecordForm: () => require('../screens/upkeep/RecordFormScreen').default,
+      FindShop: () => require('../screens/shops/FindShopScreen').default,
+      Booking: () => require('../screens/shops/BookingScreen').default,
+      Appointments: () => require('../screens/shops/AppointmentsScreen').default,
+      ...LOCATION_ACCESS,
       ...LIGHTS,
     }),
   },
@@ -76,10 +41,10 @@ export const TABS = [
     title: 'Trips',
     icon: 'map-marker-path',
     stack: stackOf({
-      Trips: TripsScreen,
-      TripDetail: TripDetailScreen,
-      MissedTrip: MissedTripScreen,
-      LocationAccess: LocationAccessScreen,
+      Trips: () => require('../screens/trips/TripsScreen').default,
+      TripDetail: () => require('../screens/trips/TripDetailScreen').default,
+      MissedTrip: () => require('../screens/trips/MissedTripScreen').default,
+      ...LOCATION_ACCESS,
     }),
   },
   {
@@ -87,43 +52,43 @@ export const TABS = [
     title: 'Groups',
     icon: 'account-group',
     stack: stackOf({
-      Groups: GroupsScreen,
-      NewGroup: NewGroupScreen,
-      Join: JoinScreen,
-      GroupMap: GroupMapScreen,
-      Members: MembersScreen,
-      Invite: InviteScreen,
-      Zones: ZonesScreen,
-      ZoneEditor: ZoneEditorScreen,
-      Timeline: TimelineScreen,
-      OnMyWay: OnMyWayScreen,
-      ExpectedArrivals: ExpectedArrivalsScreen,
-      ExpectedArrivalForm: ExpectedArrivalFormScreen,
-      Sos: SosScreen,
-      SosAlert: SosAlertScreen,
+      Groups: () => require('../screens/groups/GroupsScreen').default,
+      NewGroup: () => require('../screens/groups/NewGroupScreen').default,
+      Join: () => require('../screens/groups/JoinScreen').default,
+      GroupMap: () => require('../screens/groups/GroupMapScreen').default,
+      Members: () => require('../screens/groups/MembersScreen').default,
+      Invite: () => require('../screens/groups/InviteScreen').default,
+      Zones: () => require('../screens/zones/ZonesScreen').default,
+      ZoneEditor: () => require('../screens/zones/ZoneEditorScreen').default,
+      Timeline: () => require('../screens/zones/TimelineScreen').default,
+      OnMyWay: () => require('../screens/arrivals/OnMyWayScreen').default,
+      ExpectedArrivals: () => require('../screens/arrivals/ExpectedArrivalsScreen').default,
+      ExpectedArrivalForm: () => require('../screens/arrivals/ExpectedArrivalFormScreen').default,
+      Sos: () => require('../screens/sos/SosScreen').default,
+      SosAlert: () => require('../screens/sos/SosAlertScreen').default,
       ...CONTACTS,
-      LocationAccess: LocationAccessScreen,
+      ...LOCATION_ACCESS,
     }),
   },
   {
     name: 'AskTab',
     title: 'Ask',
     icon: 'chat-question',
-    stack: stackOf({ Ask: AskScreen, ...LIGHTS }),
+    stack: stackOf({ Ask: () => require('../screens/ask/AskScreen').default, ...LIGHTS }),
   },
   {
     name: 'SettingsTab',
     title: 'Settings',
     icon: 'cog',
     stack: stackOf({
-      Settings: SettingsScreen,
-      Profile: ProfileScreen,
-      Notifications: NotificationsScreen,
-      AlertDelivery: AlertDeliveryScreen,
-      LocationAccess: LocationAccessScreen,
-      Unsent: UnsentScreen,
-      Privacy: PrivacyScreen,
-      StandIn: StandInScreen,
+      Settings: () => require('../screens/settings/SettingsScreen').default,
+      Profile: () => require('../screens/settings/ProfileScreen').default,
+      Notifications: () => require('../screens/settings/NotificationsScreen').default,
+      AlertDelivery: () => require('../screens/settings/AlertDeliveryScreen').default,
+      ...LOCATION_ACCESS,
+      Unsent: () => require('../screens/settings/UnsentScreen').default,
+      Privacy: () => require('../screens/settings/PrivacyScreen').default,
+      StandIn: () => require('../screens/settings/StandInScreen').default,
       ...CONTACTS,
     }),
   },

@@ -1,4 +1,5 @@
-import * as Sentry from '@sentry/react-native';
+// Expo writes the setting in while bundling, so a build without it leaves Sentry's code out.
+const Sentry = process.env.EXPO_PUBLIC_SENTRY_DSN ? require('@sentry/react-native') : null;
 
 const HARMLESS_FIELDS = [
   'event_id',
@@ -24,10 +25,9 @@ function scrubReport(report) {
   };
 }
 
-export function startCrashReports(dsn) {
-  if (!dsn) return;
-  Sentry.init({
-    dsn,
+export function startCrashReports() {
+  Sentry?.init({
+    dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     // Native crashes skip beforeSend, so breadcrumbs must never be gathered at all.
     maxBreadcrumbs: 0,
     enableNetworkBreadcrumbs: false,
@@ -38,4 +38,4 @@ export function startCrashReports(dsn) {
   });
 }
 
-export const reportCrash = (error) => Sentry.captureException(error);
+export const reportCrash = (error) => Sentry?.captureException(error);
