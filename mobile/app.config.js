@@ -16,6 +16,13 @@ module.exports = {
     bundleIdentifier: APP_ID,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
+      // A server on a home network may have no certificate.
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: {
+          lan: { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true },
+        },
+      },
       NSLocalNetworkUsageDescription: "Your family's server may be on your home network.",
     },
   },

@@ -1,9 +1,11 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { radius } from '../theme';
 
 export function TextBox({ label, error, hint, style, ...input }) {
+  useAnnouncement(error);
   return (
     <View style={style}>
       <TextInput

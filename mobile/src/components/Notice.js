@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { space } from '../theme';
 import Action from './Action';
 import Card from './Card';
@@ -25,6 +26,7 @@ export default function Notice({ tone = 'info', icon = 'information', title, act
 }
 
 export function ErrorNotice({ error, action }) {
+  useAnnouncement(error?.message);
   if (!error) return null;
   return (
     <Notice tone="danger" icon="alert-circle" action={action}>

@@ -4,6 +4,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import Icon from '../components/Icon';
 import IconAction from '../components/IconAction';
 import Line, { Grow } from '../components/Line';
+import useAnnouncement from '../hooks/useAnnouncement';
 import { useAccount } from '../stores/accountStore';
 import { useInbox } from '../stores/inbox';
 import { useIsOnline, useNotifier, useOutbox, useTracker } from '../stores/live';
@@ -49,6 +50,7 @@ function AlertBanner({ navigation }) {
   const banners = useNotifier((state) => state.banners);
   const markRead = useInbox((state) => state.markRead);
   const banner = banners.findLast(({ isUrgent }) => isUrgent) ?? banners.at(-1);
+  useAnnouncement(banner?.title);
   if (!banner) return null;
 
   const dismiss = () => notifier.dismiss(banner.id);

@@ -37,7 +37,7 @@ export function ZoneMark({ zone }) {
     <>
       <MapCircle place={zone} radiusM={zone.radiusM} color={colors.primary} />
       <MapPin place={zone} label={zone.name}>
-        <View style={styles.above}>
+        <View collapsable={false} style={styles.above}>
           <Text
             variant="labelLarge"
             numberOfLines={1}

@@ -123,7 +123,7 @@ export default function Conversation({ vehicle }) {
               value={draft}
               onChangeText={setDraft}
               onSubmitEditing={submit}
-              disabled={!isOnline}
+              readOnly={!isOnline}
               maxLength={LIMITS.questionLength}
               returnKeyType="send"
               submitBehavior="submit"

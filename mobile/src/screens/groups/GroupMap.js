@@ -53,7 +53,7 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
             key={car.vehicleId}
             place={car}
             label={`${car.name}, parked`}
-            layer={car.vehicleId === selected.vehicleId ? 4 : 1}
+            layer={1}
             onPress={() => onSelect({ vehicleId: car.vehicleId })}
           >
             <MapToken icon="car" />
@@ -65,7 +65,7 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
             group={group}
             member={member}
             place={place}
-            isSelected={member.userId === selected.userId}
+
             isFollowed={member.userId === followedId}
             onSelect={onSelect}
           />
@@ -79,7 +79,7 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
   );
 }
 
-function MemberPin({ group, member, place, isSelected, isFollowed, onSelect }) {
+function MemberPin({ group, member, place, isFollowed, onSelect }) {
   const pin = usePin(group.id, member.userId);
   const shift = useGroups(({ readPin }) =>
     sidestep(
@@ -102,7 +102,7 @@ function MemberPin({ group, member, place, isSelected, isFollowed, onSelect }) {
       <MapPin
         place={pin}
         label={`${nameOf(member)} on the map`}
-        layer={isSelected ? 3 : 2}
+        layer={2}
         onPress={() => onSelect({ userId: member.userId })}
       >
         <View

@@ -83,6 +83,7 @@ export default function BatteryChart({ chart }) {
   return (
     <>
       <View
+        accessible
         role="img"
         aria-label={summary}
         style={{ height: HEIGHT }}

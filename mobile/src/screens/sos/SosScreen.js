@@ -5,13 +5,22 @@ import Action from '../../components/Action';
 import ProgressLine from '../../components/ProgressLine';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { showToast } from '../../stores/feedback';
 import { SOS_COUNTDOWN_SECONDS, useSos } from '../../stores/sos';
 import SosReport from './SosReport';
 
 export default function SosScreen({ navigation }) {
-  const { secondsLeft, call, cancel } = useSos((state) => state);
+  const { secondsLeft, call, outcome, cancel } = useSos((state) => state);
   const isCounting = secondsLeft !== null;
+
+  // A thumb that slides over the screen must not end a call for help.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isCounting }), [navigation, isCounting]);
+  useAnnouncement(
+    isCounting
+      ? `Sending an SOS in ${SOS_COUNTDOWN_SECONDS} seconds. Go back to cancel.`
+      : outcome && 'The SOS has reached your server.',
+  );
 
   // Going back by any means is cancelling.
   useEffect(() => {

@@ -64,7 +64,7 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
       </MapCanvas>
       <Quiet tone={isMissing ? 'danger' : 'neutral'}>
         {place
-          ? `At ${formatPlace(place)}. Drag the middle to move it.`
+          ? `At ${formatPlace(place)}. Tap the map to move it.`
           : 'Place the zone: tap the map, or use one of these.'}
       </Quiet>
       <Line wrap>

@@ -38,4 +38,9 @@ export function startCrashReports() {
   });
 }
 
-export const reportCrash = (error) => Sentry?.captureException(error);
+export function reportCrash(error) {
+  if (Sentry) return Sentry.captureException(error);
+  const frames = error?.stack?.split('\n').filter((line) => /^\s+at /.test(line));
+  // eslint-disable-next-line no-console -- The phone's own log is all there is, and it gets no message.
+  console.error(error?.name, error?.code, frames?.join('\n'));
+}
