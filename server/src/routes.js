@@ -42,7 +42,10 @@ const SIGNED_IN_CONTROLLERS = [
 
 /** `extend(app, context)` may add hooks and routes of its own, as the stand-in does. */
 export async function addRoutes(app, context, extend) {
-  app.addHook('onRequest', async (request, reply) => void reply.header(SERVER_MARK, '1'));
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(SERVER_MARK, '1');
+    done();
+  });
   answerErrors(app);
   validateWithZod(app);
   await protect(app);
@@ -62,9 +65,9 @@ export async function addRoutes(app, context, extend) {
     requireSignIn(signedIn, context);
     limitAccounts(signedIn);
     // Every answer is JSON, also where there is nothing to say.
-    signedIn.addHook('onSend', async (request, reply, payload) => {
+    signedIn.addHook('onSend', (request, reply, payload, done) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      return payload ?? (reply.type('application/json') && '{}');
+      done(null, payload ?? (reply.type('application/json') && '{}'));
     });
     for (const controller of SIGNED_IN_CONTROLLERS) controller(signedIn, context);
   });

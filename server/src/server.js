@@ -2,8 +2,10 @@ import { LIMITS, SECOND } from '@tracker/shared';
 import Fastify from 'fastify';
 import { createHub } from './channels/hub.js';
 import { openRelay } from './channels/relay.js';
-import { openDatabase } from './db/connect.js';
+import { startCheckpoints } from './db/checkpoints.js';
+import { openForServing } from './db/connect.js';
 import { createTransactor } from './db/transactions.js';
+import { answerNotFound } from './http/errors.js';
 import { loggerOptions } from './http/logging.js';
 import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
@@ -20,10 +22,12 @@ export async function startServer(settings, { print = console.log, logStream, ex
     logger: loggerOptions(config.logLevel, logStream),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
+    frameworkErrors: (error, request, reply) => answerNotFound(request, reply),
+    routerOptions: { maxParamLength: 16 * 1024 },
     // One hop: any earlier address in X-Forwarded-For is the caller's own claim.
     trustProxy: config.trustProxy && ((address, hop) => hop === 0),
   });
-  const db = await openDatabase(config);
+  const db = await openForServing(config);
   const hub = createHub();
   const relay = await openRelay(config, hub);
   const context = {
@@ -43,12 +47,14 @@ export async function startServer(settings, { print = console.log, logStream, ex
     authenticate: createAuthenticator(db),
   };
 
+  const stopCheckpoints = startCheckpoints(config, app.log);
   let stopJobs;
   async function close() {
     hub.dropAll();
     await drain(app);
     await stopJobs?.();
     await Promise.all([...Object.values(context.workers), relay].map((part) => part.close()));
+    await stopCheckpoints();
     await db.destroy();
   }
 

@@ -104,6 +104,19 @@ describe('a server', () => {
       await teen.post('/pings', ping(0));
       await eventually(() => expect(listener.of('alert')).toMatchObject([{ kind: 'arrived' }]));
     });
+
+    test('whose database connections fall silent answers 503, and recovers by itself', async () => {
+      const { parent, teen } = await familyWithHome(server, 5000);
+      const { socket } = await parent.listen();
+      link.freeze();
+      const [answer] = await Promise.all([teen.try.post('/pings', ping(0)), once(socket, 'close')]);
+      expect(answer.status).toBe(503);
+
+      await eventually(() => teen.post('/pings', ping(0)), 60_000);
+      expect(await eventually(() => parent.list('/alerts'), 60_000)).toMatchObject([
+        { kind: 'arrived' },
+      ]);
+    }, 150_000);
   } else {
     test('whose disk is full answers 503 to writes, goes on reading, and recovers by itself', async () => {
       const { parent, teen } = await familyWithHome(server, 5000);

@@ -109,3 +109,9 @@ test("an account's 21st socket closes its oldest", async () => {
   await Promise.all([once(sockets[0], 'close'), user.listen()]);
   expect(sockets.filter(({ readyState }) => readyState === 1)).toHaveLength(19);
 });
+
+test('an address that cannot be read is simply not there', async () => {
+  const user = await server.signIn();
+  for (const id of ['%zz', 'x'.repeat(200)])
+    expect((await user.try.get(`/vehicles/${id}`)).status).toBe(404);
+});

@@ -1,3 +1,4 @@
+import { contentId } from '../src/services/secrets.js';
 import { readConfig } from '../src/config.js';
 import { connect, openDatabase } from '../src/db/connect.js';
 import { migrate } from '../src/db/migrate.js';
@@ -69,6 +70,10 @@ const FIRST_RELEASE = {
     },
   ],
 };
+
+test('content ids are made as the first release made them, so what is sent again after an upgrade counts once', () => {
+  expect(contentId({ lat: 40 })).toBe('V3ixYZwTXmwSrE6NRijdxi');
+});
 
 test("the first release's data opens whole, and is then deleted with the account it is about", async () => {
   const storage = await emptyStorage();

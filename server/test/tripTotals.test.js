@@ -33,7 +33,14 @@ test('for any range and category, the totals are those of the listed trips, also
     .map((days) => toIso(start + days * DAY).slice(0, 10));
   const day = fc.oneof(
     anyDay,
-    fc.constantFrom('2026-02-01', '2026-02-28', '2026-03-01', '2026-03-31'),
+    fc.constantFrom(
+      '2026-02-01',
+      '2026-02-28',
+      '2026-03-01',
+      '2026-03-31',
+      '0001-01-01',
+      '9999-12-31',
+    ),
   );
   await fc.assert(
     fc.asyncProperty(

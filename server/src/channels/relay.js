@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { backoffMs } from '@tracker/shared';
 import { sql } from 'kysely';
 import pg from 'pg';
-import { connectionOptions } from '../db/postgres.js';
+import { ANSWER_DEADLINE, connectionOptions, dropWhenSilent } from '../db/postgres.js';
 
 const CHANNEL = 'tracker_frames';
 // A notification holds under 8,000 bytes.
@@ -40,6 +40,7 @@ async function notify(db, messages) {
 async function listen(connectionString, hub) {
   let client, retryTimer;
   let isListening = false;
+  let isProbing = false;
   let isClosed = false;
   let failures = 0;
 
@@ -55,9 +56,17 @@ async function listen(connectionString, hub) {
     });
     client.on('error', hangUp).once('end', reconnect);
     await client.connect();
+    // It is asked something well within the deadline, so silence means that it is lost.
+    dropWhenSilent(client, ANSWER_DEADLINE);
     await client.query(`listen ${CHANNEL}`);
     isListening = true;
     failures = 0;
+  }
+
+  async function probe() {
+    isProbing = true;
+    await client.query('select 1').catch(hangUp);
+    isProbing = false;
   }
 
   const hangUp = () => client.end();
@@ -71,11 +80,13 @@ async function listen(connectionString, hub) {
   }
 
   await connect();
+  const probeTimer = setInterval(() => isListening && !isProbing && probe(), ANSWER_DEADLINE / 3);
   return {
     isListening: () => isListening,
     async close() {
       isClosed = true;
       clearTimeout(retryTimer);
+      clearInterval(probeTimer);
       await hangUp();
     },
   };

@@ -13,23 +13,22 @@ export function tripsController(app, { db, transact, workers }) {
   const onRoute = (task, input) =>
     input.length < LONG_ROUTE_BYTES ? task(input) : workers.tripRoutes.run(task.name, input);
 
-  async function sendWithRoute(reply, { trip, packedRoute }) {
+  async function answerWithRoute(reply, { trip, packedRoute }) {
     const points = await onRoute(spellRoute, packedRoute);
-    return reply
-      .type('application/json; charset=utf-8')
-      .send(`${JSON.stringify(trip).slice(0, -1)},"points":${points}}`);
+    reply.type('application/json; charset=utf-8');
+    return `${JSON.stringify(trip).slice(0, -1)},"points":${points}}`;
   }
 
   app.register(async (uploads) => {
-    takeLargeBodies(uploads, LONG_ROUTE_BYTES);
+    const holdingBody = takeLargeBodies(uploads, LONG_ROUTE_BYTES);
     uploads.post(
       '/trips',
       { bodyLimit: LIMITS.tripBytes, config: { body: newTripSchema } },
-      async ({ userId, body = Buffer.alloc(0) }, reply) => {
+      holdingBody(async ({ userId, body = Buffer.alloc(0) }, reply) => {
         const { refusal, ...upload } = await onRoute(measureUpload, body);
         if (refusal) throw new Refusal(...refusal);
-        return sendWithRoute(reply, await transact((tx) => createTrip(tx, userId, upload)));
-      },
+        return answerWithRoute(reply, await transact((tx) => createTrip(tx, userId, upload)));
+      }),
     );
   });
 
@@ -37,7 +36,7 @@ export function tripsController(app, { db, transact, workers }) {
     listTrips(db, userId, query),
   );
   app.get('/trips/:id', { schema: { params } }, async ({ userId, params: { id } }, reply) =>
-    sendWithRoute(reply, await readTrip(db, userId, id)),
+    answerWithRoute(reply, await readTrip(db, userId, id)),
   );
   app.patch(
     '/trips/:id',

@@ -3,8 +3,12 @@ import { migrate } from './migrate.js';
 import { postgresDialect } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
-export const connect = ({ databaseUrl, sqliteFile }) =>
-  new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile) });
+export const connect = ({ databaseUrl, sqliteFile }, { hasDeadline = false } = {}) =>
+  new Kysely({
+    dialect: databaseUrl
+      ? postgresDialect(databaseUrl, { hasDeadline })
+      : sqliteDialect(sqliteFile),
+  });
 
 /** Opens the database that the settings name, and brings it up to date. */
 export async function openDatabase(config) {
@@ -20,4 +24,12 @@ export async function openDatabase(config) {
       cause: error,
     });
   }
+}
+
+/** For a server, whose queries are all quick. A migration may not be, so it has a connection of its own. */
+export async function openForServing(config) {
+  const db = await openDatabase(config);
+  if (!config.databaseUrl) return db;
+  await db.destroy();
+  return connect(config, { hasDeadline: true });
 }

@@ -11,7 +11,17 @@ export const connectionOptions = (connectionString) => ({
   keepAliveInitialDelayMillis: 10 * SECOND,
 });
 
-export function postgresDialect(connectionString) {
+export const ANSWER_DEADLINE = 10 * SECOND;
+
+/** A query that is never answered would hold up every ping behind it. `ms` of 0 lifts the deadline. */
+export function dropWhenSilent({ connection: { stream } }, ms) {
+  stream
+    .setTimeout(ms)
+    .removeAllListeners('timeout')
+    .once('timeout', () => stream.destroy());
+}
+
+export function postgresDialect(connectionString, { hasDeadline }) {
   // Instants are stored as epoch milliseconds, which a JavaScript number holds exactly.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -24,5 +34,10 @@ export function postgresDialect(connectionString) {
   // A dropped connection fails the query that meets it; unheard, it would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  if (hasDeadline) {
+    pool
+      .on('acquire', (client) => dropWhenSilent(client, ANSWER_DEADLINE))
+      .on('release', (error, client) => dropWhenSilent(client, 0));
+  }
   return new PostgresDialect({ pool, cursor: Cursor });
 }

@@ -16,7 +16,7 @@ export function sqliteDialect(file) {
   database.pragma(`journal_size_limit = ${32 * 1024 * 1024}`);
   // A multi-row statement would otherwise keep its undo log in a temporary file.
   database.pragma('temp_store = MEMORY');
-  // Busy pages are copied out of the log once for many commits. Much more than this would be a stall.
+  // In pages. The commit that passes this lets the log start over.
   database.pragma('wal_autocheckpoint = 4000');
 
   // Kysely prepares every statement anew, which costs more than running most of them.

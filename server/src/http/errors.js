@@ -1,4 +1,4 @@
-import { LIMITS } from '@tracker/shared';
+import { LIMITS, SERVER_MARK } from '@tracker/shared';
 import { isDeadlock, isOutage } from '../db/outage.js';
 import { invalid, notJson, Refusal, tooLarge } from '../refusals.js';
 
@@ -37,13 +37,14 @@ function letSenderFinish({ headers, raw }, reply) {
   }
 }
 
+export const answerNotFound = (request, reply) =>
+  reply.code(404).header(SERVER_MARK, '1').send({ message: 'There is nothing at that address.' });
+
 export function answerErrors(app) {
   app.setErrorHandler((error, request, reply) => {
     const { status, message, fields } = toRefusal(error, request);
     if (status === 413) letSenderFinish(request, reply);
     reply.code(status).send({ message, fields });
   });
-  app.setNotFoundHandler((request, reply) =>
-    reply.code(404).send({ message: 'There is nothing at that address.' }),
-  );
+  app.setNotFoundHandler(answerNotFound);
 }

@@ -1,3 +1,4 @@
+import { isOutage } from '../db/outage.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { startExpectedJourney } from '../services/expectedArrivals.js';
 import { checkFlatBattery } from '../services/health.js';
@@ -13,7 +14,10 @@ const inTransaction = (work) => (context, payload) =>
   context.transact((tx) => work(tx, payload, context));
 
 export async function startJobs(context) {
-  await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]);
+  // The job sets its own next time, so on a full disk the one from before this start will do.
+  await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]).catch(
+    (error) => isOutage(error) || Promise.reject(error),
+  );
   // Mail has a runner of its own, so that a slow mail server holds up no alert.
   const stops = [
     startJobRunner(context, { mailMissedAlerts, sendMail }),

@@ -34,9 +34,9 @@ export const pageAlerts = async (db, userId, paging) =>
 
 /** A map from each sign-in to the oldest alerts that it has not confirmed, at most `limit`. */
 export async function findUnconfirmed(db, sessionIds, limit) {
-  const rows = await inChunks(sessionIds, (chunk) =>
-    db
-      .selectFrom('unconfirmedAlerts')
+  const ofSessions = (ids) => db.selectFrom('unconfirmedAlerts').where('sessionId', 'in', ids);
+  const alertsOf = (ids) =>
+    ofSessions(ids)
       .innerJoin('alerts', 'alerts.id', 'alertId')
       .select([
         'sessionId',
@@ -50,13 +50,22 @@ export async function findUnconfirmed(db, sessionIds, limit) {
         'raisedAt',
         'readAt',
       ])
-      .where('sessionId', 'in', chunk),
+      .orderBy('raisedAt')
+      .orderBy('at');
+
+  // Most have none, and those with a few share a query. A long backlog gets its own, with the limit.
+  const counts = await inChunks(sessionIds, (chunk) =>
+    ofSessions(chunk)
+      .select(({ fn }) => ['sessionId', fn.countAll().as('count')])
+      .groupBy('sessionId'),
   );
-  rows.sort((a, b) => a.raisedAt - b.raisedAt || a.at - b.at);
-  const bySession = groupBy(rows, ({ sessionId }) => sessionId);
-  for (const [sessionId, own] of bySession)
-    bySession.set(sessionId, own.slice(0, limit).map(fromRow));
-  return bySession;
+  const rows = await inChunks(
+    counts.filter(({ count }) => count <= limit).map(({ sessionId }) => sessionId),
+    alertsOf,
+  );
+  for (const { sessionId } of counts.filter(({ count }) => count > limit))
+    rows.push(...(await alertsOf([sessionId]).limit(limit).execute()));
+  return groupBy(rows.map(fromRow), ({ sessionId }) => sessionId);
 }
 
 export async function confirmAlerts(db, session, ids) {

@@ -1,4 +1,4 @@
-import { inChunks } from '../db/queries.js';
+import { inChunks, isPostgres } from '../db/queries.js';
 
 export const insertSession = (db, session) => db.insertInto('sessions').values(session).execute();
 
@@ -11,9 +11,14 @@ export const findSessions = (db, tokenHashes, now) =>
       .where('expiresAt', '>', now),
   );
 
+/** They cannot be ended before the transaction is, so rows may refer to them. */
 export const findSessionsOf = (db, userIds) =>
   inChunks(userIds, (chunk) =>
-    db.selectFrom('sessions').select(['id', 'userId']).where('userId', 'in', chunk),
+    db
+      .selectFrom('sessions')
+      .select(['id', 'userId'])
+      .where('userId', 'in', chunk)
+      .$if(isPostgres(db), (query) => query.forKeyShare()),
   );
 
 export const extendSession = (db, id, expiresAt) =>

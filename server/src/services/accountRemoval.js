@@ -19,6 +19,7 @@ export async function removeAccount({ db, transact }, userId) {
 
   await transact(async (tx) => {
     const user = await lockUser(tx.db, userId);
+    if (!user) return;
     const groupIds = await lockGroupsOf(tx.db, [userId]);
     await lockVehiclesOf(tx.db, [userId]);
     for (const appointment of await findComingAppointments(tx.db, { userId }, tx.now))

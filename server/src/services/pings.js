@@ -58,7 +58,7 @@ export async function receivePings(tx, requests) {
 
 function toPing(sent, userId) {
   const {
-    id = contentId(sent.at, sent),
+    id = contentId(sent),
     lat,
     lng,
     accuracy,

@@ -47,7 +47,7 @@ export async function receiveReadings(tx, requests) {
     accepted.sort((a, b) => byTime(a.reading, b.reading)),
   );
   for (const arrival of arrivals)
-    arrival.id = contentId(arrival.sentAt, arrival.vehicle.id, arrival.isScan, arrival.content);
+    arrival.id = contentId(arrival.vehicle.id, arrival.isScan, arrival.content);
   const seen = await findStoredReadingIds(
     db,
     arrivals.map(({ id }) => id),

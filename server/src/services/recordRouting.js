@@ -33,7 +33,7 @@ export function routeRecords({ session, items, deviceId, scanOf }, vehicles, now
       vehicle,
       reading,
       content,
-      sentAt: value.t,
+
       driverId: session.userId,
       isScan: Boolean(scanOf),
     });

@@ -11,7 +11,7 @@ export async function openLink(port) {
       return near.on('error', () => near.destroy()).once('data', () => near.end(impostor));
     if (!isUp) return near.destroy();
     const far = connect(port, '127.0.0.1');
-    open.add(near);
+    open.add(near).add(far);
     for (const [from, to] of [
       [near, far],
       [far, near],
@@ -30,6 +30,8 @@ export async function openLink(port) {
   return {
     port: server.address().port,
     setUp,
+    /** What is open stays open, and carries nothing. */
+    freeze: () => open.forEach((socket) => socket.unpipe().pause()),
     close() {
       setUp(false);
       server.close();

@@ -26,9 +26,8 @@ export const instant = z.iso
   .datetime({ offset: true, error: 'Give a time like 2027-01-31T08:15:00Z.' })
   .transform((value) => Date.parse(value));
 
-export const day = z.iso
-  .date('Give a day like 2027-01-31.')
-  .refine((value) => value < '2200', 'That day is too far away.');
+export const anyDay = z.iso.date('Give a day like 2027-01-31.');
+export const day = anyDay.refine((value) => value < '2200', 'That day is too far away.');
 
 function isTimeZone(name) {
   try {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../rules/limits.js';
 import { SHORTEST_TRIP_KM, TRIP_CATEGORIES } from '../rules/trips/route.js';
 import { toKm } from '../rules/units.js';
-import { day, id, instant, optionalText, paging, typedDecimal } from './fields.js';
+import { anyDay, day, id, instant, optionalText, paging, typedDecimal } from './fields.js';
 
 const category = z.enum(TRIP_CATEGORIES, `A category is one of ${TRIP_CATEGORIES.join(', ')}.`);
 
@@ -41,9 +41,12 @@ export const newTripSchema = tripChangeSchema
     path: ['endAt'],
   });
 
+// Programs write 9999-12-31 for "no end", and no trip is near it.
+const rangeEnd = anyDay.transform((value) => (value < '9000' ? value : '9000-01-01')).optional();
+
 export const tripFilterSchema = z.object({
-  from: day.optional(),
-  to: day.optional(),
+  from: rangeEnd,
+  to: rangeEnd,
   category: category.optional(),
   sort: z.enum(['date', 'distance'], 'Sort by date or distance.').default('date'),
   ...paging,
