@@ -4,7 +4,8 @@ import { createHub } from './channels/hub.js';
 import { openRelay } from './channels/relay.js';
 import { startCheckpoints } from './db/checkpoints.js';
 import { openForServing } from './db/connect.js';
-import { createTransactor } from './db/transactions.js';
+import { openLateSync } from './db/lateSync.js';
+import { createTransactor, inTransactionOf } from './db/transactions.js';
 import { answerNotFound } from './http/errors.js';
 import { loggerOptions } from './http/logging.js';
 import { startJobs } from './jobs/index.js';
@@ -28,6 +29,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
     trustProxy: config.trustProxy && ((address, hop) => hop === 0),
   });
   const db = await openForServing(config);
+  const lateSync = await openLateSync(config, db);
   const hub = createHub();
   const relay = await openRelay(config, hub);
   const context = {
@@ -43,7 +45,8 @@ export async function startServer(settings, { print = console.log, logStream, ex
       tripRoutes: createWorker(new URL('workers/tripRoutes.js', import.meta.url), app.log),
       vins: createWorker(new URL('vin/worker.js', import.meta.url), app.log),
     },
-    transact: createTransactor(db, relay),
+    transact: createTransactor(inTransactionOf(db), relay),
+    batches: { transact: createTransactor(lateSync.transaction, relay), synced: lateSync.synced },
     authenticate: createAuthenticator(db),
   };
 
@@ -53,7 +56,9 @@ export async function startServer(settings, { print = console.log, logStream, ex
     hub.dropAll();
     await drain(app);
     await stopJobs?.();
-    await Promise.all([...Object.values(context.workers), relay].map((part) => part.close()));
+    await Promise.all(
+      [...Object.values(context.workers), relay, lateSync].map((part) => part.close()),
+    );
     await stopCheckpoints();
     await db.destroy();
   }

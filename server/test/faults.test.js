@@ -1,3 +1,5 @@
+import { open } from 'node:fs/promises';
+import { jest } from '@jest/globals';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -118,6 +120,20 @@ describe('a server', () => {
       ]);
     }, 150_000);
   } else {
+    test('answers a ping only once it is on disk, and leaves every other write to sync by itself', async () => {
+      const { teen } = await family(server);
+      const log = await open(`${server.context.config.sqliteFile}-wal`);
+      const sync = jest
+        .spyOn(Object.getPrototypeOf(log), 'datasync')
+        .mockRejectedValueOnce(Object.assign(new Error(), { code: 'EIO' }));
+      expect((await teen.try.post('/pings', ping(0))).status).toBe(503);
+      sync.mockRestore();
+      await log.close();
+      expect((await sql`pragma synchronous`.execute(server.context.db)).rows).toEqual([
+        { synchronous: 2 },
+      ]);
+    });
+
     test('whose disk is full answers 503 to writes, goes on reading, and recovers by itself', async () => {
       const { parent, teen } = await familyWithHome(server, 5000);
       const backlog = Array.from({ length: 1000 }, () => ping(0));

@@ -35,7 +35,7 @@ const estimateQuery = z.object({
 });
 
 export function healthController(app, context) {
-  const receive = createBatcher(context.transact, receiveReadings);
+  const receive = createBatcher(context.batches, receiveReadings);
 
   app.post(
     '/devices/readings',

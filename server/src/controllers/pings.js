@@ -3,8 +3,8 @@ import { createBatcher } from '../db/batcher.js';
 import { oneOrMany, receiveBatch } from '../http/validation.js';
 import { receivePings } from '../services/pings.js';
 
-export function pingsController(app, { transact }) {
-  const receive = createBatcher(transact, receivePings);
+export function pingsController(app, { batches }) {
+  const receive = createBatcher(batches, receivePings);
   app.post('/pings', { config: oneOrMany(pingSchema) }, ({ session, body }) =>
     receiveBatch(body, pingSchema, (items) => receive({ session, items })),
   );

@@ -28,7 +28,9 @@ export function sqliteDialect(file) {
     if (sql === 'rollback' && !database.inTransaction) return { run: () => ({}) };
 
     const statement = statements.get(sql) ?? withPlainRows(database.prepare(sql));
-    if (sql.length <= STATEMENTS_KEPT.length) statements.set(sql, statement);
+    // A pragma may act when it is prepared, and not when it is run.
+    if (sql.length <= STATEMENTS_KEPT.length && !sql.startsWith('pragma'))
+      statements.set(sql, statement);
     return statement;
   }
   return new SqliteDialect({ database: { prepare, close: () => database.close() } });

@@ -1,16 +1,22 @@
+export const inTransactionOf = (db) => (work) => db.transaction().execute(work);
+
 /**
  * Gives `transact(work)`. The work gets a `tx`: the transaction as `db`, the time as `now`, and
- * `publish`, whose frames reach sockets only if the transaction commits.
+ * `publish`, whose frames reach sockets only if the transaction commits. Data that is costly to
+ * make, and that often has no socket to go to, can be given as a function.
  */
-export function createTransactor(db, relay) {
+export function createTransactor(inTransaction, relay) {
   return async function transact(work) {
     const messages = [];
-    const result = await db.transaction().execute(async (transaction) => {
+    const result = await inTransaction(async (transaction) => {
       const outcome = await work({
         db: transaction,
         now: Date.now(),
         publish: (userIds, type, data) =>
-          messages.push({ userIds: [...new Set(userIds)], frame: { type, data } }),
+          messages.push({
+            userIds: [...new Set(userIds)],
+            frame: { type, data: typeof data === 'function' ? { toJSON: data } : data },
+          }),
         endSessions: (sessionIds) => messages.push({ endedSessionIds: sessionIds }),
       });
       if (messages.length > 0) await relay.beforeCommit?.(transaction, messages);

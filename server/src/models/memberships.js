@@ -1,4 +1,6 @@
-import { inChunks, rowCodec, upsertRows } from '../db/queries.js';
+import { sql } from 'kysely';
+import { inChunks, isPostgres, rowCodec, upsertRows } from '../db/queries.js';
+import { lockGroupsOf } from './groups.js';
 
 const { toRow, fromRow } = rowCodec({
   json: ['consent', 'lastPing', 'presence', 'cars', 'followers'],
@@ -25,18 +27,53 @@ export const findRosters = (db, groupIds) =>
     db.selectFrom('memberships').select(['groupId', 'userId']).where('groupId', 'in', chunk),
   );
 
-export const findMembershipsOf = async (db, userIds) =>
-  (
-    await inChunks(userIds, (chunk) =>
-      db.selectFrom('memberships').selectAll().where('userId', 'in', chunk),
-    )
-  ).map(fromRow);
+/** The users' memberships, with their groups locked. Each is `{member, memberIds}`, the ids being its whole group's. */
+export async function lockMembershipsOf(db, userIds) {
+  const lockedIds = isPostgres(db) && new Set(await lockGroupsOf(db, userIds));
+  const roster = sql`(select string_agg("userId", ' ') from memberships as others where others."groupId" = memberships."groupId")`;
+  const rows = await inChunks(userIds, (chunk) =>
+    db
+      .selectFrom('memberships')
+      .selectAll()
+      .select(roster.as('roster'))
+      .where('userId', 'in', chunk),
+  );
+  // A group joined since the lock was taken is not yet this transaction's to change.
+  return rows
+    .filter(({ groupId }) => !lockedIds || lockedIds.has(groupId))
+    .map((row) => ({ member: fromRow(row), memberIds: row.roster.split(' ') }));
+}
 
 export const saveMembers = (db, members) =>
   upsertRows(
     db,
     'memberships',
-    members.map(({ displayName: _name, locationAccess: _access, ...member }) => toRow(member)),
+    members.map(
+      ({
+        groupId,
+        userId,
+        role,
+        consentAt,
+        consent,
+        lastPing,
+        lastSeenAt,
+        presence,
+        cars,
+        followers,
+      }) =>
+        toRow({
+          groupId,
+          userId,
+          role,
+          consentAt,
+          consent,
+          lastPing,
+          lastSeenAt,
+          presence,
+          cars,
+          followers,
+        }),
+    ),
     {
       key: ['groupId', 'userId'],
       columns: ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence', 'cars', 'followers'],

@@ -1,7 +1,6 @@
 import { byTime, coversTime, isPaused, toIso, vehicleName } from '@tracker/shared';
 import { byId, distinct, groupBy } from '../collections.js';
-import { lockGroupsOf } from '../models/groups.js';
-import { findMembershipsOf, findRosters } from '../models/memberships.js';
+import { lockMembershipsOf } from '../models/memberships.js';
 import { insertNewPings } from '../models/pings.js';
 import { findVehicles } from '../models/vehicles.js';
 import { findZoneShapes } from '../models/zones.js';
@@ -42,7 +41,7 @@ export async function receivePings(tx, requests) {
       moved.push(member);
     }
     for (const [pin, viewerIds] of viewersByPin)
-      tx.publish(viewerIds, 'ping.update', pingView(pin));
+      tx.publish(viewerIds, 'ping.update', () => pingView(pin));
   }
   await storeProgress(tx, moved, events);
 
@@ -97,13 +96,19 @@ function bringToPresent(pings, now) {
  * cross no edge, and need no more than the members' ids and the zones' shapes.
  */
 async function lockSeats(db, userIds) {
-  const groupIds = await lockGroupsOf(db, userIds);
-  const rosters = groupBy(await findRosters(db, groupIds), ({ groupId }) => groupId);
-  const zones = groupBy(await findZoneShapes(db, groupIds), ({ groupId }) => groupId);
-  const outline = (id) => ({ group: { id }, members: rosters.get(id), zones: zones.get(id) ?? [] });
-  const seats = (await findMembershipsOf(db, userIds))
-    .filter(({ groupId }) => rosters.has(groupId))
-    .map((member) => ({ circle: outline(member.groupId), member }));
+  const memberships = await lockMembershipsOf(db, userIds);
+  const zones = groupBy(
+    await findZoneShapes(db, distinct(memberships.map(({ member }) => member.groupId))),
+    ({ groupId }) => groupId,
+  );
+  const seats = memberships.map(({ member, memberIds: ids }) => ({
+    member,
+    circle: {
+      group: { id: member.groupId },
+      members: ids.map((userId) => ({ userId })),
+      zones: zones.get(member.groupId) ?? [],
+    },
+  }));
   return groupBy(seats, ({ member }) => member.userId);
 }
 

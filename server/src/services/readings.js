@@ -68,11 +68,11 @@ export async function receiveReadings(tx, requests) {
 
   const newestByVehicle = new Map(applied.map(({ vehicle, row }) => [vehicle, row]));
   for (const [vehicle, row] of newestByVehicle) {
-    const data = {
+    const data = () => ({
       health: healthBadge(vehicle.healthState),
       vehicle: vehicleView(vehicle),
       ...readingView(row),
-    };
+    });
     tx.publish(householdOf(vehicle), 'device.reading', data);
   }
 
