@@ -3,14 +3,24 @@ import js from '@eslint/js';
 import globals from 'globals';
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
-const layers = (names, message) => ({ regex: `(^|/)(${names.join('|')})/`, message });
 
 const SERVER_AND_APP_APART = {
   regex: '(^|/)(server|mobile)/src/',
   message: 'The server and the app meet only in shared.',
 };
-const APP_DIRECTION = 'Imports point from screens to stores to services to shared.';
-const SERVER_DIRECTION = 'Imports point from controllers to services to models.';
+const RUNS_EVERYWHERE = { regex: '^(node:|react)', message: 'shared runs everywhere.' };
+
+const folders = (names) => ({
+  regex: `^[./]+/(${names.join('|')})/`,
+  message: 'Imports point one way. See docs/architecture.md.',
+});
+
+/** Each layer of folders may import from those after it, and never from those before. */
+const oneWay = (root, layers, ...alsoForbidden) =>
+  layers.slice(1).map((names, i) => ({
+    files: names.map((name) => `${root}/${name}/**`),
+    rules: forbid(SERVER_AND_APP_APART, folders(layers.slice(0, i + 1).flat()), ...alsoForbidden),
+  }));
 
 // Node has these and Hermes does not, so no test would notice.
 const NOT_ON_PHONES = {
@@ -69,44 +79,39 @@ export default [
     files: ['shared/src/**'],
     rules: {
       ...NOT_ON_PHONES,
-      ...forbid(SERVER_AND_APP_APART, {
-        regex: '^(node:|react)',
-        message: 'shared runs everywhere.',
-      }),
+      ...forbid(SERVER_AND_APP_APART, RUNS_EVERYWHERE),
     },
   },
   {
     files: ['mobile/src/**'],
     rules: { ...NOT_ON_PHONES, 'no-console': 'error', ...forbid(SERVER_AND_APP_APART) },
   },
-  {
-    files: ['mobile/src/stores/**'],
-    rules: forbid(
-      SERVER_AND_APP_APART,
-      layers(['screens', 'components', 'navigation', 'hooks'], APP_DIRECTION),
-    ),
-  },
-  {
-    files: ['mobile/src/services/**'],
-    rules: forbid(
-      SERVER_AND_APP_APART,
-      layers(['screens', 'components', 'navigation', 'hooks', 'stores'], APP_DIRECTION),
-    ),
-  },
   { files: ['server/src/**'], rules: forbid(SERVER_AND_APP_APART) },
+  ...oneWay('mobile/src', [
+    ['navigation'],
+    ['screens'],
+    ['components'],
+    ['hooks'],
+    ['stores'],
+    ['services', 'wording'],
+  ]),
+  ...oneWay('server/src', [
+    ['commands', 'standIn'],
+    ['controllers', 'channels', 'jobs'],
+    ['http'],
+    ['services'],
+    ['knowledge', 'mailers', 'workers', 'shops'],
+    ['views'],
+    ['models'],
+    ['db'],
+  ]),
   {
     files: ['server/src/controllers/**'],
-    rules: forbid(SERVER_AND_APP_APART, layers(['models'], SERVER_DIRECTION)),
+    rules: forbid(SERVER_AND_APP_APART, folders(['models', 'commands', 'standIn'])),
   },
+  ...oneWay('shared/src', [['services'], ['schemas'], ['content'], ['rules']], RUNS_EVERYWHERE),
   {
-    files: ['server/src/services/**'],
-    rules: forbid(SERVER_AND_APP_APART, layers(['controllers', 'http'], SERVER_DIRECTION)),
-  },
-  {
-    files: ['server/src/models/**'],
-    rules: forbid(
-      SERVER_AND_APP_APART,
-      layers(['controllers', 'http', 'services'], SERVER_DIRECTION),
-    ),
+    files: ['{server,shared,mobile}/src/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
 ];

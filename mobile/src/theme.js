@@ -6,6 +6,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/style
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = { card: 16, control: 12, pill: 999 };
 export const TOUCH_TARGET = 48;
+export const FAB_CLEARANCE = 96;
 
 const DARK = {
   accent: '#FDD835',

@@ -18,7 +18,12 @@ export const invalid = (message, field) => new Refusal(422, message, field && { 
 export const notJson = () => invalid('The request is not valid JSON.');
 export const tooFast = (message) => new Refusal(429, message);
 
-export const idTaken = () => notAllowed('That id is already in use.');
+/** What a create finds under its id: a repeat of itself if it has this `owner`, and otherwise refused. */
+export function repeatOf(existing, owner) {
+  if (existing && Object.entries(owner).some(([name, id]) => existing[name] !== id))
+    throw notAllowed('That id is already in use.');
+  return existing;
+}
 
 export function invalidInput({ issues }) {
   const named = issues.slice(0, 20).map(({ path, message }) => [path.join('.'), message]);

@@ -43,7 +43,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
     mailer: createMailer(config),
     workers: {
       tripRoutes: createWorker(new URL('workers/tripRoutes.js', import.meta.url), app.log),
-      vins: createWorker(new URL('vin/worker.js', import.meta.url), app.log),
+      vins: createWorker(new URL('workers/vins.js', import.meta.url), app.log),
     },
     transact: createTransactor(inTransactionOf(db), relay),
     batches: { transact: createTransactor(lateSync.transaction, relay), synced: lateSync.synced },

@@ -6,6 +6,7 @@ import Icon from './Icon';
 import Line from './Line';
 import Quiet from './Quiet';
 
+// Paper's chip is 32 points high, too small for a thumb.
 export function Chip({ label, icon, isSelected, role = 'button', onPress, ...props }) {
   const { colors } = useTheme();
   const color = isSelected ? colors.onPrimaryContainer : colors.onSurface;

@@ -1,4 +1,4 @@
-import { formatCostRange, isTroubleCode } from '@tracker/shared';
+import { formatCostRange, formatTotalCost, isTroubleCode } from '@tracker/shared';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SAFE_TO_DRIVE, SEVERITIES } from '../wording/health';
@@ -6,6 +6,7 @@ import Card from './Card';
 import Line from './Line';
 import Pill from './Pill';
 import Quiet from './Quiet';
+import Section from './Section';
 
 /** All that is known about one code: what it means, what to do, the likely fix and its cost. */
 export default function CodeAdvice({ advice, footnote }) {
@@ -32,23 +33,15 @@ export default function CodeAdvice({ advice, footnote }) {
   );
 }
 
-const Section = ({ title, children }) => (
-  <View>
-    <Quiet variant="labelLarge">{title}</Quiet>
-    <Text variant="bodyLarge">{children}</Text>
-  </View>
-);
-
-function Estimate({ partsCostLow, partsCostHigh, laborCostLow, laborCostHigh }) {
+function Estimate(costs) {
+  const { partsCostLow, partsCostHigh, laborCostLow, laborCostHigh } = costs;
   if (partsCostLow === undefined)
     return <Section title="Typical cost">It shows once the server has answered.</Section>;
   if (partsCostLow === null) return <Section title="Typical cost">Estimate unavailable</Section>;
   return (
     <View>
       <Quiet variant="labelLarge">Typical cost, in US dollars</Quiet>
-      <Text variant="headlineSmall">
-        {formatCostRange(partsCostLow + laborCostLow, partsCostHigh + laborCostHigh)}
-      </Text>
+      <Text variant="headlineSmall">{formatTotalCost(costs)}</Text>
       <Quiet>
         Parts {formatCostRange(partsCostLow, partsCostHigh)} + labor{' '}
         {formatCostRange(laborCostLow, laborCostHigh)}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { radius } from '../theme';
 
+// Paper's badge has a fixed size, which cuts off large text.
 export default function CountBadge({ count, style }) {
   const { colors } = useTheme();
   return (

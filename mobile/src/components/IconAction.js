@@ -3,14 +3,14 @@ import { IconButton, useTheme } from 'react-native-paper';
 import { TOUCH_TARGET } from '../theme';
 import CountBadge from './CountBadge';
 
-export default function IconAction({ icon, label, count = 0, color, ...props }) {
+export default function IconAction({ icon, label, count = 0, ...props }) {
   const { colors } = useTheme();
   return (
     <View>
       <IconButton
         icon={icon}
         accessibilityLabel={label}
-        iconColor={color ?? colors.onSurface}
+        iconColor={colors.onSurface}
         style={styles.button}
         {...props}
       />

@@ -2,7 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { FAB, Text, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { space } from '../theme';
+import { FAB_CLEARANCE, space } from '../theme';
 import IconAction from './IconAction';
 
 /**
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   },
   rootHeader: { paddingLeft: space.l, minHeight: 68 },
   content: { padding: space.l, paddingTop: space.xs, gap: space.m, flexGrow: 1 },
-  clearOfFab: { paddingBottom: 96 },
+  clearOfFab: { paddingBottom: FAB_CLEARANCE },
   fab: { position: 'absolute', right: space.l, bottom: space.l },
 });

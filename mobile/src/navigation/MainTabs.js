@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
+import { openAlert, openIn } from '../components/links';
 import { useAccount } from '../stores/accountStore';
 import { useInbox } from '../stores/inbox';
 import { usePendingInvite } from '../stores/session';
-import { openAlert, openIn } from './links';
 import StatusStrips from './StatusStrips';
 import { TABS } from './tabs';
 

@@ -8,8 +8,9 @@ import { useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import EmptyState from '../components/EmptyState';
 import { AccountContext } from '../stores/accountStore';
+import { openStores } from '../stores/openStores';
 import { useProfile } from '../stores/profile';
-import { openStores, restoreSession, useSession } from '../stores/session';
+import { restoreSession, useSession } from '../stores/session';
 import MainTabs from './MainTabs';
 import { stackOf } from './stackOf';
 

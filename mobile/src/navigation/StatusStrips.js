@@ -1,9 +1,10 @@
-import { formatDistance, isOwnTrip } from '@tracker/shared';
+import { countOf, formatDistance, isOwnTrip } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import Icon from '../components/Icon';
 import IconAction from '../components/IconAction';
 import Line, { Grow } from '../components/Line';
+import { openAlert, openIn } from '../components/links';
 import useAnnouncement from '../hooks/useAnnouncement';
 import { useAccount } from '../stores/accountStore';
 import { useInbox } from '../stores/inbox';
@@ -12,8 +13,6 @@ import { useUnits } from '../stores/profile';
 import { useUnsentSos } from '../stores/sos';
 import { space } from '../theme';
 import { lookOfAlert } from '../wording/alerts';
-import { countOf } from '../wording/count';
-import { openAlert, openIn } from './links';
 
 /** What matters on every screen. It sits above the tabs, where it covers nothing. */
 export default function StatusStrips({ navigation }) {

@@ -1,4 +1,4 @@
-import { SECOND } from '@tracker/shared';
+import { answerIdOf, SECOND } from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
 import { writeWatch } from '../services/concurrency';
 import { accountStore } from './accountStore';
@@ -61,7 +61,7 @@ export const useChat = accountStore('chat', {
           keep(vehicleId, [
             ...(get().histories[vehicleId] ?? []),
             { id, role: 'user', text },
-            { id: `${id}:answer`, role: 'assistant', text: answer },
+            { id: answerIdOf(id), role: 'assistant', text: answer },
           ]);
           set({ pending: null });
         },

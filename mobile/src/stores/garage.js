@@ -1,4 +1,4 @@
-import { vehicleName } from '@tracker/shared';
+import { LIMITS, vehicleName } from '@tracker/shared';
 import { useShallow } from 'zustand/react/shallow';
 import { coalesced, writeWatch } from '../services/concurrency';
 import { accountStore, reloadOn, useAccount, whenChanged } from './accountStore';
@@ -56,7 +56,7 @@ export const useGarage = accountStore('garage', {
       async loadIssues(id) {
         const pages = await Promise.all(
           [
-            { status: 'open', limit: 1000 },
+            { status: 'open', limit: LIMITS.pageItems },
             { status: 'resolved', limit: 30 },
           ].map((filter) => api.health.issues(id, filter)),
         );

@@ -1,13 +1,10 @@
-import { toIso } from '@tracker/shared';
+import { LIMITS, toIso } from '@tracker/shared';
 import { coalesced, writeWatch } from '../services/concurrency';
 import { accountStore, followedBy, reloadOn, whenChanged } from './accountStore';
-
-const TRAIL_POINTS = 200;
+import { waitingOf } from './live';
 
 const pinKey = (groupId, userId) => `${groupId} ${userId}`;
 export const memberOf = (group, userId) => group.members.find((member) => member.userId === userId);
-export const endsWithout = (group, userId) =>
-  !group.members.some((member) => member.role === 'organizer' && member.userId !== userId);
 const mayShow = (member, ping) => member?.sharing === 'on' && ping.at >= member.sharingSince;
 
 /** The group as it will be once the user's own pause or resume has reached the server. */
@@ -57,9 +54,7 @@ export const useGroups = accountStore('groups', {
 
     const load = coalesced(async () => {
       const groups = await pauses.fetchAfter(api.groups.list);
-      const unsent = outbox.state
-        .getState()
-        .items.filter(({ kind, problem }) => kind === 'sharing' && !problem);
+      const unsent = waitingOf(['sharing'])(outbox.state.getState());
       keep(
         groups.map((group) =>
           unsent.reduce((changed, { payload }) => withSharing(changed, user.id, payload), group),
@@ -89,7 +84,7 @@ export const useGroups = accountStore('groups', {
         set({
           pins: { ...pins, ...Object.fromEntries(keys.map((key) => [key, ping])) },
           trail: keys.includes(trail?.key)
-            ? { ...trail, points: [...trail.points, ping].slice(-TRAIL_POINTS) }
+            ? { ...trail, points: [...trail.points, ping].slice(-LIMITS.trailPoints) }
             : trail,
         });
       },

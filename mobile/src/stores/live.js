@@ -16,3 +16,9 @@ export function useHealthState(vehicle) {
   const own = useStore(useAccount().health.state, (state) => state[vehicle?.id]);
   return vehicle?.deviceId ? (own ?? vehicle.healthState) : null;
 }
+
+/** Picks the outbox's items of these kinds that are still to be sent. */
+export const waitingOf =
+  (kinds) =>
+  ({ items }) =>
+    items.filter(({ kind, problem }) => kinds.includes(kind) && !problem);

@@ -3,14 +3,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { writeWatch } from '../services/concurrency';
 import { accountStore, whenChanged } from './accountStore';
 import { useGarage } from './garage';
-import { useOutbox } from './live';
+import { useOutbox, waitingOf } from './live';
 
 const RECORD_WRITES = ['record', 'recordChange', 'recordRemoval'];
 // The cache is one row on disk, so it holds only each vehicle's latest.
 const CACHED = 100;
 
-const unsentWrites = ({ items }) =>
-  items.filter(({ kind, problem }) => RECORD_WRITES.includes(kind) && !problem);
+const unsentWrites = waitingOf(RECORD_WRITES);
 
 /** A list `{items, isWhole}` once an outbox item has been applied to it. */
 function afterWrite(list, { kind, payload, answer }) {

@@ -1,10 +1,10 @@
-import { measureRoute } from '@tracker/shared';
+import { LIMITS, measureRoute, utcOffsetAt } from '@tracker/shared';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { writeWatch } from '../services/concurrency';
 import { readRoute } from '../services/location/routeLog';
 import { accountStore } from './accountStore';
-import { useOutbox } from './live';
+import { useOutbox, waitingOf } from './live';
 import { afterWrite, listAfterWrite, listFromCache, listKey, TRIP_WRITES } from './tripLists';
 
 const PAGE = 50;
@@ -24,8 +24,7 @@ const withLatest = (map, key, value, most) =>
 const mapValues = (map, convert) =>
   Object.fromEntries(Object.entries(map).map(([key, value]) => [key, convert(value)]));
 
-const unsentWrites = ({ items }) =>
-  items.filter(({ kind, problem }) => TRIP_WRITES.includes(kind) && !problem);
+const unsentWrites = waitingOf(TRIP_WRITES);
 
 function drawable(points) {
   const step = Math.ceil(points.length / KEPT.points);
@@ -54,7 +53,7 @@ export const useTrips = accountStore('trips', {
     async function fetchList(filter, count) {
       const list = { filter, items: [] };
       do {
-        const limit = Math.min(1000, Math.max(PAGE, count - list.items.length));
+        const limit = Math.min(LIMITS.pageItems, Math.max(PAGE, count - list.items.length));
         const page = await api.trips.page({ ...filter, cursor: list.next, limit });
         Object.assign(list, page, { items: [...list.items, ...page.items] });
       } while (list.next && list.items.length < count);
@@ -124,15 +123,14 @@ export const useTrips = accountStore('trips', {
       },
 
       addTypedIn({ date, ...trip }) {
-        const noon = new Date(`${date}T12:00`);
-        const at = noon.getTime();
+        const at = new Date(`${date}T12:00`).getTime();
         return outbox.add('trip', {
           ...trip,
           source: 'manual',
           isTypedIn: true,
           startAt: at,
           endAt: at,
-          utcOffsetMinutes: -noon.getTimezoneOffset(),
+          utcOffsetMinutes: utcOffsetAt(at),
         });
       },
       change: (trip, changes) => outbox.add('tripChange', { id: trip.id, trip, changes }),

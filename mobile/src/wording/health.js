@@ -1,17 +1,16 @@
 import {
   batteryBand,
-  DAY,
+  countOf,
+  DRIVING_VERDICTS,
   FLAT_BATTERY_ADVICE,
   formatVolts,
   guidanceFor,
   healthBadge,
+  LOW_BATTERY_ADVICE,
+  READING_OLD_AFTER,
+  riskiestFirst,
   toIso,
-  worstFirst,
 } from '@tracker/shared';
-import { countOf } from './count';
-
-// After this long, an OK says little about the car today.
-const OLD_AFTER = 3 * DAY;
 
 const BADGES = {
   ok: { label: 'OK', tone: 'good', icon: 'check-circle' },
@@ -26,12 +25,12 @@ export const SEVERITIES = {
 };
 
 export const SAFE_TO_DRIVE = {
-  yes: { label: 'Safe to drive', tone: 'good', icon: 'car' },
-  caution: { label: 'Drive with care', tone: 'warning', icon: 'car-info' },
-  no: { label: 'Stop driving', tone: 'danger', icon: 'car-off' },
+  yes: { label: DRIVING_VERDICTS.yes, tone: 'good', icon: 'car' },
+  caution: { label: DRIVING_VERDICTS.caution, tone: 'warning', icon: 'car-info' },
+  no: { label: DRIVING_VERDICTS.no, tone: 'danger', icon: 'car-off' },
 };
 
-const isOld = (health, now) => health?.at == null || now - health.at > OLD_AFTER;
+const isOld = (health, now) => health?.at == null || now - health.at > READING_OLD_AFTER;
 
 /** An OK with no fresh reading behind it is grey, so that it cannot pass for a new one. */
 export function badgeOf(health, now) {
@@ -43,7 +42,6 @@ export function badgeOf(health, now) {
 
 /** What is open now, worst first. The server's own entry, where it has come, adds the estimate. */
 export function openIssuesOf(health, fetched = []) {
-  const mustStop = ({ safeToDrive }) => Number(safeToDrive === 'no');
   return Object.entries(health.openIssues)
     .map(([code, { severity, detectedAt }]) => ({
       ...guidanceFor(code),
@@ -51,7 +49,7 @@ export function openIssuesOf(health, fetched = []) {
       ...fetched.find((issue) => issue.code === code && issue.status === 'open'),
       severity,
     }))
-    .sort((a, b) => mustStop(b) - mustStop(a) || worstFirst(a, b));
+    .sort(riskiestFirst);
 }
 
 /** The headline, and what to do about it. */
@@ -75,7 +73,7 @@ export function verdictOf(health, issues, now) {
   if (band === 'low')
     return {
       headline: `The battery is low: ${volts}`,
-      advice: 'Take a drive of half an hour or more, or put it on a charger.',
+      advice: LOW_BATTERY_ADVICE,
     };
   if (health.at == null)
     return {

@@ -9,8 +9,6 @@ const LOWERED = {
   off: 'Location permission is off',
 };
 
-export const nameOf = (member) => member?.displayName || 'A member';
-
 export const isStale = (pin, now) => now - Date.parse(pin.at) > STALE_AFTER;
 
 export const formatAccuracy = (metres, units) =>
@@ -20,22 +18,19 @@ export const formatAccuracy = (metres, units) =>
 export function pinStatus(member, pin, now) {
   const lastSeenAt = pin?.at ?? member.lastSeenAt;
   const lastSeen = lastSeenAt ? ` · last seen ${formatAge(lastSeenAt, now)}` : '';
-  if (member.sharing === 'paused')
-    return { text: `Sharing paused${lastSeen}`, icon: 'pause-circle', tone: 'neutral' };
+  if (member.sharing === 'paused') return { text: `Sharing paused${lastSeen}`, tone: 'neutral' };
   if (LOWERED[member.locationAccess])
     return {
       text: LOWERED[member.locationAccess] + lastSeen,
-      icon: 'map-marker-off',
       tone: 'warning',
     };
-  if (!pin) return { text: 'No position yet', icon: 'map-marker-question', tone: 'neutral' };
+  if (!pin) return { text: 'No position yet', tone: 'neutral' };
   if (isStale(pin, now))
     return {
       text: `Not heard from since ${formatMoment(pin.at)}`,
-      icon: 'clock-alert',
       tone: 'warning',
     };
-  return { text: `Updated ${formatAge(pin.at, now)}`, icon: 'map-marker-check', tone: 'good' };
+  return { text: `Updated ${formatAge(pin.at, now)}`, tone: 'good' };
 }
 
 export function pinDetails(member, pin, units) {

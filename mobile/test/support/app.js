@@ -44,7 +44,7 @@ export function launch({ isActive }) {
     async openStores() {
       const account = await sessions.currentAccount();
       const caughtUp = new Promise((resolve) => account.connection.on('open', resolve));
-      await require('../../src/stores/session').openStores(account);
+      await require('../../src/stores/openStores').openStores(account);
       await caughtUp;
       const isCached = (name, field) =>
         JSON.parse([...phone().disk].find(([key]) => key.endsWith(`cache:${name}`))[1]).state[

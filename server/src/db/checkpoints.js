@@ -1,8 +1,5 @@
 import { once } from 'node:events';
-import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
-import Sqlite from 'better-sqlite3';
-
-const INTERVAL_MS = 200;
+import { Worker } from 'node:worker_threads';
 
 /**
  * Copies SQLite's log into its file from another thread. The commit that finds the log full then
@@ -10,8 +7,8 @@ const INTERVAL_MS = 200;
  */
 export function startCheckpoints({ databaseUrl, sqliteFile }, log) {
   if (databaseUrl || sqliteFile === ':memory:') return async () => {};
-  const worker = new Worker(new URL(import.meta.url), {
-    workerData: { checkpointsOf: sqliteFile },
+  const worker = new Worker(new URL('checkpointWorker.js', import.meta.url), {
+    workerData: sqliteFile,
     execArgv: [],
   });
   const exited = once(worker, 'exit').catch((error) =>
@@ -21,20 +18,4 @@ export function startCheckpoints({ databaseUrl, sqliteFile }, log) {
     worker.postMessage('stop');
     await exited;
   };
-}
-
-if (!isMainThread && workerData?.checkpointsOf) {
-  const database = new Sqlite(workerData.checkpointsOf, { fileMustExist: true });
-  database.pragma('synchronous = FULL');
-  const timer = setInterval(() => {
-    try {
-      database.pragma('wal_checkpoint(PASSIVE)');
-    } catch {
-      // A full disk, which the requests report. The log is safe meanwhile.
-    }
-  }, INTERVAL_MS);
-  parentPort.once('message', () => {
-    clearInterval(timer);
-    database.close();
-  });
 }

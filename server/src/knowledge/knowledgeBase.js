@@ -1,5 +1,4 @@
-import { guidanceFor } from '@tracker/shared';
-import { distinct, groupBy } from '../collections.js';
+import { distinct, groupBy, guidanceFor } from '@tracker/shared';
 import { findKnowledgeEntries } from '../models/knowledgeEntries.js';
 import { estimateCost } from './estimates.js';
 import { mentions, profileOf } from './vehicleProfile.js';

@@ -1,5 +1,5 @@
+import { spellSlot } from '../localTime.js';
 import { bookingFacts } from '../views/appointments.js';
-import { spellSlot } from '../views/clock.js';
 
 function mailTo(booking, subject, ending) {
   const facts = bookingFacts(booking).map(([label, value]) => `${label}: ${value}`);

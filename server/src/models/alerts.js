@@ -1,5 +1,4 @@
-import { DAY } from '@tracker/shared';
-import { groupBy } from '../collections.js';
+import { DAY, groupBy } from '@tracker/shared';
 import { mapPage, pageOf } from '../db/paging.js';
 import { inChunks, insertRows, rowCodec } from '../db/queries.js';
 

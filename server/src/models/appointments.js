@@ -1,3 +1,4 @@
+import { LIVE_APPOINTMENT_STATES } from '@tracker/shared';
 import { mapPage, pageOf } from '../db/paging.js';
 import { rowCodec, rowsById } from '../db/queries.js';
 
@@ -29,6 +30,6 @@ export const findComingAppointments = async (db, match, now) =>
     await appointments(db)
       .where((eb) => eb.and(match))
       .where('slot', '>', now)
-      .where('state', 'in', ['requested', 'confirmed'])
+      .where('state', 'in', LIVE_APPOINTMENT_STATES)
       .execute()
   ).map(codec.fromRow);

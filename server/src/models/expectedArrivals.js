@@ -1,10 +1,12 @@
-import { inChunks, rowCodec, upsertRows } from '../db/queries.js';
+import { inChunks, rowCodec, rowsById, upsertRows } from '../db/queries.js';
 
 const { toRow, fromRow } = rowCodec({ json: ['weekdays', 'skip'] });
 const arrivals = (db) => db.selectFrom('expectedArrivals').selectAll();
 
-export const findExpectedArrival = async (db, id) =>
-  fromRow(await arrivals(db).where('id', '=', id).executeTakeFirst());
+export const { find: findExpectedArrival, remove: deleteExpectedArrival } = rowsById(
+  'expectedArrivals',
+  { toRow, fromRow },
+);
 
 export const findExpectedArrivals = async (db, groupIds) =>
   (
@@ -18,6 +20,3 @@ export const saveExpectedArrival = (db, arrival) =>
     key: ['id'],
     columns: ['zoneId', 'userId', 'time', 'weekdays', 'timeZone', 'skip', 'nextAt'],
   });
-
-export const deleteExpectedArrival = (db, id) =>
-  db.deleteFrom('expectedArrivals').where('id', '=', id).execute();

@@ -1,11 +1,16 @@
-import { locking } from '../db/queries.js';
+import { locking, rowsById } from '../db/queries.js';
 
 const groups = (db) => db.selectFrom('groups').selectAll();
 
 const joinedBy = (db, userIds) =>
   db.selectFrom('memberships').select('groupId').where('userId', 'in', userIds);
 
-export const findGroup = (db, id) => groups(db).where('id', '=', id).executeTakeFirst();
+export const {
+  find: findGroup,
+  insert: insertGroup,
+  update: updateGroup,
+  remove: deleteGroup,
+} = rowsById('groups');
 
 export const lockGroup = (db, id) =>
   locking(db, groups(db).where('id', '=', id)).executeTakeFirst();
@@ -31,10 +36,3 @@ export const lockGroupByInvite = (db, code, now) =>
     db,
     groups(db).where('inviteCode', '=', code).where('inviteExpiresAt', '>', now),
   ).executeTakeFirst();
-
-export const insertGroup = (db, group) => db.insertInto('groups').values(group).execute();
-
-export const updateGroup = (db, id, changes) =>
-  db.updateTable('groups').set(changes).where('id', '=', id).execute();
-
-export const deleteGroup = (db, id) => db.deleteFrom('groups').where('id', '=', id).execute();

@@ -1,5 +1,5 @@
 import { HOUR, OPEN_JOURNEY_STATES } from '@tracker/shared';
-import { inChunks, upsertRows } from '../db/queries.js';
+import { inChunks, rowsById, upsertRows } from '../db/queries.js';
 
 // How long past its time a journey waits for the arrival that is its all-clear.
 const KEPT_FOR = 12 * HOUR;
@@ -7,7 +7,7 @@ const KEPT_FOR = 12 * HOUR;
 const journeys = (db) => db.selectFrom('journeys').selectAll();
 const open = (db) => journeys(db).where('state', 'in', OPEN_JOURNEY_STATES).orderBy('createdAt');
 
-export const findJourney = (db, id) => journeys(db).where('id', '=', id).executeTakeFirst();
+export const { find: findJourney } = rowsById('journeys');
 
 export const findOpenJourneys = (db, groupIds) =>
   inChunks(groupIds, (chunk) => open(db).where('groupId', 'in', chunk));

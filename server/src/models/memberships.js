@@ -44,41 +44,19 @@ export async function lockMembershipsOf(db, userIds) {
     .map((row) => ({ member: fromRow(row), memberIds: row.roster.split(' ') }));
 }
 
+const KEY = ['groupId', 'userId'];
+const CHANGING = ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence', 'cars', 'followers'];
+const COLUMNS = [...KEY, 'consentAt', ...CHANGING];
+
+// A member as it was read also carries columns of other tables.
+function ownColumns(member) {
+  const own = {};
+  for (const name of COLUMNS) own[name] = member[name];
+  return toRow(own);
+}
+
 export const saveMembers = (db, members) =>
-  upsertRows(
-    db,
-    'memberships',
-    members.map(
-      ({
-        groupId,
-        userId,
-        role,
-        consentAt,
-        consent,
-        lastPing,
-        lastSeenAt,
-        presence,
-        cars,
-        followers,
-      }) =>
-        toRow({
-          groupId,
-          userId,
-          role,
-          consentAt,
-          consent,
-          lastPing,
-          lastSeenAt,
-          presence,
-          cars,
-          followers,
-        }),
-    ),
-    {
-      key: ['groupId', 'userId'],
-      columns: ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence', 'cars', 'followers'],
-    },
-  );
+  upsertRows(db, 'memberships', members.map(ownColumns), { key: KEY, columns: CHANGING });
 
 export const deleteMember = (db, { groupId, userId }) =>
   db

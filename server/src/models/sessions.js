@@ -1,6 +1,6 @@
-import { inChunks, isPostgres } from '../db/queries.js';
+import { inChunks, isPostgres, rowsById } from '../db/queries.js';
 
-export const insertSession = (db, session) => db.insertInto('sessions').values(session).execute();
+export const { insert: insertSession, remove: deleteSession } = rowsById('sessions');
 
 export const findSessions = (db, tokenHashes, now) =>
   inChunks(tokenHashes, (chunk) =>
@@ -23,5 +23,3 @@ export const findSessionsOf = (db, userIds) =>
 
 export const extendSession = (db, id, expiresAt) =>
   db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
-
-export const deleteSession = (db, id) => db.deleteFrom('sessions').where('id', '=', id).execute();

@@ -1,6 +1,5 @@
-import { DAY } from '@tracker/shared';
+import { DAY, groupBy } from '@tracker/shared';
 import moment from 'moment';
-import { groupBy } from '../collections.js';
 import { inChunks } from '../db/queries.js';
 
 // Each month's count and distance are kept as trips come and go, so a total need not read years of them.

@@ -1,7 +1,9 @@
-import { inChunks, rowCodec, upsertRows } from '../db/queries.js';
+import { inChunks, rowCodec, rowsById, upsertRows } from '../db/queries.js';
 
 const { toRow, fromRow } = rowCodec({ json: ['alertUserIds'], flags: ['isDestination'] });
 const zones = (db) => db.selectFrom('zones').selectAll();
+
+export const { find: findZone, remove: deleteZone } = rowsById('zones', { toRow, fromRow });
 
 export const findZones = async (db, groupIds) =>
   (
@@ -22,13 +24,8 @@ export const findZoneShapes = (db, groupIds) =>
       .orderBy('id'),
   );
 
-export const findZone = async (db, id) =>
-  fromRow(await zones(db).where('id', '=', id).executeTakeFirst());
-
 export const saveZones = (db, changed) =>
   upsertRows(db, 'zones', changed.map(toRow), {
     key: ['id'],
     columns: ['name', 'lat', 'lng', 'radiusM', 'isDestination', 'alertUserIds'],
   });
-
-export const deleteZone = (db, id) => db.deleteFrom('zones').where('id', '=', id).execute();

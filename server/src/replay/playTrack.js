@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { fixForApi, isUsableFix, newTracking, trackFix, tripForApi } from '@tracker/shared';
+import {
+  fixForApi,
+  isUsableFix,
+  newTracking,
+  trackFix,
+  tripForApi,
+  utcOffsetAt,
+} from '@tracker/shared';
 import { playback } from './playback.js';
 
 /**
@@ -42,7 +49,7 @@ export async function playTrack(api, fixes, { isFollowed, ping: extras, onProgre
   const details = {
     id: randomUUID(),
     source: 'manual',
-    utcOffsetMinutes: -new Date(startAt).getTimezoneOffset(),
+    utcOffsetMinutes: utcOffsetAt(startAt),
   };
   return {
     pingCount,

@@ -8,7 +8,7 @@ import { forgetAttempts } from './attempts.js';
 import { removeBulkOfUser, removeBulkOfVehicle } from './bulkRemoval.js';
 import { removeMember } from './members.js';
 import { cancelWithShop } from './shopBookings.js';
-import { readOwnVehicles } from './upkeepAccess.js';
+import { readOwnVehicles } from './vehicleAccess.js';
 import { eraseVehicle } from './vehicleRemoval.js';
 
 /** Removes everything that is the user's, and all that others' data says of them. */

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '@tracker/shared';
-import { byId, distinct, groupBy } from '../collections.js';
+import { byId, distinct, groupBy, LIMITS, MINUTE } from '@tracker/shared';
 import { mapPage } from '../db/paging.js';
 import {
   confirmAlerts,
@@ -15,8 +14,9 @@ import { findSessionsOf } from '../models/sessions.js';
 import { findUsers } from '../models/users.js';
 import { alertView, notificationsView } from '../views/account.js';
 
+/** An alert that reaches the server later than this says so. */
+export const DELAY_WORTH_TELLING = 5 * MINUTE;
 const MAIL_AFTER = MINUTE;
-const DELIVERED_AT_ONCE = 50;
 
 /**
  * Stores alerts in the transaction of their cause, and starts their delivery. A draft is
@@ -66,7 +66,7 @@ export async function raiseAlerts(tx, drafts) {
 
 /** Gives a look-up from a sign-in's id to the alerts that it has yet to confirm. */
 export async function unconfirmedAlerts(db, sessionIds) {
-  const bySession = await findUnconfirmed(db, distinct(sessionIds), DELIVERED_AT_ONCE);
+  const bySession = await findUnconfirmed(db, distinct(sessionIds), LIMITS.alertsAtOnce);
   return (sessionId) => (bySession.get(sessionId) ?? []).map(alertView);
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '@tracker/shared';
-import { byId, distinct } from '../collections.js';
+import { byId, DAY, distinct } from '@tracker/shared';
 import { mapPage } from '../db/paging.js';
+import { spellSlot } from '../localTime.js';
 import {
   deleteAppointment,
   findAppointment,
@@ -13,9 +13,8 @@ import {
 import { findIssues } from '../models/issues.js';
 import { findShops } from '../models/shops.js';
 import { lockUser } from '../models/users.js';
-import { idTaken, invalid, notFound } from '../refusals.js';
+import { invalid, notFound, repeatOf } from '../refusals.js';
 import { appointmentView } from '../views/appointments.js';
-import { spellSlot } from '../views/clock.js';
 import { raiseAlerts } from './alerts.js';
 import { announceAppointments, cancelWithShop, requestFromShop } from './shopBookings.js';
 import { lockUsableVehicle } from './vehicleAccess.js';
@@ -48,8 +47,7 @@ function checkSlot(slot, now) {
 
 export async function createAppointment(tx, userId, { id = randomUUID(), ...given }, context) {
   await lockUser(tx.db, userId);
-  const existing = await findAppointment(tx.db, id);
-  if (existing && existing.userId !== userId) throw idTaken();
+  const existing = repeatOf(await findAppointment(tx.db, id), { userId });
   if (!existing) {
     await lockUsableVehicle(tx.db, userId, given.vehicleId);
     if ((await findShops(tx.db, [given.shopId])).length === 0) throw notFound('shop', 'shopId');

@@ -1,20 +1,19 @@
-import { bySoonestDue, HOUR, toIso, ymmeOf } from '@tracker/shared';
+import { answerIdOf, bySoonestDue, HOUR, LIMITS, toIso, ymmeOf } from '@tracker/shared';
 import { answerQuestion, codesIn } from '../knowledge/ask/index.js';
 import { estimateCost } from '../knowledge/estimates.js';
 import { loadKnowledge } from '../knowledge/knowledgeBase.js';
 import { profileOf } from '../knowledge/vehicleProfile.js';
+import { dayFor } from '../localTime.js';
 import { findChat, insertChat, pageChats } from '../models/chats.js';
 import { pageRecords } from '../models/records.js';
 import { findOpenReminders } from '../models/reminders.js';
 import { findUser } from '../models/users.js';
-import { dayFor } from '../views/clock.js';
 import { reminderView } from '../views/upkeep.js';
 import { vehicleView } from '../views/vehicles.js';
 import { limitAttempts } from './attempts.js';
 import { listIssues } from './healthReports.js';
 import { readVehicle } from './vehicleAccess.js';
 
-const RECORDS_READ = 200;
 // After this long, "how much will that cost?" is not about the question before it.
 const FOLLOWS_WITHIN = HOUR;
 const QUESTIONS_REMEMBERED = 6;
@@ -29,7 +28,7 @@ export async function listMessages(db, userId, filter) {
 function messageViews({ id, userId, vehicleId, question, answer, at }) {
   const shared = { userId, vehicleId, at: toIso(at) };
   return [
-    { ...shared, id: `${id}:answer`, role: 'assistant', text: answer },
+    { ...shared, id: answerIdOf(id), role: 'assistant', text: answer },
     { ...shared, id, role: 'user', text: question },
   ];
 }
@@ -81,7 +80,7 @@ async function describeCar({ db, config }, userId, vehicle, askedCodes) {
     reminders: (await findOpenReminders(db, ownIds))
       .map((reminder) => reminderView(reminder, { today, vehicle }))
       .sort(bySoonestDue),
-    records: (await pageRecords(db, ownIds, { limit: RECORDS_READ })).items,
+    records: (await pageRecords(db, ownIds, { limit: LIMITS.pageItems })).items,
     advise: (code) => knowledge.advice(ymme, code, config.laborRate),
     estimate: (job) => estimateCost(job, profileOf(ymme), config.laborRate),
   };

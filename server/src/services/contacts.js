@@ -8,7 +8,7 @@ import {
   updateContact,
 } from '../models/contacts.js';
 import { lockUser } from '../models/users.js';
-import { idTaken, invalid, notFound } from '../refusals.js';
+import { invalid, notFound, repeatOf } from '../refusals.js';
 
 const contactView = ({ createdAt: _order, ...contact }) => contact;
 
@@ -28,8 +28,7 @@ const announce = (tx, userId) => tx.publish([userId], 'contact.changed', {});
 
 export async function createContact(tx, userId, { id = randomUUID(), ...given }) {
   await lockUser(tx.db, userId);
-  const existing = await findContact(tx.db, id);
-  if (existing && existing.userId !== userId) throw idTaken();
+  const existing = repeatOf(await findContact(tx.db, id), { userId });
   if (!existing) {
     if ((await findContactsOf(tx.db, userId)).length >= LIMITS.contactsPerUser)
       throw invalid(`You can have at most ${LIMITS.contactsPerUser} emergency contacts.`);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { EXPECTED_JOURNEY_TIME, HOUR, LIMITS } from '@tracker/shared';
+import { distinct, EXPECTED_JOURNEY_TIME, fields, HOUR, LIMITS } from '@tracker/shared';
 import { isKnownTimeZone, nextOccurrence } from '@tracker/shared/src/rules/location/schedule.js';
-import { distinct } from '../collections.js';
 import {
   deleteExpectedArrival,
   findExpectedArrival,
@@ -10,7 +9,7 @@ import {
 } from '../models/expectedArrivals.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { findJourneysOfArrival } from '../models/journeys.js';
-import { idTaken, invalid, notFound } from '../refusals.js';
+import { invalid, notFound, repeatOf } from '../refusals.js';
 import { expectedArrivalView } from '../views/journeys.js';
 import {
   announceGroupChange,
@@ -39,8 +38,7 @@ function arrivalOf(arrivals, id) {
 
 export async function createExpectedArrival(tx, userId, groupId, { id = randomUUID(), ...given }) {
   const { circle, arrivals } = await lockAsOrganizer(tx, userId, groupId);
-  const existing = await findExpectedArrival(tx.db, id);
-  if (existing && existing.groupId !== groupId) throw idTaken();
+  const existing = repeatOf(await findExpectedArrival(tx.db, id), { groupId });
   if (existing) return expectedArrivalView(existing);
   if (arrivals.length >= LIMITS.expectedArrivalsPerGroup) {
     throw invalid(`A group can have at most ${LIMITS.expectedArrivalsPerGroup} expected arrivals.`);
@@ -63,8 +61,7 @@ async function reschedule(tx, circle, arrival) {
   memberOf(circle, arrival.userId);
   if (!zoneOf(circle, arrival.zoneId).isDestination)
     throw invalid('Pick a zone that is marked as a destination.', 'zoneId');
-  if (!isKnownTimeZone(arrival.timeZone))
-    throw invalid('Give a time zone like America/Chicago.', 'timeZone');
+  if (!isKnownTimeZone(arrival.timeZone)) throw invalid(fields.TIME_ZONE_HINT, 'timeZone');
 
   // A day that has begun, or is done, stands as long as the new terms still call for it.
   let from = tx.now;

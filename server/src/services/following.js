@@ -1,11 +1,11 @@
-import { FOLLOW_TIME, isPaused, MINUTE, sharingSince, toIso } from '@tracker/shared';
+import { FOLLOW_TIME, isPaused, LIMITS, MINUTE, sharingSince, toIso } from '@tracker/shared';
 import { saveMembers } from '../models/memberships.js';
 import { findPingsSince } from '../models/pings.js';
 import { invalid } from '../refusals.js';
 import { pingView } from '../views/groups.js';
 import { announceGroupChange, lockCircle, memberOf, readCircle } from './groupAccess.js';
 
-const TRAIL = { time: 10 * MINUTE, pings: 200 };
+const TRAIL = { time: 10 * MINUTE, pings: LIMITS.trailPoints };
 
 /** Asks a member's phone for frequent pings. The member is shown who is following. */
 export async function followMember(tx, viewerId, { groupId, userId }) {

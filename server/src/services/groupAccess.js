@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { groupBy } from '@tracker/shared';
 import { findGroup, lockGroup } from '../models/groups.js';
 import { findOpenJourneys } from '../models/journeys.js';
 import { findMembers } from '../models/memberships.js';

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
+  byId,
+  distinct,
   INVITE_ALPHABET,
   INVITE_LENGTH,
   INVITE_LIFETIME,
   LIMITS,
+  memberName,
   newConsent,
 } from '@tracker/shared';
-import { byId, distinct } from '../collections.js';
 import { findExpectedArrivals } from '../models/expectedArrivals.js';
 import {
   findGroup,
@@ -18,8 +20,8 @@ import {
 import { findMembers, saveMembers } from '../models/memberships.js';
 import { lockUser } from '../models/users.js';
 import { findVehicles } from '../models/vehicles.js';
-import { idTaken, invalid } from '../refusals.js';
-import { groupView, memberName } from '../views/groups.js';
+import { invalid, repeatOf } from '../refusals.js';
+import { groupView } from '../views/groups.js';
 import {
   announceGroupChange,
   loadCircles,
@@ -66,8 +68,7 @@ async function viewCircles(db, circles, viewerId) {
 
 export async function createGroup(tx, userId, { id = randomUUID(), name }) {
   await lockUser(tx.db, userId);
-  const existing = await findGroup(tx.db, id);
-  if (existing && existing.ownerId !== userId) throw idTaken();
+  const existing = repeatOf(await findGroup(tx.db, id), { ownerId: userId });
   if (!existing) {
     const group = { id, name, ownerId: userId, ...newInvite(tx.now), createdAt: tx.now };
     await insertGroup(tx.db, group);
@@ -100,7 +101,6 @@ export async function previewInvite(tx, userId, code) {
       displayName: memberName(member),
       role: member.role,
     })),
-    zoneCount: circle.zones.length,
     isMember: memberIds(circle).includes(userId),
   };
 }

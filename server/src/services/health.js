@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyWaiting,
+  distinct,
   lowBatteryDueAt,
   vehicleName,
   wordHealthAlert,
   ymmeOf,
 } from '@tracker/shared';
-import { distinct } from '../collections.js';
 import { insertIssue, updateOpenIssue } from '../models/issues.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { lockVehicle, saveReadingResults } from '../models/vehicles.js';

@@ -1,7 +1,14 @@
-import { distanceToZoneM, formatDistance, formatPhoneBattery, isPaused } from '@tracker/shared';
+import {
+  distanceToZoneM,
+  formatDistance,
+  formatPhoneBattery,
+  isPaused,
+  LATE_AFTER,
+  memberName,
+  spellSpan,
+} from '@tracker/shared';
 import moment from 'moment';
-import { clockFor } from '../views/clock.js';
-import { memberName } from '../views/groups.js';
+import { clockFor } from '../localTime.js';
 import { raiseAlerts } from './alerts.js';
 import { zoneOf } from './groupAccess.js';
 import { watchersOf } from './zoneAlerts.js';
@@ -9,7 +16,7 @@ import { watchersOf } from './zoneAlerts.js';
 const NEWS = {
   check: ({ place, due }) => ({
     title: `Still on your way to ${place}?`,
-    body: `You were expected by ${due}. Add time, or your group is told in 10 minutes.`,
+    body: `You were expected by ${due}. Add time, or your group is told in ${spellSpan(LATE_AFTER)}.`,
   }),
   late: ({ name, place, due, whereabouts }) => ({
     title: `${name} has not arrived at ${place}`,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { isPaused, LONGEST_JOURNEY, OPEN_JOURNEY_STATES } from '@tracker/shared';
+import { isPaused, LONGEST_JOURNEY, OPEN_JOURNEY_STATES, spellSpan } from '@tracker/shared';
 import { lockGroupsOf } from '../models/groups.js';
 import { findJourney, findOpenJourneysOf } from '../models/journeys.js';
 import { findZone } from '../models/zones.js';
-import { idTaken, invalid, notFound } from '../refusals.js';
+import { invalid, notFound, repeatOf } from '../refusals.js';
 import { journeyView } from '../views/journeys.js';
 import { lockCircle, lockSeat } from './groupAccess.js';
 import { alertAboutJourney } from './journeyAlerts.js';
@@ -15,14 +15,13 @@ export const listJourneys = async (db, userId) =>
 function checkTime(expectBy, now) {
   if (expectBy <= now) throw invalid('That time has already passed.', 'expectBy');
   if (expectBy > now + LONGEST_JOURNEY)
-    throw invalid('Pick a time within the next 24 hours.', 'expectBy');
+    throw invalid(`Pick a time within the next ${spellSpan(LONGEST_JOURNEY)}.`, 'expectBy');
 }
 
 /** "On my way". It replaces the one that the user had started before, if that is still open. */
 export async function startJourney(tx, userId, { id = randomUUID(), zoneId, expectBy }) {
   await lockGroupsOf(tx.db, [userId]);
-  const existing = await findJourney(tx.db, id);
-  if (existing && existing.userId !== userId) throw idTaken();
+  const existing = repeatOf(await findJourney(tx.db, id), { userId });
   if (existing) return journeyView(existing);
 
   const zone = await findZone(tx.db, zoneId);

@@ -1,4 +1,4 @@
-import { changeSharing } from '@tracker/shared';
+import { changeSharing, isBeingDriven, otherOrganizer } from '@tracker/shared';
 import { deleteAlertsOfEvents } from '../models/alerts.js';
 import { deleteGroup, findGroupsOf, updateGroup } from '../models/groups.js';
 import { deleteMember, saveMembers } from '../models/memberships.js';
@@ -7,7 +7,7 @@ import { unshareVehicles } from '../models/vehicles.js';
 import { deleteZoneEventsSince } from '../models/zoneEvents.js';
 import { saveZones } from '../models/zones.js';
 import { invalid, notAllowed } from '../refusals.js';
-import { isBeingDriven, memberView } from '../views/groups.js';
+import { memberView } from '../views/groups.js';
 import {
   announceGroupChange,
   lockCircle,
@@ -18,9 +18,6 @@ import {
 import { newInvite } from './groups.js';
 import { stopWaiting } from './zoneWatch.js';
 
-const otherOrganizer = ({ members }, member) =>
-  members.find((other) => other !== member && other.role === 'organizer');
-
 export async function changeMember(tx, callerId, { groupId, userId }, { sharing, at, role }) {
   const circle = await lockCircle(tx.db, groupId, callerId);
   const member = memberOf(circle, userId);
@@ -30,7 +27,7 @@ export async function changeMember(tx, callerId, { groupId, userId }, { sharing,
     throw notAllowed('Only they can pause or resume their sharing.');
   if (role) {
     requireOrganizer(circle, 'change roles');
-    if (role === 'member' && !otherOrganizer(circle, member))
+    if (role === 'member' && !otherOrganizer(circle, userId))
       throw invalid('A group needs an organizer. Promote someone first.', 'role');
     member.role = role;
   }
@@ -65,7 +62,7 @@ export async function removeMember(tx, callerId, { groupId, userId }) {
   const circle = await lockCircle(tx.db, groupId, callerId);
   if (userId !== callerId) requireOrganizer(circle, 'remove members');
   const member = memberOf(circle, userId);
-  const heir = otherOrganizer(circle, member);
+  const heir = otherOrganizer(circle, userId);
 
   if (heir) {
     await deleteMember(tx.db, member);

@@ -1,10 +1,19 @@
-import { byTime, coversTime, isPaused, toIso, vehicleName } from '@tracker/shared';
-import { byId, distinct, groupBy } from '../collections.js';
+import {
+  byId,
+  byTime,
+  coversTime,
+  distinct,
+  followersOf,
+  groupBy,
+  isPaused,
+  toIso,
+  vehicleName,
+} from '@tracker/shared';
 import { lockMembershipsOf } from '../models/memberships.js';
 import { insertNewPings } from '../models/pings.js';
 import { findVehicles } from '../models/vehicles.js';
 import { findZoneShapes } from '../models/zones.js';
-import { followersOf, pingView } from '../views/groups.js';
+import { pingView } from '../views/groups.js';
 import { unconfirmedAlerts } from './alerts.js';
 import { announceGroupChange, memberIds } from './groupAccess.js';
 import { contentId } from './secrets.js';
@@ -51,7 +60,7 @@ export async function receivePings(tx, requests) {
   );
   return requests.map(({ session }) => ({
     alerts: alertsFor(session.id),
-    ...followingOf(seatsOf(session.userId)),
+    ...followingOf(seatsOf(session.userId), now),
   }));
 }
 
@@ -149,8 +158,8 @@ function placeCars(member, pings) {
   return pings.some((ping) => ping.isParked || drivenIn(ping) !== drivenIn(member.lastPing));
 }
 
-function followingOf(seats) {
-  const followers = seats.flatMap(({ circle, member }) => followersOf(member, circle));
+function followingOf(seats, now) {
+  const followers = seats.flatMap(({ circle, member }) => followersOf(member, circle, now));
   return {
     followedUntil:
       followers.length > 0 ? toIso(Math.max(...followers.map(({ until }) => until))) : null,

@@ -3,14 +3,15 @@ import {
   applyReading,
   byTime,
   DAY,
+  distinct,
   FINDINGS,
+  groupBy,
   healthBadge,
   HOUR,
   odometerAfterReading,
   weighReading,
   ymmeOf,
 } from '@tracker/shared';
-import { distinct, groupBy } from '../collections.js';
 import { loadKnowledge } from '../knowledge/knowledgeBase.js';
 import { findStoredReadingIds, insertReadings } from '../models/readings.js';
 import { lockVehiclesOf } from '../models/vehicles.js';

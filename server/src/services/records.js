@@ -6,9 +6,9 @@ import {
   pageRecords,
   updateRecord,
 } from '../models/records.js';
-import { idTaken } from '../refusals.js';
-import { readOwnVehicles, readUpkeep } from './upkeepAccess.js';
-import { lockOwnVehicle } from './vehicleAccess.js';
+import { repeatOf } from '../refusals.js';
+import { readUpkeep } from './upkeepAccess.js';
+import { lockOwnVehicle, readOwnVehicles } from './vehicleAccess.js';
 
 // A record never moves the odometer, so a mistyped one cannot set off the mileage reminders.
 
@@ -29,8 +29,7 @@ export const readRecord = async (db, userId, id) =>
 
 export async function createRecord(tx, userId, { id = randomUUID(), ...given }) {
   await lockOwnVehicle(tx.db, userId, given.vehicleId);
-  const existing = await findRecord(tx.db, id);
-  if (existing && existing.vehicleId !== given.vehicleId) throw idTaken();
+  const existing = repeatOf(await findRecord(tx.db, id), { vehicleId: given.vehicleId });
   if (existing) return existing;
   await insertRecord(tx.db, { ...given, id });
   announce(tx, userId, given);

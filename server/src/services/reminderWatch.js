@@ -5,11 +5,11 @@ import {
   vehicleName,
   wordReminderAlert,
 } from '@tracker/shared';
+import { dayFor, instantFor } from '../localTime.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { findOpenReminders, updateReminder } from '../models/reminders.js';
 import { findUser } from '../models/users.js';
 import { lockVehicle, setReminderKm } from '../models/vehicles.js';
-import { dayFor, instantFor } from '../views/clock.js';
 import { reminderView } from '../views/upkeep.js';
 import { raiseAlerts } from './alerts.js';
 

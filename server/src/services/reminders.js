@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { bySoonestDue, LIMITS, nextDue, wholeReminderSchema } from '@tracker/shared';
-import { byId } from '../collections.js';
+import { byId, bySoonestDue, LIMITS, nextDue, wholeReminderSchema } from '@tracker/shared';
+import { dayFor } from '../localTime.js';
 import {
   deleteReminder,
   findOpenReminders,
@@ -10,12 +10,11 @@ import {
   updateReminder,
 } from '../models/reminders.js';
 import { findUser } from '../models/users.js';
-import { idTaken, invalid, invalidInput } from '../refusals.js';
-import { dayFor } from '../views/clock.js';
+import { invalid, invalidInput, repeatOf } from '../refusals.js';
 import { reminderView } from '../views/upkeep.js';
 import { announceReminders, reviewReminders } from './reminderWatch.js';
-import { lockUpkeep, readOwnVehicles, readUpkeep } from './upkeepAccess.js';
-import { lockOwnVehicle } from './vehicleAccess.js';
+import { lockUpkeep, readUpkeep } from './upkeepAccess.js';
+import { lockOwnVehicle, readOwnVehicles } from './vehicleAccess.js';
 
 async function viewFor({ db, now = Date.now() }, userId, vehicles) {
   const today = dayFor(await findUser(db, userId), now);
@@ -44,8 +43,7 @@ const lockReminder = ({ db }, userId, id) =>
 
 export async function createReminder(tx, userId, { id = randomUUID(), ...given }) {
   const vehicle = await lockOwnVehicle(tx.db, userId, given.vehicleId);
-  const existing = await findReminder(tx.db, id);
-  if (existing && existing.vehicleId !== vehicle.id) throw idTaken();
+  const existing = repeatOf(await findReminder(tx.db, id), { vehicleId: vehicle.id });
   if (!existing) {
     if ((await findOpenReminders(tx.db, [vehicle.id])).length >= LIMITS.remindersPerVehicle)
       throw invalid(

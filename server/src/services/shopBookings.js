@@ -1,4 +1,5 @@
-import { guidanceFor, isTroubleCode, vehicleName } from '@tracker/shared';
+import { guidanceFor, isStillToHappen, isTroubleCode, vehicleName } from '@tracker/shared';
+import { spellSlot } from '../localTime.js';
 import { bookingCancelledMail, bookingRequestMail } from '../mailers/shopMail.js';
 import { findAppointmentByToken, updateAppointment } from '../models/appointments.js';
 import { findIssues } from '../models/issues.js';
@@ -6,7 +7,6 @@ import { scheduleJobs } from '../models/jobs.js';
 import { findShops } from '../models/shops.js';
 import { findUser, lockUser } from '../models/users.js';
 import { findVehicles } from '../models/vehicles.js';
-import { spellSlot } from '../views/clock.js';
 import { raiseAlerts } from './alerts.js';
 import { limitAttempts } from './attempts.js';
 import { digest, newToken } from './secrets.js';
@@ -55,8 +55,7 @@ export async function requestFromShop(tx, appointment, { config, mailer }) {
 
 /** This mail outlives the appointment, and the account too. */
 export async function cancelWithShop(tx, appointment) {
-  const { tokenHash, state, slot } = appointment;
-  if (!tokenHash || !['requested', 'confirmed'].includes(state) || slot <= tx.now) return;
+  if (!appointment.tokenHash || !isStillToHappen(appointment, tx.now)) return;
   const booking = await loadBooking(tx.db, appointment);
   if (booking.shop.email) await queueMail(tx, appointment, { mail: bookingCancelledMail(booking) });
 }

@@ -1,6 +1,5 @@
 import { setImmediate as yieldTurn } from 'node:timers/promises';
-import { distanceM, LIMITS } from '@tracker/shared';
-import { byId } from '../collections.js';
+import { byId, distanceM, LIMITS } from '@tracker/shared';
 import { findShopIdsWithin, findShops } from '../models/shops.js';
 import { shopView } from '../views/appointments.js';
 

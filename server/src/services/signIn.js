@@ -1,4 +1,4 @@
-import { MINUTE } from '@tracker/shared';
+import { LIMITS, MINUTE } from '@tracker/shared';
 import { signInCodeMail } from '../mailers/signInCode.js';
 import { signUpClosedMail } from '../mailers/signUpClosed.js';
 import { deleteSignInCode, saveSignInCode, spendSignInTry } from '../models/signInCodes.js';
@@ -8,7 +8,7 @@ import { limitAttempts } from './attempts.js';
 import { digest, randomText } from './secrets.js';
 import { startSession } from './sessions.js';
 
-const CODE = { minutes: 10, mostTries: 5 };
+const CODE = { minutes: LIMITS.signInCodeMinutes, mostTries: 5 };
 
 const hashCode = (email, code) => digest(`${email} ${code}`);
 

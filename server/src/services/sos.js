@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { isRealPlace, MINUTE, toIso, wordSos } from '@tracker/shared';
+import { isRealPlace, toIso, wordSos } from '@tracker/shared';
+import { clockFor } from '../localTime.js';
 import { sosMail } from '../mailers/sosMail.js';
 import { findContactsOf } from '../models/contacts.js';
 import { lockGroupsOf } from '../models/groups.js';
@@ -7,18 +8,14 @@ import { scheduleJobs } from '../models/jobs.js';
 import { findRosters } from '../models/memberships.js';
 import { findSosCall, insertSosCall } from '../models/sosCalls.js';
 import { findUsers, lockUser } from '../models/users.js';
-import { idTaken } from '../refusals.js';
-import { clockFor } from '../views/clock.js';
-import { raiseAlerts } from './alerts.js';
+import { repeatOf } from '../refusals.js';
+import { DELAY_WORTH_TELLING, raiseAlerts } from './alerts.js';
 import { isWithinLimit } from './attempts.js';
-
-const LATE_AFTER = 5 * MINUTE;
 
 /** Tells everyone in the user's groups, paused or not, and mails the contacts who have an address. */
 export async function raiseSos(tx, userId, { id = randomUUID(), ...sent }, { mailer }) {
   const user = await lockUser(tx.db, userId);
-  const existing = await findSosCall(tx.db, id);
-  if (existing && existing.userId !== userId) throw idTaken();
+  const existing = repeatOf(await findSosCall(tx.db, id), { userId });
   if (existing) return sosView(existing);
 
   const sos = settleFacts(sent, tx.now);
@@ -27,7 +24,7 @@ export async function raiseSos(tx, userId, { id = randomUUID(), ...sent }, { mai
     const clock = clockFor(reader, tx.now);
     const words = wordSos(sos, name, clock);
     const delay =
-      tx.now - sos.at > LATE_AFTER
+      tx.now - sos.at > DELAY_WORTH_TELLING
         ? ` Their phone could not send this until ${clock(tx.now)}.`
         : '';
     return { ...words, body: words.body + delay };

@@ -11,7 +11,7 @@ import {
 } from '../models/trips.js';
 import { lockUser } from '../models/users.js';
 import { lockVehicle, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
-import { idTaken, invalid, notFound } from '../refusals.js';
+import { invalid, notFound, repeatOf } from '../refusals.js';
 import { tripView } from '../views/trips.js';
 import { reviewAfterMoves } from './reminderWatch.js';
 import { announceVehicleChange, lockUsableVehicle, readVehicle } from './vehicleAccess.js';
@@ -36,8 +36,7 @@ export const readTrip = async (db, userId, id) => ({
 export async function createTrip(tx, userId, { trip: measured, packedRoute }) {
   const { id = randomUUID(), distance, vehicleId = null, startAt, utcOffsetMinutes } = measured;
   await lockUser(tx.db, userId);
-  const existing = await findTrip(tx.db, id);
-  if (existing && existing.userId !== userId) throw idTaken();
+  const existing = repeatOf(await findTrip(tx.db, id), { userId });
   if (existing) return readTrip(tx.db, userId, id);
   if (distance < SHORTEST_TRIP_KM)
     throw invalid(

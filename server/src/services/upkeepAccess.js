@@ -1,16 +1,7 @@
-import { findVehicles, findVehiclesOf, lockVehicle } from '../models/vehicles.js';
+import { findVehicles, lockVehicle } from '../models/vehicles.js';
 import { notFound } from '../refusals.js';
 
 // Reminders and records are the owner's alone, also of a car that is shared.
-
-/** The user's own vehicles, or just the one that `vehicleId` names. */
-export async function readOwnVehicles(db, userId, vehicleId) {
-  const own = (await findVehiclesOf(db, userId)).filter(
-    ({ id, ownerId }) => ownerId === userId && (!vehicleId || id === vehicleId),
-  );
-  if (vehicleId && own.length === 0) throw notFound('vehicle', 'vehicleId');
-  return own;
-}
 
 /** Gives what `find` finds as `item`, with its `vehicle`, if that is the user's. */
 export async function readUpkeep(db, userId, noun, find) {

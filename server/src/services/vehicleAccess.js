@@ -1,6 +1,6 @@
-import { distinct, groupBy } from '../collections.js';
+import { distinct, groupBy } from '@tracker/shared';
 import { findRosters } from '../models/memberships.js';
-import { findVehicleOf, lockVehicle } from '../models/vehicles.js';
+import { findVehicleOf, findVehiclesOf, lockVehicle } from '../models/vehicles.js';
 import { notAllowed, notFound } from '../refusals.js';
 
 export async function readVehicle(db, userId, id) {
@@ -34,4 +34,13 @@ export async function loadHouseholds(db, vehicles) {
 export async function announceVehicleChange(tx, ...versions) {
   const householdOf = await loadHouseholds(tx.db, versions);
   tx.publish(versions.flatMap(householdOf), 'vehicle.changed', { vehicleId: versions[0].id });
+}
+
+/** The user's own vehicles, or just the one that `vehicleId` names. */
+export async function readOwnVehicles(db, userId, vehicleId) {
+  const own = (await findVehiclesOf(db, userId)).filter(
+    ({ id, ownerId }) => ownerId === userId && (!vehicleId || id === vehicleId),
+  );
+  if (vehicleId && own.length === 0) throw notFound('vehicle', 'vehicleId');
+  return own;
 }

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS, newHealthState, typedOdometer } from '@tracker/shared';
 import { lockUser } from '../models/users.js';
 import { findVehicles, findVehiclesOf, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
-import { idTaken, invalid } from '../refusals.js';
+import { invalid, repeatOf } from '../refusals.js';
 import { vehicleView } from '../views/vehicles.js';
 import { lockCircle } from './groupAccess.js';
 import { reviewReminders } from './reminderWatch.js';
-import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
+import { announceVehicleChange, lockOwnVehicle, readOwnVehicles } from './vehicleAccess.js';
 
 const NO_DEVICE = {
   deviceId: null,
@@ -20,11 +20,10 @@ export const listVehicles = async (db, userId) =>
 
 export async function createVehicle(tx, userId, { id = randomUUID(), odometer = 0, ...given }) {
   await lockUser(tx.db, userId);
-  const [existing] = await findVehicles(tx.db, [id]);
-  if (existing && existing.ownerId !== userId) throw idTaken();
+  const existing = repeatOf((await findVehicles(tx.db, [id]))[0], { ownerId: userId });
   if (existing) return vehicleView(existing);
 
-  const owned = (await findVehiclesOf(tx.db, userId)).filter(({ ownerId }) => ownerId === userId);
+  const owned = await readOwnVehicles(tx.db, userId);
   if (owned.length >= LIMITS.vehiclesPerOwner) {
     throw invalid(
       `You can have at most ${LIMITS.vehiclesPerOwner} vehicles. Delete one to add another.`,

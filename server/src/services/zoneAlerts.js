@@ -1,10 +1,7 @@
-import { MINUTE } from '@tracker/shared';
-import { groupBy } from '../collections.js';
-import { clockFor } from '../views/clock.js';
-import { memberName } from '../views/groups.js';
+import { groupBy, memberName, zoneVerb } from '@tracker/shared';
+import { clockFor } from '../localTime.js';
+import { DELAY_WORTH_TELLING } from './alerts.js';
 
-const LATE_AFTER = 5 * MINUTE;
-const VERBS = { enter: 'entered', exit: 'left', arrived: 'arrived at' };
 const zoneList = new Intl.ListFormat('en');
 
 /** Who is told of a member at a zone. Nobody is told about themselves, and no journey goes unwatched. */
@@ -55,7 +52,9 @@ export function zoneAlertDrafts(crossings, now) {
 
 function wordCrossing({ kind, certainty, at, after }, name, place, clock, now) {
   const lateNote =
-    now - at > LATE_AFTER ? ` This came late: the phone reported it at ${clock(now)}.` : '';
+    now - at > DELAY_WORTH_TELLING
+      ? ` This came late: the phone reported it at ${clock(now)}.`
+      : '';
   if (certainty === 'firstSeen') {
     return {
       title: `${name} is outside ${place}`,
@@ -64,10 +63,10 @@ function wordCrossing({ kind, certainty, at, after }, name, place, clock, now) {
   }
   if (certainty === 'lastSeen') {
     return {
-      title: `${name} was last seen at ${place}`,
+      title: `${name} ${zoneVerb({ certainty })} ${place}`,
       body: `At ${clock(at)}. Phones often go quiet on parking.${lateNote}`,
     };
   }
   const when = after ? `Between ${clock(after)} and ${clock(at)}.` : `At ${clock(at)}.`;
-  return { title: `${name} ${VERBS[kind]} ${place}`, body: when + lateNote };
+  return { title: `${name} ${zoneVerb({ kind, certainty })} ${place}`, body: when + lateNote };
 }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   applyPingToZone,
   applySilenceToZone,
+  distinct,
+  groupBy,
   newPresence,
   presenceAfterPause,
 } from '@tracker/shared';
-import { distinct, groupBy } from '../collections.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { saveMembers } from '../models/memberships.js';
 import { insertZoneEvents } from '../models/zoneEvents.js';

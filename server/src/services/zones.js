@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isRealPlace, LIMITS, newPresence } from '@tracker/shared';
-import { distinct } from '../collections.js';
+import { distinct, fields, isRealPlace, LIMITS, newPresence } from '@tracker/shared';
 import { mapPage } from '../db/paging.js';
 import { saveMembers } from '../models/memberships.js';
 import { pageZoneEvents } from '../models/zoneEvents.js';
 import { deleteZone, findZone, saveZones } from '../models/zones.js';
-import { idTaken, invalid } from '../refusals.js';
+import { invalid, repeatOf } from '../refusals.js';
 import { zoneEventView, zoneView } from '../views/groups.js';
 import {
   announceGroupChange,
@@ -35,8 +34,7 @@ export async function listZoneEvents(db, userId, groupId, paging) {
 
 export async function createZone(tx, userId, groupId, { id = randomUUID(), ...given }) {
   const circle = await lockAsOrganizer(tx, userId, groupId);
-  const existing = await findZone(tx.db, id);
-  if (existing && existing.groupId !== groupId) throw idTaken();
+  const existing = repeatOf(await findZone(tx.db, id), { groupId });
   if (existing) return zoneView(existing);
   if (circle.zones.length >= LIMITS.zonesPerGroup)
     throw invalid(`A group can have at most ${LIMITS.zonesPerGroup} safe zones.`);
@@ -62,7 +60,7 @@ export async function changeZone(tx, userId, { groupId, zoneId }, changes) {
 }
 
 async function storeZone(tx, circle, zone, { isRedrawn }) {
-  if (!isRealPlace(zone)) throw invalid('0, 0 is not a real position.', 'lat');
+  if (!isRealPlace(zone)) throw invalid(fields.NULL_ISLAND_HINT, 'lat');
   if (!zone.alertUserIds.every((id) => memberIds(circle).includes(id))) {
     throw invalid('Only members of the group can be told.', 'alertUserIds');
   }

@@ -63,7 +63,7 @@ const UNPRINTABLE = /[\s\p{Cc}\u200B\u202A-\u202E\u2066-\u2069]+/gu;
 const NO_VALUE = /^([-–—?]*|#?n\/a|na|nan|null|none|unknown|\\N)$/i;
 
 /** A value as one line of text, or null where it is blank or stands for "none". */
-export function tidy(value) {
+function tidy(value) {
   if (typeof value !== 'string' && typeof value !== 'number') return null;
   const line = stripVTControlCharacters(String(value))
     .replace(UNPRINTABLE, ' ')

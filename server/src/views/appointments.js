@@ -1,5 +1,5 @@
 import { toIso, ymmeOf } from '@tracker/shared';
-import { spellSlot } from './clock.js';
+import { spellSlot } from '../localTime.js';
 
 export const appointmentView = ({ tokenHash: _secret, userId: _own, ...appointment }, shop) => ({
   ...appointment,

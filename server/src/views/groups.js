@@ -1,17 +1,14 @@
-import { isPaused, sharingSince, toIso, vehicleName } from '@tracker/shared';
+import {
+  followersOf,
+  isBeingDriven,
+  isPaused,
+  sharingSince,
+  toIso,
+  vehicleName,
+} from '@tracker/shared';
 import { expectedArrivalView, journeyView } from './journeys.js';
 
-export const memberName = ({ displayName }) => displayName || 'A member';
-
 export const pingView = (ping) => ({ ...ping, at: toIso(ping.at) });
-
-export const followersOf = (member, { members }) =>
-  members
-    .map(({ userId }) => ({ userId, until: member.followers[userId] }))
-    .filter(({ until }) => until > Date.now());
-
-export const isBeingDriven = ({ lastPing }, vehicleId) =>
-  lastPing?.vehicleId === vehicleId && !lastPing.isParked;
 
 export const memberView = (member, circle) => ({
   userId: member.userId,
@@ -23,7 +20,7 @@ export const memberView = (member, circle) => ({
   lastSeenAt: toIso(member.lastSeenAt),
   location: member.lastPing && pingView(member.lastPing),
   locationAccess: member.locationAccess,
-  followers: followersOf(member, circle).map(({ userId, until }) => ({
+  followers: followersOf(member, circle, Date.now()).map(({ userId, until }) => ({
     userId,
     until: toIso(until),
   })),

@@ -1,7 +1,15 @@
 import { FINDINGS } from '../rules/health/findings.js';
+import { countOf } from './count.js';
 
 export const formatVolts = (volts) => `${Number(volts.toFixed(2))} V`;
 
+export const DRIVING_VERDICTS = {
+  yes: 'Safe to drive',
+  caution: 'Drive with care',
+  no: 'Stop driving',
+};
+
+export const LOW_BATTERY_ADVICE = 'Take a drive of half an hour or more, or put it on a charger.';
 export const FLAT_BATTERY_ADVICE = 'Switch off any lights, then charge it or get a jump start.';
 
 /** The words for a health rule's alert, the same whether the phone or the server raised it. */
@@ -15,7 +23,7 @@ export function wordHealthAlert({ kind, code, volts, daysUntilFlat }, carName, g
   const detail = {
     [FINDINGS.charging]: () => `It read ${formatVolts(volts)} while driving. `,
     [FINDINGS.weakeningBattery]: () =>
-      `It may be too flat to start in about ${daysUntilFlat} ${daysUntilFlat === 1 ? 'day' : 'days'}. `,
+      `It may be too flat to start in about ${countOf(daysUntilFlat, 'day')}. `,
     [FINDINGS.catalyst]: () => '',
   }[code];
   return {

@@ -1,9 +1,10 @@
+import { formatPlace } from '../rules/geo.js';
 import { MINUTE } from '../rules/time.js';
 
 // Past this, a position is told with its own time.
 const FRESH_FOR = 2 * MINUTE;
 
-export const formatPlace = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+export const SOS_ADVICE = 'Try to reach them now. If you cannot, call the emergency services.';
 
 /** For people with no app. Nothing is asked of the site unless they open it. */
 export function mapLink(place) {

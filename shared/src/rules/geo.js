@@ -26,3 +26,5 @@ export function shiftBy({ lat, lng }, northM, eastM) {
 /** Receivers with no fix report 0, 0. */
 export const isRealPlace = ({ lat, lng }) =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !(lat === 0 && lng === 0);
+
+export const formatPlace = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

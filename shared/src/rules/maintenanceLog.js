@@ -23,3 +23,6 @@ export const recordsCsv = (records, { units, carName }) =>
       note ?? '',
     ]),
   );
+
+export const totalSpent = (records) =>
+  records.reduce((cents, { cost }) => cents + Math.round((cost ?? 0) * 100), 0) / 100;

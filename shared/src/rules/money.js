@@ -4,3 +4,6 @@ export const formatDollars = (amount) =>
 
 export const formatCostRange = (low, high) =>
   low === high ? formatDollars(low) : `${formatDollars(low)}–${formatDollars(high)}`;
+
+export const formatTotalCost = ({ partsCostLow, partsCostHigh, laborCostLow, laborCostHigh }) =>
+  formatCostRange(partsCostLow + laborCostLow, partsCostHigh + laborCostHigh);

@@ -3,13 +3,13 @@ import { toKm } from './units.js';
 
 export const REMINDER_TYPES = ['registration', 'emission', 'service', 'custom'];
 /** A reminder that is not done only ever moves along these, unless it or the odometer is corrected. */
-export const REMINDER_STAGES = ['upcoming', 'due', 'overdue'];
+const REMINDER_STAGES = ['upcoming', 'due', 'overdue'];
 /** The hour, on the user's clock, at which a date's reminder is told. */
 export const REMINDER_HOUR = 9;
 
 // Odometers are whole kilometres, so 500 miles is rounded up to cover 500 as typed.
 const NOTICE = { days: 14, km: Math.ceil(toKm(500, 'mi')) };
-const RENEWALS = ['registration', 'emission'];
+export const RENEWALS = ['registration', 'emission'];
 
 const shiftDay = (day, amount, unit) => moment.utc(day).add(amount, unit).format('YYYY-MM-DD');
 

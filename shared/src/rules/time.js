@@ -11,3 +11,6 @@ export const byTime = (a, b) => a.at - b.at;
 /** The calendar day (YYYY-MM-DD) on which an instant falls at the given UTC offset. */
 export const localDay = (ms, utcOffsetMinutes) =>
   toIso(ms + utcOffsetMinutes * MINUTE).slice(0, 10);
+
+/** This machine's offset from UTC at an instant, in minutes. */
+export const utcOffsetAt = (ms) => -new Date(ms).getTimezoneOffset();

@@ -9,3 +9,5 @@ export const questionSchema = z.object({
 });
 
 export const chatFilterSchema = z.object({ vehicleId: id, ...paging });
+
+export const answerIdOf = (questionId) => `${questionId}:answer`;

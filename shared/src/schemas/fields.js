@@ -4,6 +4,9 @@ import { LIMITS } from '../rules/limits.js';
 import { readDecimal, readWholeNumber } from '../rules/typedNumber.js';
 import { toKm } from '../rules/units.js';
 
+export const NULL_ISLAND_HINT = '0, 0 is not a real position.';
+export const TIME_ZONE_HINT = 'Give a time zone like America/Chicago.';
+
 export const text = (label, max) =>
   z
     .string(`${label} is needed.`)
@@ -37,10 +40,7 @@ function isTimeZone(name) {
   }
 }
 
-export const timeZone = text('A time zone', 64).refine(
-  isTimeZone,
-  'Give a time zone like America/Chicago.',
-);
+export const timeZone = text('A time zone', 64).refine(isTimeZone, TIME_ZONE_HINT);
 
 const coordinate = (label, limit) => {
   const message = `${label} must be a number from -${limit} to ${limit}.`;
@@ -49,14 +49,11 @@ const coordinate = (label, limit) => {
 
 export const place = { lat: coordinate('Latitude', 90), lng: coordinate('Longitude', 180) };
 
-export const refuseNullIsland = [
-  isRealPlace,
-  { message: '0, 0 is not a real position.', path: ['lat'] },
-];
+export const refuseNullIsland = [isRealPlace, { message: NULL_ISLAND_HINT, path: ['lat'] }];
 
 export const paging = {
   cursor: text('The cursor', 300).optional(),
-  limit: z.coerce.number().int().min(1).max(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pageItems).optional(),
 };
 
 /** For files and firmware that write their numbers in quotes. */

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { LIMITS } from '../rules/limits.js';
 
 const TIMEOUT_MS = 12_000;
 export const UPLOAD_TIMEOUT_MS = 90_000;
@@ -73,7 +74,7 @@ export async function getAll(http, path, params) {
 /** The usual calls on a list of things. */
 export const resourceApi = (http, path) => ({
   page: (params) => http.get(path, { params }),
-  all: (params) => getAll(http, path, { ...params, limit: 1000 }),
+  all: (params) => getAll(http, path, { ...params, limit: LIMITS.pageItems }),
   add: (item) => http.post(path, item),
   change: (id, changes) => http.patch(`${path}/${id}`, changes),
   remove: (id) => http.delete(`${path}/${id}`),

@@ -1,4 +1,4 @@
-import { newExpectedArrivalSchema } from '@tracker/shared';
+import { LATE_AFTER, memberName, newExpectedArrivalSchema, spellSpan } from '@tracker/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import Card from '../../components/Card';
@@ -10,14 +10,13 @@ import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
 import SwitchRow from '../../components/SwitchRow';
+import withGroup from '../../components/withGroup';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
-import useNow from '../../hooks/useNow';
+import useToday from '../../hooks/useToday';
 import { useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
-import { nameOf } from '../../wording/people';
-import { toDay, WEEKDAYS } from '../../wording/time';
-import withGroup from '../groups/withGroup';
+import { WEEKDAYS } from '../../wording/time';
 
 const WEEKDAY_CHOICES = WEEKDAYS.map((label, i) => ({ value: i + 1, label }));
 
@@ -30,7 +29,7 @@ export default withGroup(function ExpectedArrivalFormScreen({ route, group }) {
   const remove = useGroups((state) => state.removeExpectedArrival);
   const myId = useMyId();
   const newId = useNewId();
-  const today = toDay(useNow());
+  const today = useToday();
   const destinations = group.zones.filter(({ isDestination }) => isDestination);
 
   const initial = arrival
@@ -58,7 +57,10 @@ export default withGroup(function ExpectedArrivalFormScreen({ route, group }) {
         form={form}
         name="userId"
         label="Who"
-        options={group.members.map((member) => ({ value: member.userId, label: nameOf(member) }))}
+        options={group.members.map((member) => ({
+          value: member.userId,
+          label: memberName(member),
+        }))}
       />
       <ChoiceField
         form={form}
@@ -107,8 +109,8 @@ export default withGroup(function ExpectedArrivalFormScreen({ route, group }) {
         <Quiet tone="danger">{form.formState.errors.skip.message}</Quiet>
       )}
       <Quiet>
-        They can see this, and are asked at the time. Ten minutes later, those who are told of that
-        zone get a late alert.
+        They can see this, and are asked at the time. After {spellSpan(LATE_AFTER)} more, those who
+        are told of that zone get a late alert.
       </Quiet>
       <Submit form={form} />
       {arrival && (

@@ -1,12 +1,12 @@
+import { memberName } from '@tracker/shared';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Quiet from '../../components/Quiet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import { memberOf } from '../../stores/groups';
-import { nameOf } from '../../wording/people';
 import { formatMoment, formatWeekdays } from '../../wording/time';
-import withGroup from '../groups/withGroup';
 
 export default withGroup(function ExpectedArrivalsScreen({ navigation, group }) {
   const isOrganizer = group.role === 'organizer';
@@ -28,7 +28,7 @@ export default withGroup(function ExpectedArrivalsScreen({ navigation, group }) 
       <Row
         key={id}
         icon="calendar-clock"
-        title={`${nameOf(memberOf(group, userId))} at ${group.zones.find((zone) => zone.id === zoneId)?.name} by ${time}`}
+        title={`${memberName(memberOf(group, userId))} at ${group.zones.find((zone) => zone.id === zoneId)?.name} by ${time}`}
         detail={`${formatWeekdays(weekdays)} · ${timeZone.replace(/_/g, ' ')}`}
         onPress={isOrganizer ? () => edit(id) : undefined}
       >

@@ -1,4 +1,11 @@
-import { distanceToZoneM, formatDistance, journeyProgress, MINUTE, toIso } from '@tracker/shared';
+import {
+  distanceToZoneM,
+  formatDistance,
+  journeyProgress,
+  memberName,
+  MINUTE,
+  toIso,
+} from '@tracker/shared';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
@@ -10,7 +17,6 @@ import useAction from '../../hooks/useAction';
 import { memberOf, useGroups, usePin } from '../../stores/groups';
 import { useMyId, useUnits } from '../../stores/profile';
 import { space } from '../../theme';
-import { nameOf } from '../../wording/people';
 import { formatAge, formatClock } from '../../wording/time';
 
 const MORE_MINUTES = 15;
@@ -31,7 +37,7 @@ export default function JourneyCard({ group, journey, now }) {
 
   const zone = group.zones.find(({ id }) => id === journey.zoneId);
   const { tone, icon } = LOOKS[journey.state];
-  const who = isMine ? 'You are' : `${nameOf(memberOf(group, journey.userId))} is`;
+  const who = isMine ? 'You are' : `${memberName(memberOf(group, journey.userId))} is`;
   const status = {
     underWay: journey.expectedArrivalId ? 'expected at' : 'on the way to',
     asked: 'due at',

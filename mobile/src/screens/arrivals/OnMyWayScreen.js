@@ -1,4 +1,11 @@
-import { distanceToZoneM, formatDistance, MINUTE, toIso } from '@tracker/shared';
+import {
+  distanceToZoneM,
+  formatDistance,
+  LATE_AFTER,
+  MINUTE,
+  spellSpan,
+  toIso,
+} from '@tracker/shared';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import Card from '../../components/Card';
@@ -9,13 +16,13 @@ import { ErrorNotice } from '../../components/Notice';
 import Quiet from '../../components/Quiet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import useAction from '../../hooks/useAction';
 import useNewId from '../../hooks/useNewId';
 import useNow from '../../hooks/useNow';
 import { useGroups, usePin } from '../../stores/groups';
 import { useMyId, useUnits } from '../../stores/profile';
 import { formatClock, formatMinutes } from '../../wording/time';
-import withGroup from '../groups/withGroup';
 
 const TIMES = [
   { value: null, label: 'Best guess' },
@@ -71,7 +78,7 @@ export default withGroup(function OnMyWayScreen({ navigation, group }) {
       <Choices label="How long" options={TIMES} value={chosenMinutes} onChange={setChosenMinutes} />
       <Quiet>
         Your group is told when you arrive. If you are not there in time you are asked first, and
-        they are told 10 minutes later, even if your phone has died.
+        they are told {spellSpan(LATE_AFTER)} later, even if your phone has died.
       </Quiet>
     </Screen>
   );

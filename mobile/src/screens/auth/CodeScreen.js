@@ -1,3 +1,4 @@
+import { LIMITS } from '@tracker/shared';
 import { useRef } from 'react';
 import { OtpInput } from 'react-native-otp-entry';
 import { ActivityIndicator, Text, useTheme } from 'react-native-paper';
@@ -6,7 +7,7 @@ import { ErrorNotice } from '../../components/Notice';
 import Screen from '../../components/Screen';
 import useAction from '../../hooks/useAction';
 import { showToast } from '../../stores/feedback';
-import { requestCode, signInWithCode } from '../../stores/session';
+import { requestCode, signInWithCode } from '../../stores/signIn';
 
 export default function CodeScreen({ route }) {
   const { server, email, sentBy } = route.params;
@@ -31,7 +32,7 @@ export default function CodeScreen({ route }) {
         {sentBy === 'email'
           ? `Six digits were sent to ${email}.`
           : `This server sends no e-mail, so the six digits for ${email} are in the terminal where it runs.`}{' '}
-        They work for 10 minutes.
+        They work for {LIMITS.signInCodeMinutes} minutes.
       </Text>
       <OtpInput
         ref={input}

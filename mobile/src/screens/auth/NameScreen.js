@@ -1,7 +1,7 @@
 import Action from '../../components/Action';
 import Screen from '../../components/Screen';
 import { useAccount } from '../../stores/accountStore';
-import { signOut } from '../../stores/session';
+import { signOut } from '../../stores/signIn';
 import NameForm from './NameForm';
 
 export default function NameScreen() {

@@ -11,14 +11,8 @@ import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
 import useAction from '../../hooks/useAction';
 import useSchemaForm from '../../hooks/useSchemaForm';
-import {
-  describeServer,
-  enterStandIn,
-  requestCode,
-  suggestedServerUrl,
-  usePendingInvite,
-  useSession,
-} from '../../stores/session';
+import { suggestedServerUrl, usePendingInvite, useSession } from '../../stores/session';
+import { describeServer, enterStandIn, requestCode } from '../../stores/signIn';
 import { space } from '../../theme';
 
 const schema = codeRequestSchema.extend({ server: serverAddressSchema });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
+import { openIn } from '../../components/links';
 import Row from '../../components/Row';
 import useToday from '../../hooks/useToday';
-import { openIn } from '../../navigation/links';
 import { useGarage } from '../../stores/garage';
 import { useProfile } from '../../stores/profile';
 import { useReminderList } from '../../stores/reminders';

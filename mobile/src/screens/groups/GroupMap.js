@@ -1,4 +1,4 @@
-import { DAY, distanceM, HOUR, MINUTE } from '@tracker/shared';
+import { DAY, distanceM, HOUR, memberName, MINUTE } from '@tracker/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -10,7 +10,7 @@ import { MapLabel, MapToken, ZoneMark } from '../../components/map/MapMarks';
 import useNow from '../../hooks/useNow';
 import { useGroups, usePin, useTrail } from '../../stores/groups';
 import { radius, space } from '../../theme';
-import { isStale, nameOf } from '../../wording/people';
+import { isStale } from '../../wording/people';
 
 const TOGETHER_M = 40;
 const PIN_SPACING = 44;
@@ -101,22 +101,24 @@ function MemberPin({ group, member, place, isFollowed, onSelect }) {
       {isFollowed && <KeepCentered place={pin} />}
       <MapPin
         place={pin}
-        label={`${nameOf(member)} on the map`}
+        label={`${memberName(member)} on the map`}
         layer={2}
         onPress={() => onSelect({ userId: member.userId })}
       >
         <View
-          testID={`pin-${nameOf(member)}`}
+          testID={`pin-${memberName(member)}`}
           style={[
             styles.pin,
             shift > 0 ? { paddingLeft: 2 * shift } : { paddingRight: -2 * shift },
           ]}
         >
           <MapToken>
-            <Avatar name={nameOf(member)} place={place} size={38} isFaded={isStale(pin, now)} />
+            <Avatar name={memberName(member)} place={place} size={38} isFaded={isStale(pin, now)} />
           </MapToken>
           <MapLabel>
-            {isFresh ? nameOf(member) : `${nameOf(member)} · ${formatShortAge(pin.at, now)}`}
+            {isFresh
+              ? memberName(member)
+              : `${memberName(member)} · ${formatShortAge(pin.at, now)}`}
           </MapLabel>
         </View>
       </MapPin>

@@ -1,3 +1,4 @@
+import { countOf, memberName } from '@tracker/shared';
 import { ScrollView, StyleSheet } from 'react-native';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
@@ -7,13 +8,12 @@ import LocationStatus from '../../components/LocationStatus';
 import { ErrorNotice } from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import useNow from '../../hooks/useNow';
 import useRefresh from '../../hooks/useRefresh';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
 import { space } from '../../theme';
-import { countOf } from '../../wording/count';
-import { nameOf } from '../../wording/people';
 import { formatAge } from '../../wording/time';
 import JourneyCard from '../arrivals/JourneyCard';
 import SosButton from '../sos/SosButton';
@@ -21,7 +21,6 @@ import GroupMap from './GroupMap';
 import MemberRow from './MemberRow';
 import SharingCard from './SharingCard';
 import useFollowing from './useFollowing';
-import withGroup from './withGroup';
 
 export default withGroup(function GroupMapScreen({ navigation, route, group }) {
   const { userId, vehicleId } = route.params;
@@ -92,7 +91,7 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
               key={car.vehicleId}
               left={<Disc icon="car" tone="neutral" size={40} />}
               title={car.name}
-              detail={`Parked ${formatAge(car.at, now)} by ${nameOf(memberOf(group, car.driverId))}`}
+              detail={`Parked ${formatAge(car.at, now)} by ${memberName(memberOf(group, car.driverId))}`}
               right={null}
               onPress={() => select({ vehicleId: car.vehicleId })}
             />

@@ -1,3 +1,4 @@
+import { countOf, memberName } from '@tracker/shared';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
 import Avatar from '../../components/Avatar';
@@ -16,8 +17,6 @@ import useRefresh from '../../hooks/useRefresh';
 import { useContacts } from '../../stores/contacts';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
-import { countOf } from '../../wording/count';
-import { nameOf } from '../../wording/people';
 import SosButton from '../sos/SosButton';
 
 export default function GroupsScreen({ navigation }) {
@@ -65,7 +64,12 @@ export default function GroupsScreen({ navigation }) {
                   </Line>
                   <Line wrap gap={6}>
                     {group.members.map((member, place) => (
-                      <Avatar key={member.userId} name={nameOf(member)} place={place} size={36} />
+                      <Avatar
+                        key={member.userId}
+                        name={memberName(member)}
+                        place={place}
+                        size={36}
+                      />
                     ))}
                   </Line>
                   <Line wrap>

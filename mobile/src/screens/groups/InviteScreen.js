@@ -1,4 +1,4 @@
-import { inviteLink, LIMITS, spellInviteCode } from '@tracker/shared';
+import { INVITE_LIFETIME, inviteLink, LIMITS, spellInviteCode, spellSpan } from '@tracker/shared';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import Notice, { ErrorNotice } from '../../components/Notice';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import useAction from '../../hooks/useAction';
 import useNow from '../../hooks/useNow';
 import { shareText } from '../../services/platform/share';
@@ -13,7 +14,6 @@ import { useAccount } from '../../stores/accountStore';
 import { showToast } from '../../stores/feedback';
 import { useGroups } from '../../stores/groups';
 import { formatMoment } from '../../wording/time';
-import withGroup from './withGroup';
 
 export default withGroup(function InviteScreen({ group }) {
   const { serverUrl } = useAccount();
@@ -53,7 +53,7 @@ export default withGroup(function InviteScreen({ group }) {
         </>
       ) : (
         <Notice icon="timer-off-outline">
-          The last code has expired. A new one lasts 48 hours.
+          The last code has expired. A new one lasts {spellSpan(INVITE_LIFETIME)}.
         </Notice>
       )}
       <ErrorNotice error={error} />

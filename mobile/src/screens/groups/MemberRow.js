@@ -1,4 +1,4 @@
-import { sideOfZone } from '@tracker/shared';
+import { memberName, sideOfZone } from '@tracker/shared';
 import { StyleSheet } from 'react-native';
 import Avatar from '../../components/Avatar';
 import { Chip } from '../../components/Choices';
@@ -8,7 +8,7 @@ import Row from '../../components/Row';
 import { usePin } from '../../stores/groups';
 import { useMyId, useUnits } from '../../stores/profile';
 import { space } from '../../theme';
-import { isStale, nameOf, pinDetails, pinStatus } from '../../wording/people';
+import { isStale, pinDetails, pinStatus } from '../../wording/people';
 
 export default function MemberRow({ group, member, place, now, isSelected, following, onSelect }) {
   const pin = usePin(group.id, member.userId);
@@ -17,7 +17,7 @@ export default function MemberRow({ group, member, place, now, isSelected, follo
   const status = pinStatus(member, pin, now);
   const zone = pin && group.zones.find((candidate) => sideOfZone(candidate, pin) === 'inside');
   const isFollowed = following.userId === member.userId;
-  const name = nameOf(member);
+  const name = memberName(member);
 
   function toggleFollowing() {
     onSelect({ userId: member.userId });

@@ -1,3 +1,4 @@
+import { memberName, otherOrganizer } from '@tracker/shared';
 import Action from '../../components/Action';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
@@ -6,12 +7,11 @@ import Line from '../../components/Line';
 import { ErrorNotice } from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import useAction from '../../hooks/useAction';
 import { confirm } from '../../stores/feedback';
-import { endsWithout, useGroups } from '../../stores/groups';
+import { useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
-import { nameOf } from '../../wording/people';
-import withGroup from './withGroup';
 
 export default withGroup(function MembersScreen({ navigation, group }) {
   const changeMember = useGroups((state) => state.changeMember);
@@ -23,19 +23,23 @@ export default withGroup(function MembersScreen({ navigation, group }) {
   async function promote(member) {
     const message = 'They will be able to invite and remove people, and to change safe zones.';
     if (
-      await confirm({ title: `Make ${nameOf(member)} an organizer?`, message, action: 'Promote' })
+      await confirm({
+        title: `Make ${memberName(member)} an organizer?`,
+        message,
+        action: 'Promote',
+      })
     )
       await changeMember(group.id, member.userId, { role: 'organizer' });
   }
 
   async function remove(member) {
     const message = 'You stop seeing each other at once, and the invite code is replaced.';
-    if (await confirm({ title: `Remove ${nameOf(member)}?`, message, action: 'Remove' }))
+    if (await confirm({ title: `Remove ${memberName(member)}?`, message, action: 'Remove' }))
       await removeMember(group.id, member.userId);
   }
 
   async function leave() {
-    const question = endsWithout(group, myId)
+    const question = !otherOrganizer(group, myId)
       ? {
           title: `End ${group.name}?`,
           message:
@@ -57,13 +61,13 @@ export default withGroup(function MembersScreen({ navigation, group }) {
       {member.role !== 'organizer' && (
         <IconAction
           icon="shield-account-outline"
-          label={`Promote ${nameOf(member)}`}
+          label={`Promote ${memberName(member)}`}
           onPress={() => run(() => promote(member))}
         />
       )}
       <IconAction
         icon="account-remove-outline"
-        label={`Remove ${nameOf(member)}`}
+        label={`Remove ${memberName(member)}`}
         onPress={() => run(() => remove(member))}
       />
     </Line>
@@ -76,8 +80,8 @@ export default withGroup(function MembersScreen({ navigation, group }) {
         {group.members.map((member, place) => (
           <Row
             key={member.userId}
-            left={<Avatar name={nameOf(member)} place={place} />}
-            title={member.userId === myId ? `${nameOf(member)} (you)` : nameOf(member)}
+            left={<Avatar name={memberName(member)} place={place} />}
+            title={member.userId === myId ? `${memberName(member)} (you)` : memberName(member)}
             detail={member.role === 'organizer' ? 'Organizer' : 'Member'}
             right={isOrganizer && member.userId !== myId && controls(member)}
           />

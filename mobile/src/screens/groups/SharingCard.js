@@ -1,3 +1,4 @@
+import { memberName } from '@tracker/shared';
 import Card from '../../components/Card';
 import { ErrorNotice } from '../../components/Notice';
 import Row from '../../components/Row';
@@ -6,17 +7,16 @@ import useAction from '../../hooks/useAction';
 import { worksInBackground } from '../../services/platform/host';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
-import { nameOf } from '../../wording/people';
 
 export default function SharingCard({ group, now }) {
   const setSharing = useGroups((state) => state.setSharing);
   const me = memberOf(group, useMyId());
   const { run, error } = useAction();
   const isOn = me.sharing === 'on';
-  const others = group.members.filter((member) => member !== me).map(nameOf);
+  const others = group.members.filter((member) => member !== me).map(memberName);
   const followers = me.followers
     .filter(({ until }) => Date.parse(until) > now)
-    .map(({ userId }) => nameOf(memberOf(group, userId)));
+    .map(({ userId }) => memberName(memberOf(group, userId)));
 
   const audience =
     others.length > 0 ? `Seen by ${others.join(', ')}.` : 'Nobody else is in this group yet.';

@@ -1,3 +1,4 @@
+import { FOLLOW_TIME, spellSpan } from '@tracker/shared';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 
@@ -5,7 +6,7 @@ const SHARED = [
   [
     'map-marker',
     'Where you are',
-    'Day and night, with how exact and how recent it is. They can follow you live for 10 minutes at a time, and you see when they do.',
+    `Day and night, with how exact and how recent it is. They can follow you live for ${spellSpan(FOLLOW_TIME)} at a time, and you see when they do.`,
   ],
   [
     'car',

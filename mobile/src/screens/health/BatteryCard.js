@@ -1,4 +1,4 @@
-import { FINDINGS, formatVolts } from '@tracker/shared';
+import { countOf, FINDINGS, formatVolts } from '@tracker/shared';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import Card from '../../components/Card';
@@ -10,7 +10,6 @@ import Quiet from '../../components/Quiet';
 import useRefresh from '../../hooks/useRefresh';
 import { useGarage, useReport } from '../../stores/garage';
 import { space } from '../../theme';
-import { countOf } from '../../wording/count';
 import BatteryChart from './BatteryChart';
 
 const RANGES = [

@@ -1,13 +1,13 @@
 import { isTroubleCode, vehicleName } from '@tracker/shared';
-import Action from '../../components/Action';
 import CodeAdvice, { GuidanceNote } from '../../components/CodeAdvice';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
+import withVehicle from '../../components/withVehicle';
 import { formatMoment } from '../../wording/time';
+import FindShopAction from './FindShopAction';
 import useIssues from './useIssues';
-import withVehicle from './withVehicle';
 
-export default withVehicle(function IssueScreen({ navigation, route, vehicle }) {
+export default withVehicle(function IssueScreen({ route, vehicle }) {
   const { code, pastId } = route.params;
   const { open, past } = useIssues(vehicle);
   const hasCode = (issue) => issue.code === code;
@@ -26,15 +26,7 @@ export default withVehicle(function IssueScreen({ navigation, route, vehicle }) 
           footnote={`Found: ${formatMoment(issue.detectedAt)}.${isTroubleCode(code) ? ' It clears after a clean scan, or three drives without it.' : ''}`}
         />
       )}
-      {issue && !issue.resolvedAt && (
-        <Action
-          kind="main"
-          icon="store-search-outline"
-          onPress={() => navigation.navigate('FindShop', { id: vehicle.id })}
-        >
-          Find Shop
-        </Action>
-      )}
+      {issue && !issue.resolvedAt && <FindShopAction vehicle={vehicle} />}
       <GuidanceNote />
     </Screen>
   );

@@ -6,12 +6,12 @@ import EmptyState from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withVehicle from '../../components/withVehicle';
 import useAction from '../../hooks/useAction';
 import { useAccount } from '../../stores/accountStore';
 import { confirm, showToast } from '../../stores/feedback';
 import { useGarage } from '../../stores/garage';
 import BluetoothNotice from './BluetoothNotice';
-import withVehicle from './withVehicle';
 
 export default withVehicle(function PairDeviceScreen({ navigation, vehicle }) {
   const { devices } = useAccount();

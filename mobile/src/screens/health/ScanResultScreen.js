@@ -1,4 +1,4 @@
-import { vehicleName } from '@tracker/shared';
+import { countOf, vehicleName } from '@tracker/shared';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import Action from '../../components/Action';
@@ -6,14 +6,14 @@ import CodeAdvice, { GuidanceNote } from '../../components/CodeAdvice';
 import EmptyState from '../../components/EmptyState';
 import Notice, { ErrorNotice } from '../../components/Notice';
 import Screen from '../../components/Screen';
+import withVehicle from '../../components/withVehicle';
 import { useAccount } from '../../stores/accountStore';
-import { countOf } from '../../wording/count';
 import { formatClock } from '../../wording/time';
 import EmissionsCard from './EmissionsCard';
+import FindShopAction from './FindShopAction';
 import useIssues from './useIssues';
-import withVehicle from './withVehicle';
 
-export default withVehicle(function ScanResultScreen({ navigation, vehicle }) {
+export default withVehicle(function ScanResultScreen({ vehicle }) {
   const { devices } = useAccount();
   const { health, open } = useIssues(vehicle);
   const [scan, setScan] = useState({ isRunning: true });
@@ -61,15 +61,7 @@ export default withVehicle(function ScanResultScreen({ navigation, vehicle }) {
           {vehicleName(vehicle)}, scanned at {formatClock(scan.reading.at)}.
         </Notice>
       )}
-      {open.length > 0 && (
-        <Action
-          kind="main"
-          icon="store-search-outline"
-          onPress={() => navigation.navigate('FindShop', { id: vehicle.id })}
-        >
-          Find Shop
-        </Action>
-      )}
+      {open.length > 0 && <FindShopAction vehicle={vehicle} />}
       {error && open.length > 0 && <Text variant="titleMedium">Known from earlier readings</Text>}
       {open.map((issue) => (
         <CodeAdvice key={issue.code} advice={issue} />

@@ -5,11 +5,12 @@ import Card from '../../components/Card';
 import FoldCard from '../../components/FoldCard';
 import IconAction from '../../components/IconAction';
 import Line from '../../components/Line';
+import { openIn } from '../../components/links';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withVehicle from '../../components/withVehicle';
 import useNow from '../../hooks/useNow';
-import { openIn } from '../../navigation/links';
 import { useMyId } from '../../stores/profile';
 import { SEVERITIES } from '../../wording/health';
 import { formatAge } from '../../wording/time';
@@ -20,7 +21,6 @@ import EmissionsCard from './EmissionsCard';
 import useIssues from './useIssues';
 import VehicleFacts from './VehicleFacts';
 import VerdictCard from './VerdictCard';
-import withVehicle from './withVehicle';
 
 export default withVehicle(function VehicleDetailScreen({ navigation, vehicle }) {
   const { id } = vehicle;

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatOdometer, ymmeOf } from '@tracker/shared';
+import { formatOdometer, memberName, ymmeOf } from '@tracker/shared';
 import Card from '../../components/Card';
 import Facts from '../../components/Facts';
+import { openIn } from '../../components/links';
 import Row from '../../components/Row';
-import { openIn } from '../../navigation/links';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useUnits } from '../../stores/profile';
-import { nameOf } from '../../wording/people';
 import { formatAge } from '../../wording/time';
 
 export default function VehicleFacts({ vehicle, now }) {
@@ -27,7 +26,7 @@ export default function VehicleFacts({ vehicle, now }) {
           <Row
             icon={sighting.car.isParked ? 'parking' : 'steering'}
             title="Where it is"
-            detail={`${sighting.car.isParked ? `Parked ${formatAge(sighting.car.at, now)} by` : 'With'} ${nameOf(memberOf(sighting.group, sighting.car.driverId))}`}
+            detail={`${sighting.car.isParked ? `Parked ${formatAge(sighting.car.at, now)} by` : 'With'} ${memberName(memberOf(sighting.group, sighting.car.driverId))}`}
             onPress={() =>
               openIn(navigation, 'Groups', 'GroupMap', {
                 groupId: sighting.group.id,

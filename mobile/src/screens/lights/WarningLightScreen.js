@@ -1,5 +1,4 @@
 import { WARNING_LIGHTS } from '@tracker/shared';
-import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Card from '../../components/Card';
 import { GuidanceNote } from '../../components/CodeAdvice';
@@ -9,6 +8,7 @@ import LightSymbol from '../../components/LightSymbol';
 import Line, { Grow } from '../../components/Line';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
+import Section from '../../components/Section';
 import { space } from '../../theme';
 import { SAFE_TO_DRIVE } from '../../wording/health';
 import { LIGHT_COLOR_NAMES, URGENCY_NAMES } from '../../wording/lights';
@@ -60,10 +60,3 @@ export default function WarningLightScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const Section = ({ title, children }) => (
-  <View>
-    <Quiet variant="labelLarge">{title}</Quiet>
-    <Text variant="bodyLarge">{children}</Text>
-  </View>
-);

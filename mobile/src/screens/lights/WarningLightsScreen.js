@@ -1,4 +1,4 @@
-import { searchLights } from '@tracker/shared';
+import { countOf, searchLights } from '@tracker/shared';
 import { useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
@@ -7,7 +7,6 @@ import { TextBox } from '../../components/Field';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import { space } from '../../theme';
-import { countOf } from '../../wording/count';
 import LightGrid from './LightGrid';
 
 export default function WarningLightsScreen({ navigation }) {

@@ -1,13 +1,14 @@
+import { otherOrganizer } from '@tracker/shared';
 import DeleteAction from '../../components/DeleteAction';
 import { useAccount } from '../../stores/accountStore';
-import { endsWithout, useGroups } from '../../stores/groups';
-import { deleteAccount } from '../../stores/session';
+import { useGroups } from '../../stores/groups';
+import { deleteAccount } from '../../stores/signIn';
 
 export default function DeleteAccountAction() {
   const account = useAccount();
   const groups = useGroups((state) => state.groups) ?? [];
   const ending = groups
-    .filter((group) => endsWithout(group, account.user.id))
+    .filter((group) => !otherOrganizer(group, account.user.id))
     .map(({ name }) => name);
   const forOthers =
     ending.length > 0

@@ -1,4 +1,4 @@
-import { isOwnTrip } from '@tracker/shared';
+import { countOf, isOwnTrip } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Avatar from '../../components/Avatar';
@@ -16,9 +16,8 @@ import { confirm } from '../../stores/feedback';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useOutbox, useTracker } from '../../stores/live';
 import { useProfile } from '../../stores/profile';
-import { signOut } from '../../stores/session';
+import { signOut } from '../../stores/signIn';
 import { space } from '../../theme';
-import { countOf } from '../../wording/count';
 import DeleteAccountAction from './DeleteAccountAction';
 
 export default function SettingsScreen({ navigation }) {

@@ -1,3 +1,4 @@
+import { countOf, groupBy } from '@tracker/shared';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
@@ -11,7 +12,6 @@ import useAction from '../../hooks/useAction';
 import { useAccount } from '../../stores/accountStore';
 import { confirm } from '../../stores/feedback';
 import { useOutbox } from '../../stores/live';
-import { countOf } from '../../wording/count';
 
 const NOUNS = {
   sos: 'SOS call',
@@ -33,9 +33,7 @@ export default function UnsentScreen() {
   const { run, busy, error } = useAction();
 
   const keyOf = ({ kind, problem }) => `${kind} ${problem}`;
-  const piles = [...new Set(items.map(keyOf))].map((key) =>
-    items.filter((item) => keyOf(item) === key),
-  );
+  const piles = [...groupBy(items, keyOf).values()];
   const nameOfPile = (pile) => countOf(pile.length, NOUNS[pile[0].kind]);
   const waiting = piles.filter(([{ problem }]) => !problem);
 

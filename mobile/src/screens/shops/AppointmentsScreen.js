@@ -1,3 +1,4 @@
+import { isStillToHappen } from '@tracker/shared';
 import { useState } from 'react';
 import EmptyState from '../../components/EmptyState';
 import Loadable from '../../components/Loadable';
@@ -24,8 +25,7 @@ export default function AppointmentsScreen({ navigation }) {
     label: 'Find a shop',
     onPress: () => (vehicles.length > 1 ? setChoosingCar(true) : findFor(vehicles[0].id)),
   };
-  const isAhead = ({ slot, state }) =>
-    Date.parse(slot) > now && ['requested', 'confirmed'].includes(state);
+  const isAhead = (appointment) => isStillToHappen(appointment, now);
 
   return (
     <Screen title="Appointments" fab={appointments?.length > 0 && find}>

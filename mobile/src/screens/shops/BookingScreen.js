@@ -8,6 +8,7 @@ import Field from '../../components/Field';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
+import withVehicle from '../../components/withVehicle';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import useNow from '../../hooks/useNow';
@@ -16,7 +17,6 @@ import { useIsOnline } from '../../stores/live';
 import { useProfile } from '../../stores/profile';
 import { toDay } from '../../wording/time';
 import useIssues from '../health/useIssues';
-import withVehicle from '../health/withVehicle';
 import BookingOfflineNotice from './BookingOfflineNotice';
 import CallAction from './CallAction';
 

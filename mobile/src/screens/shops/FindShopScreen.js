@@ -5,8 +5,8 @@ import Action from '../../components/Action';
 import CoordinatesSheet from '../../components/CoordinatesSheet';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import withVehicle from '../../components/withVehicle';
 import { useAccount } from '../../stores/accountStore';
-import withVehicle from '../health/withVehicle';
 import BookingOfflineNotice from './BookingOfflineNotice';
 import NearbyShops from './NearbyShops';
 

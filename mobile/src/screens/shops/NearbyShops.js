@@ -5,14 +5,14 @@ import { Text, useTheme } from 'react-native-paper';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Loadable from '../../components/Loadable';
-import { MapCanvas, MapPin } from '../../components/map';
+import { MapPin } from '../../components/map';
 import { MapToken } from '../../components/map/MapMarks';
+import MapCard from '../../components/MapCard';
 import Quiet from '../../components/Quiet';
 import Row from '../../components/Row';
 import useRefresh from '../../hooks/useRefresh';
 import { useAppointments } from '../../stores/appointments';
 import { useUnits } from '../../stores/profile';
-import { radius } from '../../theme';
 
 const FRAMED = 6;
 
@@ -43,11 +43,7 @@ export default function NearbyShops({ place, onChoose }) {
           />
         ) : (
           <>
-            <MapCanvas
-              label="Map of the shops"
-              frame={[place, ...shops.slice(0, FRAMED)]}
-              style={styles.map}
-            >
+            <MapCard label="Map of the shops" frame={[place, ...shops.slice(0, FRAMED)]}>
               <MapPin place={place} label="You">
                 <MapToken icon="account" />
               </MapPin>
@@ -62,7 +58,7 @@ export default function NearbyShops({ place, onChoose }) {
                   <MapToken>{number(i)}</MapToken>
                 </MapPin>
               ))}
-            </MapCanvas>
+            </MapCard>
             <Card flush>
               {shops.map((shop, i) => (
                 <Row
@@ -89,7 +85,6 @@ export default function NearbyShops({ place, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 240, borderRadius: radius.card, overflow: 'hidden' },
   number: {
     width: 28,
     height: 28,

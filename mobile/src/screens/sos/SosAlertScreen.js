@@ -1,14 +1,14 @@
-import { mapLink } from '@tracker/shared';
-import { Linking, StyleSheet } from 'react-native';
+import { mapLink, SOS_ADVICE } from '@tracker/shared';
+import { Linking } from 'react-native';
 import Action from '../../components/Action';
 import Gone from '../../components/Gone';
-import { MapCanvas, MapPin } from '../../components/map';
+import { MapPin } from '../../components/map';
 import { MapToken } from '../../components/map/MapMarks';
+import MapCard from '../../components/MapCard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import useNow from '../../hooks/useNow';
 import { useInbox } from '../../stores/inbox';
-import { radius } from '../../theme';
 import { formatAge } from '../../wording/time';
 
 export default function SosAlertScreen({ navigation, route }) {
@@ -22,14 +22,14 @@ export default function SosAlertScreen({ navigation, route }) {
   return (
     <Screen title={title}>
       <Notice tone="danger" icon="alarm-light" title={`Sent ${formatAge(at, now)}`}>
-        {body} Try to reach them now. If you cannot, call the emergency services.
+        {body} {SOS_ADVICE}
       </Notice>
       {place && (
-        <MapCanvas label="Where the SOS was sent" frame={[place]} style={styles.map}>
+        <MapCard label="Where the SOS was sent" frame={[place]}>
           <MapPin place={place} label={title}>
             <MapToken icon="alarm-light" />
           </MapPin>
-        </MapCanvas>
+        </MapCard>
       )}
       {place && (
         <Action kind="main" icon="map" onPress={() => Linking.openURL(mapLink(place))}>
@@ -42,7 +42,3 @@ export default function SosAlertScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 280, borderRadius: radius.card, overflow: 'hidden' },
-});

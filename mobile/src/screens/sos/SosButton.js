@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { SECOND } from '@tracker/shared';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import Quiet from '../../components/Quiet';
 import Sheet from '../../components/Sheet';
 import { thump } from '../../services/platform/haptics';
-import { useSos } from '../../stores/sos';
+import { SOS_COUNTDOWN_SECONDS, useSos } from '../../stores/sos';
 import { radius, space } from '../../theme';
 
-const HOLD_MS = 2000;
+const HOLD_SECONDS = 2;
 
 /** Held, it starts the countdown. Tapped, it asks, which is also the way in for a screen reader. */
 export default function SosButton() {
@@ -28,8 +29,8 @@ export default function SosButton() {
       <Pressable
         role="button"
         aria-label="SOS"
-        accessibilityHint="Hold for 2 seconds to call for help"
-        delayLongPress={HOLD_MS}
+        accessibilityHint={`Hold for ${HOLD_SECONDS} seconds to call for help`}
+        delayLongPress={HOLD_SECONDS * SECOND}
         onPressIn={thump}
         onLongPress={start}
         onPress={() => setAsking(true)}
@@ -53,8 +54,9 @@ export default function SosButton() {
           action={{ label: 'Start SOS', kind: 'danger', onPress: start }}
         >
           <Text variant="bodyLarge">
-            Hold SOS for 2 seconds, or start it here. You then have 5 seconds to cancel. Your groups
-            and emergency contacts are told where you are, even while sharing is paused.
+            Hold SOS for {HOLD_SECONDS} seconds, or start it here. You then have{' '}
+            {SOS_COUNTDOWN_SECONDS} seconds to cancel. Your groups and emergency contacts are told
+            where you are, even while sharing is paused.
           </Text>
           <Quiet>It does not call the emergency services.</Quiet>
         </Sheet>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatPlace } from '@tracker/shared';
+import { countOf, formatPlace } from '@tracker/shared';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
@@ -9,7 +9,6 @@ import { useAccount } from '../../stores/accountStore';
 import { useContacts } from '../../stores/contacts';
 import { confirm } from '../../stores/feedback';
 import { useSos, useUnsentSos } from '../../stores/sos';
-import { countOf } from '../../wording/count';
 import { formatRecent } from '../../wording/time';
 
 const TEXTING = {

@@ -1,9 +1,8 @@
-import { MINUTE } from '@tracker/shared';
 import moment from 'moment';
 import { useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
-import useNow from '../../hooks/useNow';
+import useToday from '../../hooks/useToday';
 import { radius, space } from '../../theme';
 import { formatDay, toDay } from '../../wording/time';
 
@@ -12,7 +11,7 @@ const DAYS_SHOWN = 31;
 /** The last month, newest at the right. A tap shows that day alone, and another tap all days again. */
 export default function DayStrip({ filter, onChange }) {
   const { colors } = useTheme();
-  const today = toDay(useNow(MINUTE));
+  const today = useToday();
   const days = useMemo(
     () =>
       Array.from({ length: DAYS_SHOWN }, (_, i) =>

@@ -8,11 +8,10 @@ import Submit from '../../components/Submit';
 import VehicleChoice from '../../components/VehicleChoice';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
-import useNow from '../../hooks/useNow';
+import useToday from '../../hooks/useToday';
 import { useGarage } from '../../stores/garage';
 import { useUnits } from '../../stores/profile';
 import { useTrips } from '../../stores/trips';
-import { toDay } from '../../wording/time';
 import { CATEGORY_CHOICES } from '../../wording/trips';
 
 export default function MissedTripScreen() {
@@ -22,7 +21,7 @@ export default function MissedTripScreen() {
   );
   const units = useUnits();
   const id = useNewId();
-  const today = toDay(useNow());
+  const today = useToday();
 
   const initial = {
     date: today,

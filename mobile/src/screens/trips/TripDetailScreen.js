@@ -1,5 +1,4 @@
 import { formatDistance, tripChangeSchema, tripClock, tripMinutes } from '@tracker/shared';
-import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Card from '../../components/Card';
 import Choices from '../../components/Choices';
@@ -7,8 +6,9 @@ import DeleteAction from '../../components/DeleteAction';
 import Facts from '../../components/Facts';
 import Field from '../../components/Field';
 import Loadable from '../../components/Loadable';
-import { MapCanvas, MapLine, MapPin } from '../../components/map';
+import { MapLine, MapPin } from '../../components/map';
 import { MapToken } from '../../components/map/MapMarks';
+import MapCard from '../../components/MapCard';
 import { ErrorNotice } from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
@@ -18,7 +18,6 @@ import useEditForm from '../../hooks/useEditForm';
 import useRefresh from '../../hooks/useRefresh';
 import { useUnits } from '../../stores/profile';
 import { useTrip, useTrips } from '../../stores/trips';
-import { radius } from '../../theme';
 import { formatDay, formatMinutes } from '../../wording/time';
 import { CATEGORY_CHOICES } from '../../wording/trips';
 
@@ -44,7 +43,7 @@ export default function TripDetailScreen({ route }) {
 function RouteMap({ points }) {
   const { colors } = useTheme();
   return (
-    <MapCanvas label="Route map" frame={points} style={styles.map}>
+    <MapCard label="Route map" frame={points}>
       <MapLine points={points} color={colors.primary} />
       <MapPin place={points[0]} label="Start">
         <MapToken icon="play" />
@@ -52,7 +51,7 @@ function RouteMap({ points }) {
       <MapPin place={points.at(-1)} label="End">
         <MapToken icon="flag-checkered" />
       </MapPin>
-    </MapCanvas>
+    </MapCard>
   );
 }
 
@@ -103,7 +102,3 @@ function TripDetails({ trip }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 280, borderRadius: radius.card, overflow: 'hidden' },
-});

@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDistance, isOwnTrip, MINUTE, SHORTEST_TRIP_KM, vehicleName } from '@tracker/shared';
+import {
+  DEVICE_TRIP_ENDS_AFTER,
+  formatDistance,
+  isOwnTrip,
+  MINUTE,
+  SHORTEST_TRIP_KM,
+  spellSpan,
+  vehicleName,
+} from '@tracker/shared';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
@@ -90,7 +98,7 @@ export default function TripRecorderCard() {
 }
 
 function statusOf({ ignitionOffAt, isAsked, anchor }) {
-  if (ignitionOffAt) return 'Ignition off. The trip ends in 3 minutes.';
+  if (ignitionOffAt) return `Ignition off. The trip ends in ${spellSpan(DEVICE_TRIP_ENDS_AFTER)}.`;
   if (isAsked) return 'You have not moved for a while. Is the trip over?';
   return anchor ? 'Recording' : 'Waiting for a good GPS fix';
 }

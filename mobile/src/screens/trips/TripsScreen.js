@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatDistance, tripsCsv, vehicleName } from '@tracker/shared';
+import { countOf, formatDistance, tripsCsv, vehicleName } from '@tracker/shared';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -17,8 +17,7 @@ import { useIsOnline } from '../../stores/live';
 import { useUnits } from '../../stores/profile';
 import { listKey } from '../../stores/tripLists';
 import { ALL_TRIPS, useTripList, useTrips } from '../../stores/trips';
-import { space } from '../../theme';
-import { countOf } from '../../wording/count';
+import { FAB_CLEARANCE, space } from '../../theme';
 import DayStrip from './DayStrip';
 import TripFilters from './TripFilters';
 import TripRecorderCard from './TripRecorderCard';
@@ -115,5 +114,5 @@ export default function TripsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: space.m, paddingBottom: space.m },
-  list: { paddingHorizontal: space.l, paddingBottom: 96 },
+  list: { paddingHorizontal: space.l, paddingBottom: FAB_CLEARANCE },
 });

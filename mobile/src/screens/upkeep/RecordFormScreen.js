@@ -6,13 +6,13 @@ import DeleteAction from '../../components/DeleteAction';
 import Field from '../../components/Field';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
+import withVehicle from '../../components/withVehicle';
 import useEditForm, { editedOnly } from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import useToday from '../../hooks/useToday';
 import { useUnits } from '../../stores/profile';
 import { useRecordList, useRecords } from '../../stores/records';
 import { toTypedDistance } from '../../wording/odometer';
-import withVehicle from '../health/withVehicle';
 import { confirmOdometer } from './confirmOdometer';
 
 const toForm = ({ date, odometer, service, cost, shopName, note }, units) => ({

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatDollars, recordsCsv, vehicleName } from '@tracker/shared';
+import { countOf, formatDollars, recordsCsv, totalSpent, vehicleName } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Card from '../../components/Card';
@@ -8,12 +8,11 @@ import IconAction from '../../components/IconAction';
 import Loadable from '../../components/Loadable';
 import { ErrorNotice } from '../../components/Notice';
 import Screen from '../../components/Screen';
+import withVehicle from '../../components/withVehicle';
 import useAction from '../../hooks/useAction';
 import { shareCsv } from '../../services/platform/share';
 import { useUnits } from '../../stores/profile';
-import { space } from '../../theme';
-import { countOf } from '../../wording/count';
-import withVehicle from '../health/withVehicle';
+import { FAB_CLEARANCE, space } from '../../theme';
 import RecordRow from './RecordRow';
 import useVehicleRecords from './useVehicleRecords';
 
@@ -22,7 +21,7 @@ export default withVehicle(function RecordsScreen({ navigation, vehicle }) {
   const units = useUnits();
   const { run, busy, error } = useAction();
   const records = list?.items ?? [];
-  const total = Math.round(records.reduce((sum, { cost }) => sum + (cost ?? 0), 0) * 100) / 100;
+
   const add = {
     label: 'Add a record',
     onPress: () => navigation.navigate('RecordForm', { id: vehicle.id }),
@@ -52,7 +51,7 @@ export default withVehicle(function RecordsScreen({ navigation, vehicle }) {
           ) : (
             <Text variant="titleMedium">
               {vehicleName(vehicle)} · {countOf(records.length, 'record')}
-              {isWhole ? ` · ${formatDollars(total)}` : ' on this phone'}
+              {isWhole ? ` · ${formatDollars(totalSpent(records))}` : ' on this phone'}
             </Text>
           )
         }
@@ -94,5 +93,5 @@ export default withVehicle(function RecordsScreen({ navigation, vehicle }) {
 const styles = StyleSheet.create({
   header: { gap: space.m, paddingBottom: space.m },
   card: { marginBottom: space.s },
-  list: { paddingHorizontal: space.l, paddingBottom: 96 },
+  list: { paddingHorizontal: space.l, paddingBottom: FAB_CLEARANCE },
 });

@@ -1,4 +1,4 @@
-import { formatOdometer, reminderFormSchema } from '@tracker/shared';
+import { formatOdometer, reminderFormSchema, RENEWALS } from '@tracker/shared';
 import moment from 'moment';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -53,8 +53,7 @@ export default function ReminderFormScreen({ route }) {
   const { type, title, dueDate } = useWatch({ control: form.control });
 
   function setType(chosen) {
-    const suggestionFor = (each) =>
-      ['registration', 'emission'].includes(each) ? REMINDER_LOOKS[each].label : '';
+    const suggestionFor = (each) => (RENEWALS.includes(each) ? REMINDER_LOOKS[each].label : '');
     if (title === suggestionFor(type))
       form.setValue('title', suggestionFor(chosen), { shouldValidate: form.formState.isSubmitted });
     form.change('type', chosen);

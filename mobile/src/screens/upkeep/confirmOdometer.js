@@ -1,4 +1,4 @@
-import { ApiProblem, formatOdometer, isFarAhead, vehicleName } from '@tracker/shared';
+import { formatOdometer, isFarAhead, vehicleName } from '@tracker/shared';
 import { confirm } from '../../stores/feedback';
 
 /** Asks before taking a figure that is far past the car's own, and refuses its field if it was a slip. */
@@ -11,5 +11,7 @@ export async function confirmOdometer(typedKm, vehicle, units) {
     refusal: 'Correct it',
   };
   if (!(await confirm(question)))
-    throw new ApiProblem('Correct the odometer.', { fields: { odometer: 'Correct this figure.' } });
+    throw Object.assign(new Error('Correct the odometer.'), {
+      fields: { odometer: 'Correct this figure.' },
+    });
 }

@@ -1,4 +1,4 @@
-import { formatPlace, tripClock } from '@tracker/shared';
+import { formatPlace, memberName, tripClock } from '@tracker/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -6,8 +6,9 @@ import Action from '../../components/Action';
 import { Chip } from '../../components/Choices';
 import CoordinatesSheet from '../../components/CoordinatesSheet';
 import Line from '../../components/Line';
-import { MapCanvas, MapCircle, MapPin } from '../../components/map';
+import { MapCircle, MapPin } from '../../components/map';
 import { MapToken } from '../../components/map/MapMarks';
+import MapCard from '../../components/MapCard';
 import { ErrorNotice } from '../../components/Notice';
 import Quiet from '../../components/Quiet';
 import Sheet from '../../components/Sheet';
@@ -16,8 +17,6 @@ import { useAccount } from '../../stores/accountStore';
 import { useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
 import { useTrips } from '../../stores/trips';
-import { radius } from '../../theme';
-import { nameOf } from '../../wording/people';
 import { formatDay } from '../../wording/time';
 
 export default function PlacePicker({ group, place, radiusM, isMissing, onChange }) {
@@ -46,13 +45,7 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
 
   return (
     <>
-      <MapCanvas
-        label="Zone map"
-        frame={frame}
-        frameKey={`${jumps} ${radiusM}`}
-        onPress={onChange}
-        style={styles.map}
-      >
+      <MapCard label="Zone map" frame={frame} frameKey={`${jumps} ${radiusM}`} onPress={onChange}>
         {place && <MapCircle place={place} radiusM={radiusM} color={colors.primary} />}
         {place && (
           <MapPin place={place} label="The middle of the zone" onDrag={onChange}>
@@ -61,7 +54,7 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
             </View>
           </MapPin>
         )}
-      </MapCanvas>
+      </MapCard>
       <Quiet tone={isMissing ? 'danger' : 'neutral'}>
         {place
           ? `At ${formatPlace(place)}. Tap the map to move it.`
@@ -79,7 +72,7 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
             <Chip
               key={member.userId}
               icon="account"
-              label={`Where ${nameOf(member)} is`}
+              label={`Where ${memberName(member)} is`}
               onPress={() => jumpTo(readPin(group.id, member.userId) ?? place)}
             />
           ))}
@@ -113,6 +106,5 @@ const TripEndSheet = ({ ends, onChoose, onDismiss }) => (
 );
 
 const styles = StyleSheet.create({
-  map: { height: 260, borderRadius: radius.card, overflow: 'hidden' },
   handle: { padding: 6 },
 });

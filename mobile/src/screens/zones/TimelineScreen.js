@@ -1,3 +1,4 @@
+import { groupBy, memberName, zoneVerb } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Card from '../../components/Card';
@@ -6,21 +7,12 @@ import EmptyState from '../../components/EmptyState';
 import Loadable from '../../components/Loadable';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import useRefresh from '../../hooks/useRefresh';
 import { memberOf, useGroups } from '../../stores/groups';
 import { space } from '../../theme';
 import { lookOfAlert } from '../../wording/alerts';
-import { nameOf } from '../../wording/people';
 import { formatClock, formatDay, formatMoment, toDay } from '../../wording/time';
-import withGroup from '../groups/withGroup';
-
-const VERBS = {
-  enter: 'entered',
-  exit: 'left',
-  arrived: 'arrived at',
-  firstSeen: 'was outside',
-  lastSeen: 'was last seen at',
-};
 
 export default withGroup(function TimelineScreen({ group }) {
   const events = useGroups((state) => state.events[group.id]);
@@ -35,7 +27,7 @@ export default withGroup(function TimelineScreen({ group }) {
       zone: group.zones.find(({ id }) => id === event.zoneId),
     }))
     .filter(({ member, zone }) => member && zone);
-  const days = [...new Set(rows?.map(({ at }) => toDay(at)))];
+  const days = [...groupBy(rows ?? [], ({ at }) => toDay(at))];
 
   return (
     <Screen title="Timeline">
@@ -48,24 +40,22 @@ export default withGroup(function TimelineScreen({ group }) {
               message="Arriving at and leaving the group's safe zones shows here, for 30 days."
             />
           ) : (
-            days.map((day) => (
+            days.map(([day, ofDay]) => (
               <View key={day} style={styles.day}>
                 <Text variant="titleMedium">{formatDay(day)}</Text>
                 <Card flush>
-                  {rows
-                    .filter(({ at }) => toDay(at) === day)
-                    .map(({ id, kind, certainty, member, zone, at, after }) => (
-                      <Row
-                        key={id}
-                        left={<Disc {...lookOfAlert({ kind })} size={40} />}
-                        title={`${nameOf(member)} ${VERBS[certainty] ?? VERBS[kind]} ${zone.name}`}
-                        detail={
-                          after
-                            ? `After ${formatMoment(after)}, and by ${formatClock(at)}`
-                            : formatClock(at)
-                        }
-                      />
-                    ))}
+                  {ofDay.map(({ id, kind, certainty, member, zone, at, after }) => (
+                    <Row
+                      key={id}
+                      left={<Disc {...lookOfAlert({ kind })} size={40} />}
+                      title={`${memberName(member)} ${zoneVerb({ kind, certainty })} ${zone.name}`}
+                      detail={
+                        after
+                          ? `After ${formatMoment(after)}, and by ${formatClock(at)}`
+                          : formatClock(at)
+                      }
+                    />
+                  ))}
                 </Card>
               </View>
             ))

@@ -1,4 +1,4 @@
-import { newZoneSchema } from '@tracker/shared';
+import { memberName, newZoneSchema } from '@tracker/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import Card from '../../components/Card';
@@ -9,12 +9,11 @@ import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
 import SwitchRow from '../../components/SwitchRow';
+import withGroup from '../../components/withGroup';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import { useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
-import { nameOf } from '../../wording/people';
-import withGroup from '../groups/withGroup';
 import PlacePicker from './PlacePicker';
 import RadiusSlider from './RadiusSlider';
 
@@ -68,7 +67,10 @@ export default withGroup(function ZoneEditorScreen({ route, group }) {
         form={form}
         name="alertUserIds"
         label="Who is told"
-        options={group.members.map((member) => ({ value: member.userId, label: nameOf(member) }))}
+        options={group.members.map((member) => ({
+          value: member.userId,
+          label: memberName(member),
+        }))}
       />
       {form.formState.errors.lat && (
         <Quiet tone="danger">Place the zone on the map above first.</Quiet>

@@ -1,15 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { memberName } from '@tracker/shared';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import { MapCanvas } from '../../components/map';
 import { ZoneMark } from '../../components/map/MapMarks';
+import MapCard from '../../components/MapCard';
 import Quiet from '../../components/Quiet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
 import { memberOf } from '../../stores/groups';
-import { radius } from '../../theme';
-import { nameOf } from '../../wording/people';
-import withGroup from '../groups/withGroup';
 
 export default withGroup(function ZonesScreen({ navigation, group }) {
   const isOrganizer = group.role === 'organizer';
@@ -17,7 +15,7 @@ export default withGroup(function ZonesScreen({ navigation, group }) {
   const add = isOrganizer && { label: 'Add a zone', onPress: () => edit() };
 
   function describe({ radiusM, isDestination, alertUserIds }) {
-    const told = alertUserIds.map((userId) => nameOf(memberOf(group, userId)));
+    const told = alertUserIds.map((userId) => memberName(memberOf(group, userId)));
     return `${isDestination ? 'Destination' : 'Zone'} · ${radiusM} m · tells ${told.join(', ') || 'nobody'}`;
   }
 
@@ -32,16 +30,11 @@ export default withGroup(function ZonesScreen({ navigation, group }) {
         />
       ) : (
         <>
-          <MapCanvas
-            label="Map of the zones"
-            frame={group.zones}
-            frameKey={group.zones.length}
-            style={styles.map}
-          >
+          <MapCard label="Map of the zones" frame={group.zones} frameKey={group.zones.length}>
             {group.zones.map((zone) => (
               <ZoneMark key={zone.id} zone={zone} />
             ))}
-          </MapCanvas>
+          </MapCard>
           <Card flush>
             {group.zones.map((zone) => (
               <Row
@@ -61,8 +54,4 @@ export default withGroup(function ZonesScreen({ navigation, group }) {
       )}
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  map: { height: 220, borderRadius: radius.card, overflow: 'hidden' },
 });

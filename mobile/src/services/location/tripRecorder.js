@@ -1,4 +1,12 @@
-import { advanceTrip, measureRoute, newTripState, SHORTEST_TRIP_KM } from '@tracker/shared';
+import {
+  advanceTrip,
+  ASK_TO_STOP_AFTER,
+  measureRoute,
+  newTripState,
+  SHORTEST_TRIP_KM,
+  spellSpan,
+  utcOffsetAt,
+} from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
 import { unattended } from '../unattended';
 import { eraseRoute, readRoute, writeRoute } from './routeLog';
@@ -13,7 +21,7 @@ const FORGOTTEN = {
   type: 'trip',
   kind: 'standing',
   title: 'Still on a trip?',
-  body: 'You have not moved for 10 minutes. Stop the trip if it is over.',
+  body: `You have not moved for ${spellSpan(ASK_TO_STOP_AFTER)}. Stop the trip if it is over.`,
 };
 
 /** Keeps the running trip on disk, and hands a finished one to the outbox. Its caller takes turns. */
@@ -68,7 +76,7 @@ export async function openTripRecorder({ storage, outbox, notifier }) {
       const canStart = input.type === 'start' || input.isOn;
       const newTrip = canStart && {
         id: randomUUID(),
-        utcOffsetMinutes: -new Date(input.at).getTimezoneOffset(),
+        utcOffsetMinutes: utcOffsetAt(input.at),
       };
       const next = advanceTrip(state, { ...input, ...newTrip });
       const ending = next.events.find(({ type }) => type === 'ended');

@@ -1,4 +1,4 @@
-import { worstFirst } from '@tracker/shared';
+import { countOf, groupBy, worstFirst } from '@tracker/shared';
 import { planKey } from './plan';
 
 const URGENT_KINDS = ['late', 'check', 'sos'];
@@ -29,11 +29,10 @@ function leadOf(alerts) {
 /** Alerts that come together become one notice for each person or car, never a burst. */
 export function toNotices(alerts) {
   const inOrder = [...alerts].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  return [...new Set(inOrder.map(subjectOf))].map((subject) => {
-    const covered = inOrder.filter((alert) => subjectOf(alert) === subject);
+  return [...groupBy(inOrder, subjectOf).values()].map((covered) => {
     const lead = leadOf(covered);
     const others = covered.length - 1;
-    const more = others > 0 ? ` Plus ${others} other ${others === 1 ? 'update' : 'updates'}.` : '';
+    const more = others > 0 ? ` Plus ${countOf(others, 'other update')}.` : '';
     const isUrgent = lead.severity === 'high' || URGENT_KINDS.includes(lead.kind);
     const notice = {
       id: lead.id,

@@ -1,4 +1,4 @@
-import { ALERT_QUIET_TIME, alertKey, DAY, MINUTE, toIso } from '@tracker/shared';
+import { ALERT_QUIET_TIME, alertKey, DAY, LIMITS, MINUTE, toIso } from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
 import mitt from 'mitt';
 import pLimit from 'p-limit';
@@ -12,7 +12,6 @@ import { systemNotifications } from './systemNotifications';
 // The server keeps an alert for 30 days, so it cannot come again after that.
 const REMEMBERED_FOR = 31 * DAY;
 const CHECK_INTERVAL = MINUTE;
-const FULL_PAGE = 50;
 
 // The phone and the server can both raise the same health alert, under different ids.
 const healthKey = (alert) => alert.type === 'health' && `${alert.vehicleId} ${alertKey(alert)}`;
@@ -75,7 +74,7 @@ export async function openNotifier({ api, storage }) {
     emit('alerts', alerts);
     const done = await show(alerts);
     if (done.length > 0) await api.alerts.confirm(done.map(({ id }) => id));
-    if (done.length === FULL_PAGE) await fetchAndDeliver();
+    if (done.length === LIMITS.alertsAtOnce) await fetchAndDeliver();
   }
 
   async function fetchAndDeliver() {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** AsyncStorage under a prefix, holding JSON. Android cannot read a row past 2 MB, so keep them small. */
-export function jsonStorage(prefix) {
+function jsonStorage(prefix) {
   let isClosed = false;
   const keysUnder = async (start) =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix + start)).sort();

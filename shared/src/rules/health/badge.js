@@ -1,3 +1,4 @@
+import { DAY } from '../time.js';
 import { batteryBand } from './volts.js';
 
 export function healthBadge({ battery, openIssues }) {
@@ -9,5 +10,14 @@ export function healthBadge({ battery, openIssues }) {
 
 const SEVERITY_ORDER = ['high', 'medium', 'low'];
 
+const RISK_ORDER = ['no', 'caution', 'yes'];
+
 export const worstFirst = (a, b) =>
   SEVERITY_ORDER.indexOf(a.severity) - SEVERITY_ORDER.indexOf(b.severity);
+
+/** For issues with their guidance, where whether it is safe to drive matters most. */
+export const riskiestFirst = (a, b) =>
+  RISK_ORDER.indexOf(a.safeToDrive) - RISK_ORDER.indexOf(b.safeToDrive) || worstFirst(a, b);
+
+/** After this long, an OK says little about the car today. */
+export const READING_OLD_AFTER = 3 * DAY;

@@ -2,10 +2,10 @@ import { distanceM } from '../geo.js';
 import { MINUTE, SECOND } from '../time.js';
 import { isAccurate } from './route.js';
 
-const DEVICE_TRIP_ENDS_AFTER = 3 * MINUTE;
+export const DEVICE_TRIP_ENDS_AFTER = 3 * MINUTE;
 // With no fix for this long the phone was off, and what it missed cannot be drawn.
 const SILENCE_ENDS_TRIP = 30 * MINUTE;
-const ASK_TO_STOP_AFTER = 10 * MINUTE;
+export const ASK_TO_STOP_AFTER = 10 * MINUTE;
 const TRAVELLING_FROM_MPS = 2.5;
 const MOVED_BEYOND_M = 50;
 // Rolling into a parking space is too slow to look like travel.

@@ -1,17 +1,22 @@
 import {
   batteryBand,
-  DAY,
+  countOf,
   emissionReadiness,
   FLAT_BATTERY_ADVICE,
   formatDollars,
+  formatTotalCost,
   formatVolts,
+  LOW_BATTERY_ADVICE,
+  READING_OLD_AFTER,
+  riskiestFirst,
+  totalSpent,
+  VOLTS,
 } from '@tracker/shared';
-import { hasCost, issueName, openIssuesNote, riskiestFirst } from './issues.js';
+import { hasCost, issueName, openIssuesNote } from './issues.js';
 import { bold, bullets, escaped, paragraphs, sentences } from './markdown.js';
 import {
   age,
   COST_NOTE,
-  counted,
   distance,
   firstFew,
   modelOf,
@@ -19,14 +24,12 @@ import {
   OWNER_ONLY,
   recordLine,
   reminderLine,
-  totalCost,
   VERDICTS,
 } from './wording.js';
 
-const OLD_AFTER = 3 * DAY;
 const BATTERY_BANDS = {
   good: 'which is good.',
-  low: 'which is low. Drive for half an hour or more, or put it on a charger.',
+  low: `which is low. ${LOW_BATTERY_ADVICE}`,
   flat: `which is very low, so the car may not start. ${FLAT_BATTERY_ADVICE}`,
 };
 const READINESS = {
@@ -50,7 +53,7 @@ function withoutReadings(car) {
 }
 
 const staleNote = (at, car) =>
-  car.now - new Date(at) > OLD_AFTER && 'That is old, so run a scan for a new one.';
+  car.now - new Date(at) > READING_OLD_AFTER && 'That is old, so run a scan for a new one.';
 
 const readingAge = (car) =>
   sentences(
@@ -69,7 +72,7 @@ export function batteryNote(car) {
 }
 
 function health(car, { intents }) {
-  const [worst, ...others] = riskiestFirst(car.issues);
+  const [worst, ...others] = [...car.issues].sort(riskiestFirst);
   if (!worst) {
     return (
       withoutReadings(car) ||
@@ -80,11 +83,12 @@ function health(car, { intents }) {
       )
     );
   }
-  const line = (issue) => issueName(issue) + (hasCost(issue) ? `, ${totalCost(issue)} to fix` : '');
+  const line = (issue) =>
+    issueName(issue) + (hasCost(issue) ? `, ${formatTotalCost(issue)} to fix` : '');
   return paragraphs(
     sentences(
       VERDICTS[worst.safeToDrive],
-      `${nameOf(car)} has ${counted(car.issues.length, 'open issue')}:`,
+      `${nameOf(car)} has ${countOf(car.issues.length, 'open issue')}:`,
     ),
     bullets(firstFew([worst, ...others], line)),
     sentences(escaped(worst.advice), !intents.driving && `Likely fix: ${escaped(worst.fix)}`),
@@ -100,21 +104,17 @@ const battery = (car) =>
       car,
       car.issues.filter(({ title }) => /batter|charg|voltage/i.test(title)),
     ),
-    'At rest, about 12.6 V is full and 12.2 V or less is low. Only a load test shows how much life is left.',
+    `At rest, about 12.6 V is full and ${VOLTS.lowUpTo} V or less is low. Only a load test shows how much life is left.`,
   );
-
-const STATE_ORDER = ['overdue', 'due', 'upcoming'];
 
 export function reminders(car) {
   if (car.isOwner === false) return OWNER_ONLY;
   if (car.reminders.length === 0)
     return `${nameOf(car)} has no reminders. Add them under Reminders, or ask me how often a service is needed.`;
-  const soonest = [...car.reminders].sort(
-    (a, b) => STATE_ORDER.indexOf(a.state) - STATE_ORDER.indexOf(b.state),
-  );
+
   return paragraphs(
     `Reminders for ${nameOf(car)}:`,
-    bullets(firstFew(soonest, (reminder) => reminderLine(reminder, car))),
+    bullets(firstFew(car.reminders, (reminder) => reminderLine(reminder, car))),
   );
 }
 
@@ -153,12 +153,11 @@ export function records(car) {
 
 export function spending(car) {
   if (car.records.length === 0) return noRecords(car);
-  const sum = (list) =>
-    formatDollars(list.reduce((cents, { cost }) => cents + Math.round((cost ?? 0) * 100), 0) / 100);
+  const sum = (list) => formatDollars(totalSpent(list));
   const year = car.today.slice(0, 4);
   const thisYear = car.records.filter(({ date }) => date.startsWith(year));
   return paragraphs(
-    `You have recorded ${bold(sum(car.records))} in ${counted(car.records.length, 'record')}, ${sum(thisYear)} of it in ${year}.`,
+    `You have recorded ${bold(sum(car.records))} in ${countOf(car.records.length, 'record')}, ${sum(thisYear)} of it in ${year}.`,
     records(car),
   );
 }

@@ -1,15 +1,8 @@
-import { isTroubleCode, worstFirst } from '@tracker/shared';
+import { isTroubleCode, riskiestFirst } from '@tracker/shared';
 import { bold, bullets, escaped, paragraphs, sentences } from './markdown.js';
 import { COST_NOTE, costInFull, firstFew, nameOf, VERDICTS } from './wording.js';
 
 const MOST_EXPLAINED = 3;
-const RISK_ORDER = ['no', 'caution', 'yes'];
-
-export const riskiestFirst = (issues) =>
-  [...issues].sort(
-    (a, b) =>
-      RISK_ORDER.indexOf(a.safeToDrive) - RISK_ORDER.indexOf(b.safeToDrive) || worstFirst(a, b),
-  );
 
 export const issueName = ({ code, title }) =>
   isTroubleCode(code) ? `${code}: ${escaped(title)}` : escaped(title);
@@ -18,7 +11,10 @@ export const hasCost = ({ partsCostLow }) => partsCostLow != null;
 
 export const openIssuesNote = (car, issues = car.issues) =>
   issues.length > 0 &&
-  paragraphs(`Open on ${nameOf(car)} now:`, bullets(firstFew(riskiestFirst(issues), issueName)));
+  paragraphs(
+    `Open on ${nameOf(car)} now:`,
+    bullets(firstFew([...issues].sort(riskiestFirst), issueName)),
+  );
 
 function explain(advice, car, isAlone) {
   const isOpen = car.issues.some(({ code }) => code === advice.code);
@@ -38,7 +34,7 @@ function explain(advice, car, isAlone) {
 }
 
 export function answerCodes({ codes }, car) {
-  const all = riskiestFirst(codes.map((code) => car.advise(code)));
+  const all = codes.map((code) => car.advise(code)).sort(riskiestFirst);
   const explained = all.slice(0, MOST_EXPLAINED);
   const rest = all.slice(MOST_EXPLAINED);
   return paragraphs(

@@ -1,3 +1,4 @@
+import { formatTotalCost } from '@tracker/shared';
 import { partById } from '../content/parts/index.js';
 import { isAboutPart } from '../matching/topics.js';
 import { hasPowertrain } from '../powertrain.js';
@@ -12,7 +13,6 @@ import {
   recordLine,
   reminderLine,
   STOP,
-  totalCost,
   wholeNumber,
 } from './wording.js';
 
@@ -31,7 +31,7 @@ export function repairCosts(ids, car) {
     return 'I have no estimate for that. A shop can quote once it has seen the car.';
   return paragraphs(
     `Estimates for your ${modelOf(car)}:`,
-    bullets(repairs.map((part) => `${part.name}: ${bold(totalCost(car.estimate(part)))}`)),
+    bullets(repairs.map((part) => `${part.name}: ${bold(formatTotalCost(car.estimate(part)))}`)),
     COST_NOTE,
   );
 }

@@ -1,25 +1,33 @@
-import { formatCostRange, formatDollars, fromKm, vehicleName, ymmeOf } from '@tracker/shared';
+import {
+  countOf,
+  DRIVING_VERDICTS,
+  formatCostRange,
+  formatDollars,
+  formatOdometer,
+  formatTotalCost,
+  vehicleName,
+  ymmeOf,
+} from '@tracker/shared';
 import moment from 'moment';
 import { bold, escaped } from './markdown.js';
 
 const MOST_LISTED = 5;
 
-export const STOP = bold('Stop driving.');
+export const STOP = bold(`${DRIVING_VERDICTS.no}.`);
 export const STOP_IF_SO = bold('If this happens, do not drive on.');
 export const VERDICTS = {
   no: STOP,
-  caution: bold('Drive with care.'),
-  yes: bold('Safe to drive.'),
+  caution: bold(`${DRIVING_VERDICTS.caution}.`),
+  yes: bold(`${DRIVING_VERDICTS.yes}.`),
 };
 
 export const nameOf = ({ vehicle }) => escaped(vehicleName(vehicle));
 export const modelOf = ({ vehicle }) => escaped(ymmeOf(vehicle));
 
 export const wholeNumber = (value) => Math.round(value).toLocaleString('en-US');
-export const distance = (km, { units }) => `${wholeNumber(fromKm(km, units))} ${units}`;
+export const distance = (km, { units }) => formatOdometer(km, units);
 export const day = (date) => moment.utc(date).format('MMM D, YYYY');
 export const age = (at, { now }) => moment(Math.min(moment(at).valueOf(), now)).from(now);
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** The first few, and how many more there are. */
 export function firstFew(items, describe) {
@@ -27,14 +35,11 @@ export function firstFew(items, describe) {
   return [...items.slice(0, MOST_LISTED).map(describe), ...(more > 0 ? [`and ${more} more`] : [])];
 }
 
-export const totalCost = ({ partsCostLow, partsCostHigh, laborCostLow, laborCostHigh }) =>
-  formatCostRange(partsCostLow + laborCostLow, partsCostHigh + laborCostHigh);
-
 /** The total, split into parts and labor where there are both. */
 export function costInFull(costs) {
   const { partsCostLow, partsCostHigh, laborCostLow, laborCostHigh } = costs;
   const split = ` (parts ${formatCostRange(partsCostLow, partsCostHigh)}, labor ${formatCostRange(laborCostLow, laborCostHigh)})`;
-  return bold(totalCost(costs)) + (partsCostHigh > 0 && laborCostHigh > 0 ? split : '');
+  return bold(formatTotalCost(costs)) + (partsCostHigh > 0 && laborCostHigh > 0 ? split : '');
 }
 
 export const OWNER_ONLY = 'Only the car’s owner can see its reminders and records.';
@@ -51,7 +56,7 @@ export function recordLine({ service, date, odometer, cost, shopName }, car) {
 
 function byDate(dueDate, car) {
   const days = moment.utc(dueDate).diff(moment.utc(car.today), 'days');
-  const away = days > 0 ? `in ${counted(days, 'day')}` : `${counted(-days, 'day')} ago`;
+  const away = days > 0 ? `in ${countOf(days, 'day')}` : `${countOf(-days, 'day')} ago`;
   return `on ${day(dueDate)} (${days === 0 ? 'today' : away})`;
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../collections.js';
+import { groupBy } from '@tracker/shared';
 import { BROADER, carThings, CONCEPTS, DENIABLE, sharedThings } from '../content/words/index.js';
 import { FILLER } from '../content/words/plainWords.js';
 import { isKnownWord, respell } from './spelling.js';

@@ -1,6 +1,5 @@
-import { listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
+import { distinct, listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
 import MiniSearch from 'minisearch';
-import { distinct } from '../../../collections.js';
 import { facts } from '../content/facts.js';
 import { howTos } from '../content/howTos.js';
 import { parts } from '../content/parts/index.js';

@@ -1,6 +1,5 @@
-import { isTroubleCode, listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
+import { distinct, isTroubleCode, listedGuidance, WARNING_LIGHTS } from '@tracker/shared';
 import MiniSearch from 'minisearch';
-import { distinct } from '../../../collections.js';
 import { LIGHT_CUES } from '../content/lightCues.js';
 import { FILLER } from '../content/words/plainWords.js';
 import { mentions } from '../language/reading.js';

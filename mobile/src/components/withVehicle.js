@@ -1,5 +1,5 @@
-import Gone from '../../components/Gone';
-import { useGarage, useVehicle } from '../../stores/garage';
+import { useGarage, useVehicle } from '../stores/garage';
+import Gone from './Gone';
 
 /** For screens about the vehicle in `route.params.id`, which can vanish while they are open. */
 export default function withVehicle(VehicleScreen) {

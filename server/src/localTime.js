@@ -1,12 +1,12 @@
 import moment from 'moment-timezone';
 
-const zoneOf = ({ timeZone }) => (timeZone && moment.tz.zone(timeZone) ? timeZone : null);
-const localFor = (user, at) => moment.tz(at, zoneOf(user) ?? 'UTC');
+const timeZoneOf = ({ timeZone }) => (timeZone && moment.tz.zone(timeZone) ? timeZone : null);
+const localFor = (user, at) => moment.tz(at, timeZoneOf(user) ?? 'UTC');
 
 /** Spells instants in a user's time zone: "17:45", or "Tue, Jan 5, 17:45" on another day than `now`. */
 export const clockFor = (user, now) => (at) => {
   const day = dayFor(user, at) === dayFor(user, now) ? '' : 'ddd, MMM D, ';
-  return localFor(user, at).format(`${day}HH:mm`) + (zoneOf(user) ? '' : ' UTC');
+  return localFor(user, at).format(`${day}HH:mm`) + (timeZoneOf(user) ? '' : ' UTC');
 };
 
 export const spellSlot = (user, at) => localFor(user, at).format('ddd, MMM D, YYYY, HH:mm z');
@@ -16,5 +16,5 @@ export const dayFor = (user, at) => localFor(user, at).format('YYYY-MM-DD');
 /** That hour of that day for the user. With no time zone known, no hour is kinder than the day's start. */
 export const instantFor = (user, day, hour) =>
   localFor(user, day)
-    .hour(zoneOf(user) ? hour : 0)
+    .hour(timeZoneOf(user) ? hour : 0)
     .valueOf();

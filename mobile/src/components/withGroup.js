@@ -1,5 +1,5 @@
-import Gone from '../../components/Gone';
-import { useGroup, useGroups } from '../../stores/groups';
+import { useGroup, useGroups } from '../stores/groups';
+import Gone from './Gone';
 
 /** For screens about the group in `route.params.groupId`, which the user can be removed from. */
 export default function withGroup(GroupScreen) {

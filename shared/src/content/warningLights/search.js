@@ -1,5 +1,5 @@
 import Fuse from 'fuse.js';
-import { WARNING_LIGHTS } from '../content/warningLights/index.js';
+import { WARNING_LIGHTS } from './index.js';
 
 const COLOR_WORDS = { red: 'red', amber: 'amber yellow orange', green: 'green', blue: 'blue' };
 

@@ -1,0 +1,9 @@
+import { radius } from '../theme';
+import { MapCanvas } from './map';
+
+/** A map among a screen's cards. */
+export default function MapCard(map) {
+  return (
+    <MapCanvas {...map} style={{ height: 260, borderRadius: radius.card, overflow: 'hidden' }} />
+  );
+}

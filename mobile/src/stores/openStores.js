@@ -1,0 +1,42 @@
+import { unattended } from '../services/unattended';
+import { useAppointments } from './appointments';
+import { useChat } from './chat';
+import { useContacts } from './contacts';
+import { useGarage } from './garage';
+import { useGroups } from './groups';
+import { useInbox } from './inbox';
+import { useProfile } from './profile';
+import { useRecords } from './records';
+import { useReminders } from './reminders';
+import { useSos } from './sos';
+import { useTrips } from './trips';
+
+// One that reads another comes after it.
+const STORES = [
+  useProfile,
+  useGarage,
+  useGroups,
+  useTrips,
+  useInbox,
+  useReminders,
+  useRecords,
+  useAppointments,
+  useChat,
+  useContacts,
+  useSos,
+];
+const opened = new WeakMap();
+
+/** Loads the account's caches, and then connects. Screens wait only for the first. */
+export function openStores(account) {
+  async function open() {
+    await Promise.all(STORES.map((store) => store.open(account)));
+    for (const work of [account.connection.start, account.tracker.wake, account.notifier.wake])
+      unattended(work());
+  }
+  if (!opened.has(account)) opened.set(account, open());
+  return opened.get(account).catch((error) => {
+    opened.delete(account);
+    throw error;
+  });
+}

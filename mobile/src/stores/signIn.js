@@ -1,0 +1,44 @@
+import { createApi } from '@tracker/shared';
+import { beginSession, endSession } from '../services/account/session';
+import { unattended } from '../services/unattended';
+
+/** What a server says of itself, once it is known to be one of ours. */
+export async function describeServer(serverUrl) {
+  const serverInfo = await createApi({ serverUrl })
+    .account.serverInfo()
+    .catch((error) => {
+      throw error.status === 404
+        ? new Error('That address is not a Family Tracker server.')
+        : error;
+    });
+  return { serverUrl, serverInfo };
+}
+
+export const requestCode = ({ serverUrl }, email) =>
+  createApi({ serverUrl }).account.requestCode(email);
+
+export async function signInWithCode(server, email, code) {
+  await beginSession({ ...server, ...(await createApi(server).account.checkCode(email, code)) });
+}
+
+export async function enterStandIn(server, role) {
+  await beginSession({ ...server, ...(await createApi(server).standIn.enter(role)) });
+}
+
+/** Signs out on this phone even if the server cannot be told. */
+export async function signOut(account) {
+  const api = createApi({ serverUrl: account.serverUrl, token: await account.readToken() });
+  await endSession(account);
+  await unattended(api.account.signOut());
+}
+
+export async function deleteAccount(account) {
+  // Other calls meet a 401 before this one is answered, and would end it as a lapsed sign-in.
+  account.isBeingDeleted = true;
+  try {
+    await account.api.account.remove();
+    await endSession(account);
+  } finally {
+    account.isBeingDeleted = false;
+  }
+}

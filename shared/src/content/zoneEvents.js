@@ -1,0 +1,9 @@
+const VERBS = {
+  enter: 'entered',
+  exit: 'left',
+  arrived: 'arrived at',
+  firstSeen: 'was outside',
+  lastSeen: 'was last seen at',
+};
+
+export const zoneVerb = ({ kind, certainty }) => VERBS[certainty] ?? VERBS[kind];
