@@ -129,7 +129,10 @@ test('crash reports are off with no DSN, and carry no message, request or breadc
     return reports;
   }
   const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  startWith('').reportCrash(new Error('Not sent'));
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  startWith('').reportCrash(new TypeError('At 40.12345'));
+  expect(log.mock.calls.join()).toMatch(/^TypeError(?![^]*40\.12345)/);
+  log.mockRestore();
   expect([phone().sentry, phone().crashes]).toEqual([undefined, []]);
 
   startWith(dsn);

@@ -236,3 +236,12 @@ describe('an expected arrival', () => {
     expect(await kindsFor(parent)).toEqual(['cancelled']);
   });
 });
+
+test('leaving the group on the way tells the watchers that they will hear no more', async () => {
+  const { parent, teen, zone, path } = await familyWithHome(server, 5000);
+  await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-10 * MINUTE) });
+  await teen.delete(`${path}/members/${teen.id}`);
+  expect(await parent.list('/alerts')).toMatchObject([
+    { kind: 'cancelled', title: 'Riley left the group' },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
@@ -44,13 +45,17 @@ export default function Choices({
   error,
 }) {
   const isMany = Array.isArray(value);
+  const scroller = useRef(null);
+  const bringIntoView = ({ nativeEvent }) =>
+    scroller.current?.scrollTo({ x: nativeEvent.layout.x - space.xl, animated: false });
   const chips = options.map((option) => {
     const isSelected = isMany ? value.includes(option.value) : value === option.value;
     const toggled = () =>
       isSelected ? value.filter((other) => other !== option.value) : [...value, option.value];
     return (
       <Chip
-        key={String(option.value)}
+        key={`${option.value} ${scrolls && isSelected}`}
+        onLayout={scrolls && isSelected ? bringIntoView : undefined}
         role={isMany ? 'checkbox' : 'radio'}
         label={option.label}
         isSelected={isSelected}
@@ -62,7 +67,7 @@ export default function Choices({
     <View role={isMany ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {!isLabelHidden && <Text variant="titleSmall">{label}</Text>}
       {scrolls ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
           <Line>{chips}</Line>
         </ScrollView>
       ) : (

@@ -1,7 +1,14 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { radius, space, TOUCH_TARGET } from '../theme';
-import Line, { Grow } from './Line';
+import { formatDay } from '../wording/time';
+import Line from './Line';
+import Quiet from './Quiet';
 
+const HINTS = { date: 'Give a whole date, with a four-digit year.', time: 'Give a whole time.' };
+
+/** While what is typed is not a date that can be used, the value is empty, which no form accepts. */
 export default function DatePicker({
   label,
   mode = 'date',
@@ -11,6 +18,7 @@ export default function DatePicker({
   max,
 }) {
   const { colors, dark, fonts } = useTheme();
+  const [problem, setProblem] = useState(null);
   const style = {
     height: TOUCH_TARGET,
     padding: `0 ${space.m}px`,
@@ -18,27 +26,46 @@ export default function DatePicker({
     color: colors.onSurface,
     background: 'transparent',
     colorScheme: dark ? 'dark' : 'light',
-    border: `1px solid ${colors.outline}`,
+    border: `1px solid ${problem ? colors.error : colors.outline}`,
     borderRadius: radius.control,
   };
-  // The input is empty while a date is half typed, and the last whole one stands meanwhile.
-  const takeIfWhole = ({ target }) =>
-    target.value && target.validity.valid && onChange(target.value);
+
+  function take({ target }) {
+    const isUsable = target.value && target.validity.valid;
+    if (isUsable) setProblem(null);
+    onChange(isUsable ? target.value : '');
+  }
+
+  function explain({ target }) {
+    if (value) return;
+    if (target.validity.rangeOverflow) setProblem(`That is after ${formatDay(max).toLowerCase()}.`);
+    else setProblem(target.value >= '1950' ? 'That day has passed.' : HINTS[mode]);
+  }
+
   return (
-    <Line>
-      <Grow>
+    <>
+      <Line wrap style={styles.line}>
         <Text variant="bodyLarge">{label}</Text>
-      </Grow>
-      <input
-        type={mode}
-        aria-label={label}
-        defaultValue={value}
-        min={mode === 'date' ? min : undefined}
-        max={max}
-        onChange={takeIfWhole}
-        onBlur={({ target }) => (target.value = value)}
-        style={style}
-      />
-    </Line>
+        <input
+          type={mode}
+          aria-label={label}
+          defaultValue={value}
+          min={mode === 'date' ? min : undefined}
+          max={max}
+          onChange={take}
+          onBlur={explain}
+          style={style}
+        />
+      </Line>
+      {problem && (
+        <Quiet role="alert" tone="danger">
+          {problem}
+        </Quiet>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'space-between' },
+});

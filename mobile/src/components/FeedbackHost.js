@@ -4,7 +4,7 @@ import { useFeedback } from '../stores/feedback';
 import Sheet from './Sheet';
 
 export default function FeedbackHost() {
-  const { toast, question } = useFeedback();
+  const { toast, question, barHeight } = useFeedback();
   return (
     <>
       {question && (
@@ -23,7 +23,7 @@ export default function FeedbackHost() {
           visible
           duration={4000}
           onDismiss={() => useFeedback.setState({ toast: null })}
-          wrapperStyle={styles.toast}
+          wrapperStyle={[styles.toast, { bottom: barHeight }]}
         >
           {toast.message}
         </Snackbar>
@@ -33,5 +33,5 @@ export default function FeedbackHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { bottom: 64, pointerEvents: 'none' },
+  toast: { pointerEvents: 'none' },
 });

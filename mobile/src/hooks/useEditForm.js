@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { askBeforeClosing } from '../services/platform/leaving';
 import { confirm } from '../stores/feedback';
 import useSchemaForm from './useSchemaForm';
 
@@ -32,6 +33,7 @@ export default function useEditForm(schema, initial, save, onSaved) {
     if (isFinished.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
   });
 
+  useEffect(() => (form.isDirty ? askBeforeClosing() : undefined), [form.isDirty]);
   return { ...form, leave };
 }
 

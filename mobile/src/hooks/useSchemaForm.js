@@ -10,15 +10,16 @@ export default function useSchemaForm(schema, defaultValues, save) {
   const { errors, isSubmitting, isDirty } = form.formState;
 
   const submit = form.handleSubmit(async (values) => {
-    setError(null);
+    // The last error stays until this try ends, so that nothing moves under a second tap.
     try {
       await save(values, form.getValues());
+      setError(null);
     } catch (failure) {
       const named = Object.entries(failure.fields ?? {}).filter(
         ([name]) => typeof defaultValues[name] === 'string',
       );
       named.forEach(([name, message]) => form.setError(name, { message }));
-      if (named.length === 0) setError(failure);
+      setError(named.length === 0 ? failure : null);
     }
   });
 

@@ -5,7 +5,10 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { openAlert, openIn } from '../components/links';
+import { forgetLaunchLink } from '../services/platform/host';
+import { onBrowserBack } from '../services/platform/leaving';
 import { useAccount } from '../stores/accountStore';
+import { useFeedback } from '../stores/feedback';
 import { useInbox } from '../stores/inbox';
 import { usePendingInvite } from '../stores/session';
 import StatusStrips from './StatusStrips';
@@ -15,7 +18,9 @@ const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
 
 const tabBar = (props) => (
-  <View>
+  <View
+    onLayout={({ nativeEvent }) => useFeedback.setState({ barHeight: nativeEvent.layout.height })}
+  >
     <StatusStrips navigation={props.navigation} />
     <BottomTabBar {...props} />
   </View>
@@ -32,6 +37,7 @@ export default function MainTabs({ navigation }) {
     if (!navigation) return undefined;
     const { invite } = usePendingInvite.getState();
     usePendingInvite.setState({ invite: null });
+    forgetLaunchLink();
     if (invite?.serverUrl === serverUrl)
       openIn(navigation, 'Groups', 'Join', { code: invite.code });
     return notifier.onTap((target) => {
@@ -39,6 +45,15 @@ export default function MainTabs({ navigation }) {
       openAlert(navigation, target);
     });
   }, [navigation, notifier, serverUrl, markRead]);
+
+  useEffect(() => {
+    if (!navigation) return undefined;
+    return onBrowserBack(() => {
+      const canGoBack = navigation.canGoBack();
+      if (canGoBack) navigation.goBack();
+      return canGoBack;
+    });
+  }, [navigation]);
 
   const screenOptions = {
     headerShown: false,

@@ -10,7 +10,7 @@ import { useAccount } from '../stores/accountStore';
 import { useInbox } from '../stores/inbox';
 import { useIsOnline, useNotifier, useOutbox, useTracker } from '../stores/live';
 import { useUnits } from '../stores/profile';
-import { useUnsentSos } from '../stores/sos';
+import { useSos, useUnsentSos } from '../stores/sos';
 import { space } from '../theme';
 import { lookOfAlert } from '../wording/alerts';
 
@@ -80,16 +80,14 @@ function AlertBanner({ navigation }) {
 
 function SosStrip({ onPress }) {
   const isUnsent = useUnsentSos().length > 0;
-  return (
-    isUnsent && (
-      <Strip
-        tone="danger"
-        icon="alarm-light"
-        text="Your SOS has not been sent yet."
-        onPress={onPress}
-      />
-    )
-  );
+  const { secondsLeft, outcome, isSeen, isInView } = useSos((state) => state);
+  const text =
+    (secondsLeft !== null && `Sending an SOS in ${secondsLeft}. Open it to cancel.`) ||
+    (isUnsent && 'Your SOS has not been sent yet.') ||
+    (outcome && !isSeen && 'Your SOS was sent. See what went out.');
+  return text && !isInView ? (
+    <Strip tone="danger" icon="alarm-light" text={text} onPress={onPress} />
+  ) : null;
 }
 
 function LiveTripStrip({ onPress }) {

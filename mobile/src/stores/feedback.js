@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const useFeedback = create(() => ({ toast: null, question: null }));
+export const useFeedback = create(() => ({ toast: null, question: null, barHeight: 0 }));
 
 export const showToast = (message) => useFeedback.setState({ toast: { message } });
 

@@ -141,6 +141,16 @@ export const useGroups = accountStore('groups', {
     reloadOn(account, ['group.changed', 'vehicle.changed'], load);
     account.connection.on('ping.update', hearPing);
 
+    // "Still on your way?" is no longer a question once the journey has moved on.
+    whenChanged(
+      [store],
+      ({ groups }) =>
+        groups?.some(({ journeys }) =>
+          journeys.some(({ userId, state }) => userId === account.user.id && state === 'asked'),
+        ),
+      (isAsked) => isAsked || account.notifier.dismissKind('check'),
+    );
+
     const me = (group) => memberOf(group, account.user.id);
     whenChanged(
       [store],

@@ -1,7 +1,7 @@
 import { findInvite } from '@tracker/shared';
 import { create, useStore } from 'zustand';
 import { currentAccount, session } from '../services/account/session';
-import { defaultServerUrl, takeLaunchLink } from '../services/platform/host';
+import { defaultServerUrl, launchLink } from '../services/platform/host';
 
 export const useSession = (selector) => useStore(session, selector);
 
@@ -9,7 +9,7 @@ export const useSession = (selector) => useStore(session, selector);
 export const usePendingInvite = create(() => ({ invite: null }));
 
 export async function restoreSession() {
-  const invite = findInvite((await takeLaunchLink()) ?? '');
+  const invite = findInvite(launchLink());
   if (invite) usePendingInvite.setState({ invite });
   await currentAccount();
 }

@@ -51,7 +51,7 @@ export const useSos = accountStore('sos', {
         { id: randomUUID(), at: toIso(Date.now()) },
         tracker.newestFix(),
       );
-      set({ call, outcome: null, texting: null });
+      set({ call, outcome: null, texting: null, isSeen: false });
       stopCounting();
       await outbox.add('sos', call);
       await unattended(tracker.tick());
@@ -83,6 +83,9 @@ export const useSos = accountStore('sos', {
       call: outbox.state.getState().items.findLast(({ kind }) => kind === 'sos')?.payload ?? null,
       outcome: null,
       texting: null,
+      isSeen: false,
+      isInView: false,
+      setInView: (isInView) => set(({ outcome }) => ({ isInView, isSeen: Boolean(outcome) })),
       begin,
       cancel: stopCounting,
       textContacts,

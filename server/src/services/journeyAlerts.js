@@ -26,6 +26,10 @@ const NEWS = {
     title: `${name} added time`,
     body: `Now expected at ${place} by ${due}.`,
   }),
+  left: ({ name, place }) => ({
+    title: `${name} left the group`,
+    body: `You will not hear whether they reach ${place}.`,
+  }),
   cancelled: ({ name, place }) => ({
     title: `${name} is not going to ${place}`,
     body: 'They called the journey off.',
@@ -41,7 +45,7 @@ export function alertAboutJourney(tx, circle, journey, kind) {
   const drafts = recipients.map((userId) => ({
     userId,
     type: 'arrival',
-    kind,
+    kind: kind === 'left' ? 'cancelled' : kind,
     at: tx.now,
     about: { groupId: zone.groupId, zoneId: zone.id, userId: member.userId, journeyId: journey.id },
     isUrgent: kind !== 'check',

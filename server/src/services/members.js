@@ -16,6 +16,7 @@ import {
   requireOrganizer,
 } from './groupAccess.js';
 import { newInvite } from './groups.js';
+import { alertAboutJourney } from './journeyAlerts.js';
 import { stopWaiting } from './zoneWatch.js';
 
 export async function changeMember(tx, callerId, { groupId, userId }, { sharing, at, role }) {
@@ -65,6 +66,9 @@ export async function removeMember(tx, callerId, { groupId, userId }) {
   const heir = otherOrganizer(circle, userId);
 
   if (heir) {
+    // Those who count on hearing of an arrival must know that they will not.
+    for (const journey of circle.journeys.filter((open) => open.userId === userId))
+      await alertAboutJourney(tx, { ...circle, me: member }, journey, 'left');
     await deleteMember(tx.db, member);
     await unshareVehicles(tx.db, member);
     const others = circle.members.filter((other) => other !== member);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, newHealthState, typedOdometer } from '@tracker/shared';
+import { GARAGE_FULL, LIMITS, newHealthState, typedOdometer } from '@tracker/shared';
 import { lockUser } from '../models/users.js';
 import { findVehicles, findVehiclesOf, lockVehiclesOf, saveVehicle } from '../models/vehicles.js';
 import { invalid, repeatOf } from '../refusals.js';
@@ -25,9 +25,7 @@ export async function createVehicle(tx, userId, { id = randomUUID(), odometer = 
 
   const owned = await readOwnVehicles(tx.db, userId);
   if (owned.length >= LIMITS.vehiclesPerOwner) {
-    throw invalid(
-      `You can have at most ${LIMITS.vehiclesPerOwner} vehicles. Delete one to add another.`,
-    );
+    throw invalid(GARAGE_FULL);
   }
   if (given.groupId) await lockCircle(tx.db, given.groupId, userId);
   return store(tx, {

@@ -76,7 +76,10 @@ export const recordFormSchema = (units) =>
     odometer: typedKm(units).pipe(odometer.nullable()),
     cost: z
       .string()
-      .overwrite((typed) => typed.replace('$', ''))
+      // Beside a dollar sign, a comma can only mark thousands.
+      .overwrite((typed) =>
+        typed.replace(/^\s*\$\s*(\d{1,3}),(\d{3})\s*$/, '$1$2').replace('$', ''),
+      )
       .pipe(typedDecimal)
       .pipe(cost.nullable()),
   });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../rules/limits.js';
 import { readWholeNumber } from '../rules/typedNumber.js';
 import { tidyVin, vinProblem } from '../rules/vin.js';
 import { id, odometer, optionalText, requiredText, text, typedKm } from './fields.js';
@@ -53,3 +54,5 @@ export const pairingSchema = z.object({
   id: deviceIdSchema,
   firmware: text('Firmware', 40).default(''),
 });
+
+export const GARAGE_FULL = `You can have at most ${LIMITS.vehiclesPerOwner} vehicles. Delete one to add another.`;

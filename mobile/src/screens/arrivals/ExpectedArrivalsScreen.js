@@ -32,7 +32,9 @@ export default withGroup(function ExpectedArrivalsScreen({ navigation, group }) 
         detail={`${formatWeekdays(weekdays)} · ${timeZone.replace(/_/g, ' ')}`}
         onPress={isOrganizer ? () => edit(id) : undefined}
       >
-        <Quiet variant="bodySmall">Next: {formatMoment(journey?.expectBy ?? nextAt)}</Quiet>
+        <Quiet variant="bodySmall">
+          Next, on your clock: {formatMoment(journey?.expectBy ?? nextAt)}
+        </Quiet>
       </Row>
     );
   }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Choices from '../../components/Choices';
 import EmptyState from '../../components/EmptyState';
@@ -14,6 +15,8 @@ import Conversation from './Conversation';
 export default function AskScreen({ navigation, route }) {
   const { vehicles, load } = useGarage((state) => state);
   const request = useRefresh(load);
+  // Kept here, it outlasts picking another car.
+  const [draft, setDraft] = useState('');
   const vehicle = vehicles?.find(({ id }) => id === route.params?.vehicleId) ?? vehicles?.[0];
   const lights = (
     <IconAction
@@ -56,7 +59,7 @@ export default function AskScreen({ navigation, route }) {
           onChange={(vehicleId) => navigation.setParams({ vehicleId })}
         />
       </View>
-      <Conversation key={vehicle.id} vehicle={vehicle} />
+      <Conversation key={vehicle.id} {...{ vehicle, draft, setDraft }} />
     </Screen>
   );
 }

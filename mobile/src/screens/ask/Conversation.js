@@ -1,5 +1,5 @@
 import { LIMITS, vehicleName } from '@tracker/shared';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Chip } from '../../components/Choices';
@@ -19,17 +19,16 @@ import { Answer, Question } from './Bubbles';
 
 const EXAMPLES = ['How is my car doing?', 'When is my next oil change?', 'My brakes squeal'];
 
-export default function Conversation({ vehicle }) {
+export default function Conversation({ vehicle, draft, setDraft }) {
   const { histories, pending: anyPending, load, ask, retry } = useChat((state) => state);
   const request = useRefresh(() => load(vehicle.id));
   const isOnline = useIsOnline();
-  const [draft, setDraft] = useState('');
   const scroller = useRef(null);
   const lastQuestionY = useRef(0);
 
   const pending = anyPending?.vehicleId === vehicle.id ? anyPending : null;
   const history = histories[vehicle.id] ?? (pending && []);
-  const canAsk = isOnline && (!anyPending || Boolean(anyPending.error));
+  const canAsk = isOnline && (!pending || Boolean(pending.error));
 
   function submit() {
     if (!canAsk || !draft.trim()) return;

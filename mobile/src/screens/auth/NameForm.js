@@ -1,13 +1,7 @@
-import { nameSchema } from '@tracker/shared';
 import Field from '../../components/Field';
 import Submit from '../../components/Submit';
-import useSchemaForm from '../../hooks/useSchemaForm';
-import { useProfile } from '../../stores/profile';
 
-export default function NameForm({ submitLabel, onSaved }) {
-  const displayName = useProfile((state) => state.user.displayName);
-  const change = useProfile((state) => state.change);
-  const form = useSchemaForm(nameSchema, { displayName }, (values) => change(values).then(onSaved));
+export default function NameForm({ form, submitLabel }) {
   return (
     <>
       <Field

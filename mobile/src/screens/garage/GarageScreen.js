@@ -1,3 +1,4 @@
+import { GARAGE_FULL, LIMITS } from '@tracker/shared';
 import EmptyState from '../../components/EmptyState';
 import IconAction from '../../components/IconAction';
 import Loadable from '../../components/Loadable';
@@ -5,7 +6,8 @@ import NotificationsPrompt from '../../components/NotificationsPrompt';
 import Screen from '../../components/Screen';
 import useNow from '../../hooks/useNow';
 import useRefresh from '../../hooks/useRefresh';
-import { useGarage } from '../../stores/garage';
+import { showToast } from '../../stores/feedback';
+import { useGarage, useOwnVehicles } from '../../stores/garage';
 import { useUnreadCount } from '../../stores/inbox';
 import { useProfile } from '../../stores/profile';
 import GarageLinks from './GarageLinks';
@@ -23,7 +25,11 @@ export default function GarageScreen({ navigation }) {
   const name = useProfile((state) => state.user.displayName);
   const unread = useUnreadCount();
   const now = useNow();
-  const add = { label: 'Add vehicle', onPress: () => navigation.navigate('VehicleForm', {}) };
+  const isFull = useOwnVehicles().length >= LIMITS.vehiclesPerOwner;
+  const add = {
+    label: 'Add vehicle',
+    onPress: () => (isFull ? showToast(GARAGE_FULL) : navigation.navigate('VehicleForm', {})),
+  };
 
   return (
     <Screen

@@ -51,7 +51,7 @@ export default function VehicleFormScreen({ navigation, route }) {
 
   return (
     <Screen title={route.params.id ? 'Edit Vehicle' : 'Add Vehicle'}>
-      <VinField form={form} />
+      <VinField form={form} savedVin={initial.vin} />
       <Field form={form} name="year" label="Year" inputMode="numeric" />
       <Field form={form} name="make" label="Make" autoCapitalize="words" />
       <Field form={form} name="model" label="Model" autoCapitalize="words" />
@@ -83,7 +83,7 @@ export default function VehicleFormScreen({ navigation, route }) {
           whoever is driving.
         </Quiet>
       )}
-      <Submit form={form} />
+      <Submit form={form} disabled={Boolean(form.formState.errors.vin)} />
       {vehicle && (
         <DeleteAction
           title={`Delete ${vehicleName(vehicle)}?`}

@@ -1,4 +1,4 @@
-import { hasMatchingCheckDigit, tidyVin, vinProblem, ymmeOf } from '@tracker/shared';
+import { hasMatchingCheckDigit, tidyVin, vehicleName, vinProblem, ymmeOf } from '@tracker/shared';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import Field from '../../components/Field';
@@ -9,7 +9,7 @@ const CHECK_DIGIT_WARNING =
   'Its check digit does not match. That is normal outside North America, but look for a typo.';
 
 /** The VIN, which fills in the year, make, model and engine wherever the user has typed none. */
-export default function VinField({ form }) {
+export default function VinField({ form, savedVin }) {
   const lookUpVin = useGarage((state) => state.lookUpVin);
   const vin = tidyVin(useWatch({ control: form.control, name: 'vin' }));
   const [news, setNews] = useState({});
@@ -17,7 +17,10 @@ export default function VinField({ form }) {
   const isWhole = !vinProblem(vin);
 
   const isOurs = (name) => [filledIn.current[name], ''].includes(form.getValues(name));
-  const needsLookUp = useEffectEvent(() => ['year', 'make', 'model'].some(isOurs));
+  const isNew = vin !== savedVin;
+  const twin = useGarage(
+    ({ vehicles }) => isNew && vehicles?.find((vehicle) => vehicle.vin === vin),
+  );
   const fillIn = useEffectEvent((found) => {
     for (const name of NAMES.filter(isOurs)) {
       filledIn.current[name] = String(found[name]);
@@ -26,7 +29,7 @@ export default function VinField({ form }) {
   });
 
   useEffect(() => {
-    if (!isWhole || !needsLookUp()) return undefined;
+    if (!isWhole || !isNew) return undefined;
     let isCurrent = true;
     lookUpVin(vin).then(
       (found) => {
@@ -37,10 +40,14 @@ export default function VinField({ form }) {
       (error) => isCurrent && setNews({ [vin]: error.message }),
     );
     return () => (isCurrent = false);
-  }, [vin, isWhole, lookUpVin]);
+  }, [vin, isWhole, isNew, lookUpVin]);
 
   const hints = isWhole
-    ? [news[vin], !hasMatchingCheckDigit(vin) && CHECK_DIGIT_WARNING]
+    ? [
+        twin && `${vehicleName(twin)} already has this VIN.`,
+        news[vin],
+        !hasMatchingCheckDigit(vin) && CHECK_DIGIT_WARNING,
+      ]
     : ['It fills in the year, make and model. Or type those below.'];
   return (
     <Field

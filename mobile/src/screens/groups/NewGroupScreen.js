@@ -3,18 +3,20 @@ import { Text } from 'react-native-paper';
 import Field from '../../components/Field';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
+import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
-import useSchemaForm from '../../hooks/useSchemaForm';
 import { useGroups } from '../../stores/groups';
 import WhatIsShared from './WhatIsShared';
 
 export default function NewGroupScreen({ navigation }) {
   const create = useGroups((state) => state.create);
   const id = useNewId();
-  const form = useSchemaForm(groupSchema, { name: '' }, async ({ name }) => {
-    await create({ id, name });
-    navigation.replace('GroupMap', { groupId: id });
-  });
+  const form = useEditForm(
+    groupSchema,
+    { name: '' },
+    ({ name }) => create({ id, name }),
+    () => navigation.replace('GroupMap', { groupId: id }),
+  );
 
   return (
     <Screen title="New Group">

@@ -6,6 +6,7 @@ import SwitchRow from '../../components/SwitchRow';
 import useAction from '../../hooks/useAction';
 import { worksInBackground } from '../../services/platform/host';
 import { memberOf, useGroups } from '../../stores/groups';
+import { useOutbox, waitingOf } from '../../stores/live';
 import { useMyId } from '../../stores/profile';
 
 export default function SharingCard({ group, now }) {
@@ -20,6 +21,10 @@ export default function SharingCard({ group, now }) {
 
   const audience =
     others.length > 0 ? `Seen by ${others.join(', ')}.` : 'Nobody else is in this group yet.';
+  const isUntold = useOutbox((state) => waitingOf(['sharing'])(state).length > 0);
+  const whilePaused = isUntold
+    ? 'Paused on this phone. They will see that once it is online.'
+    : 'They see "Sharing paused".';
   const whileOn = worksInBackground
     ? audience
     : `${audience} In a browser, only while this page is open.`;
@@ -30,9 +35,7 @@ export default function SharingCard({ group, now }) {
           icon={isOn ? 'map-marker-check' : 'pause-circle'}
           tone={isOn ? 'good' : 'neutral'}
           title="Share my location"
-          detail={
-            isOn ? whileOn : 'They see "Sharing paused". A shared car still reports its readings.'
-          }
+          detail={isOn ? whileOn : `${whilePaused} A shared car still reports its readings.`}
           isOn={isOn}
           onChange={(turnOn) => run(() => setSharing([group.id], turnOn ? 'on' : 'paused'))}
         />

@@ -52,17 +52,21 @@ export default withVehicle(function ScanResultScreen({ vehicle }) {
       <ErrorNotice error={error} action={again} />
       {codes && (
         <Notice
-          tone={codes.length > 0 ? 'warning' : 'good'}
-          icon={codes.length > 0 ? 'engine' : 'check-circle'}
+          tone={codes.length + open.length > 0 ? 'warning' : 'good'}
+          icon={codes.length + open.length > 0 ? 'engine' : 'check-circle'}
           title={
-            codes.length > 0 ? `${countOf(codes.length, 'trouble code')} found` : 'No trouble codes'
+            codes.length > 0
+              ? `${countOf(codes.length, 'trouble code')} found`
+              : `No trouble codes${open.length > 0 ? ' in this scan' : ''}`
           }
         >
           {vehicleName(vehicle)}, scanned at {formatClock(scan.reading.at)}.
         </Notice>
       )}
       {open.length > 0 && <FindShopAction vehicle={vehicle} />}
-      {error && open.length > 0 && <Text variant="titleMedium">Known from earlier readings</Text>}
+      {open.length > 0 && !codes?.length && (
+        <Text variant="titleMedium">Known from other readings</Text>
+      )}
       {open.map((issue) => (
         <CodeAdvice key={issue.code} advice={issue} />
       ))}

@@ -12,7 +12,7 @@ export default function VehicleFacts({ vehicle, now }) {
   const navigation = useNavigation();
   const units = useUnits();
   const groups = useGroups((state) => state.groups) ?? [];
-  const odometer = formatOdometer(vehicle.odometer, units);
+  const odometer = vehicle.odometer > 0 && formatOdometer(vehicle.odometer, units);
   const [sighting] = groups
     .flatMap((group) =>
       group.cars.filter(({ vehicleId }) => vehicleId === vehicle.id).map((car) => ({ group, car })),

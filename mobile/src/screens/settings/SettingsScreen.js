@@ -18,6 +18,7 @@ import { useOutbox, useTracker } from '../../stores/live';
 import { useProfile } from '../../stores/profile';
 import { signOut } from '../../stores/signIn';
 import { space } from '../../theme';
+import { countItems } from '../../wording/outbox';
 import DeleteAccountAction from './DeleteAccountAction';
 
 export default function SettingsScreen({ navigation }) {
@@ -26,7 +27,7 @@ export default function SettingsScreen({ navigation }) {
   const { isDark, setDark } = useAppearance();
   const groups = useGroups((state) => state.groups) ?? [];
   const setSharing = useGroups((state) => state.setSharing);
-  const unsentCount = useOutbox(({ items }) => items.length);
+  const unsent = useOutbox((state) => state.items);
   const isOnTrip = useTracker(({ trip }) => isOwnTrip(trip));
   const { run, error } = useAction();
   useRefresh(load);
@@ -42,11 +43,11 @@ export default function SettingsScreen({ navigation }) {
   async function askToSignOut() {
     const losses = [
       isOnTrip && 'the trip being recorded',
-      unsentCount > 0 && `${countOf(unsentCount, 'item')} not yet sent`,
+      unsent.length > 0 && `what is not yet sent: ${countItems(unsent)}`,
     ].filter(Boolean);
     const message =
       losses.length > 0
-        ? `You will lose ${losses.join(' and ')}.`
+        ? `You will lose ${losses.join(', and ')}.${unsent.some(({ payload }) => payload.sharing === 'paused') ? ' Your pause is among it, so sharing will be on when you next sign in.' : ''}`
         : 'This phone will stop sharing your location and getting alerts.';
     if (await confirm({ title: 'Sign out?', message, action: 'Sign out' })) await signOut(account);
   }
@@ -101,7 +102,7 @@ export default function SettingsScreen({ navigation }) {
         <Row
           icon="tray-arrow-up"
           title="Waiting to send"
-          detail={unsentCount > 0 ? countOf(unsentCount, 'item') : 'Nothing'}
+          detail={unsent.length > 0 ? countOf(unsent.length, 'item') : 'Nothing'}
           onPress={open('Unsent')}
         />
         <Row icon="shield-lock" title="Privacy" onPress={open('Privacy')} />

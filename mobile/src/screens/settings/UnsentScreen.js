@@ -1,4 +1,4 @@
-import { countOf, groupBy } from '@tracker/shared';
+import { groupBy } from '@tracker/shared';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
@@ -12,20 +12,8 @@ import useAction from '../../hooks/useAction';
 import { useAccount } from '../../stores/accountStore';
 import { confirm } from '../../stores/feedback';
 import { useOutbox } from '../../stores/live';
-
-const NOUNS = {
-  sos: 'SOS call',
-  ping: 'position',
-  record: 'record',
-  recordChange: 'record change',
-  recordRemoval: 'record deletion',
-  reading: 'reading',
-  scan: 'scan',
-  sharing: 'sharing change',
-  trip: 'trip',
-  tripChange: 'trip change',
-  tripRemoval: 'trip deletion',
-};
+import { useUnits } from '../../stores/profile';
+import { countItems, describeItem } from '../../wording/outbox';
 
 export default function UnsentScreen() {
   const { outbox } = useAccount();
@@ -34,13 +22,13 @@ export default function UnsentScreen() {
 
   const keyOf = ({ kind, problem }) => `${kind} ${problem}`;
   const piles = [...groupBy(items, keyOf).values()];
-  const nameOfPile = (pile) => countOf(pile.length, NOUNS[pile[0].kind]);
+  const units = useUnits();
   const waiting = piles.filter(([{ problem }]) => !problem);
 
   async function discard(pile) {
     if (
       await confirm({
-        title: `Discard ${nameOfPile(pile)}?`,
+        title: `Discard ${countItems(pile)}?`,
         message: 'This cannot be undone.',
         action: 'Discard',
       })
@@ -63,8 +51,13 @@ export default function UnsentScreen() {
         .filter(([{ problem }]) => problem)
         .map((pile) => (
           <Card key={keyOf(pile[0])} tone="warning">
-            <Text variant="titleMedium">The server refused {nameOfPile(pile)}</Text>
+            <Text variant="titleMedium">The server refused {countItems(pile)}</Text>
             <Text variant="bodyMedium">{pile[0].problem}</Text>
+            {pile
+              .filter((item) => describeItem(item, units))
+              .map((item) => (
+                <Quiet key={item.key}>{describeItem(item, units)}</Quiet>
+              ))}
             <Line wrap>
               <Action onPress={() => run(() => outbox.retry(pile))}>Try again</Action>
               <Action onPress={() => run(() => discard(pile))}>Discard</Action>
@@ -75,7 +68,7 @@ export default function UnsentScreen() {
         <>
           <Card flush>
             {waiting.map((pile) => (
-              <Row key={pile[0].kind} icon="tray-arrow-up" title={nameOfPile(pile)} />
+              <Row key={pile[0].kind} icon="tray-arrow-up" title={countItems(pile)} />
             ))}
           </Card>
           <Quiet>

@@ -75,7 +75,9 @@ export default withVehicle(function BookingScreen({ navigation, route, vehicle }
         label="Time you would like"
         options={times.map((time) => ({ value: time, label: time }))}
       />
-      {times.length === 0 && <Quiet>It is too late for today. Pick another date.</Quiet>}
+      {date !== '' && times.length === 0 && (
+        <Quiet>It is too late for today. Pick another date.</Quiet>
+      )}
       {issues.length > 0 && (
         <ChoiceField
           form={form}

@@ -52,7 +52,7 @@ export default function NearbyShops({ place, onChoose }) {
                   key={shop.id}
                   place={shop}
                   label={shop.name}
-                  layer={i < FRAMED ? 2 : 1}
+                  layer={shops.length - i}
                   onPress={() => onChoose(shop)}
                 >
                   <MapToken>{number(i)}</MapToken>

@@ -7,10 +7,12 @@ import Submit from '../../components/Submit';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import { useContacts } from '../../stores/contacts';
+import { useProfile } from '../../stores/profile';
 
 export default function ContactFormScreen({ route }) {
   const { contacts, add, change, remove } = useContacts((state) => state);
   const [contact] = useState(() => contacts?.find(({ id }) => id === route.params.contactId));
+  const canMail = useProfile((state) => state.serverInfo.canMail);
   const newId = useNewId();
   const form = useEditForm(
     newContactSchema,
@@ -26,7 +28,11 @@ export default function ContactFormScreen({ route }) {
         form={form}
         name="email"
         label="E-mail (optional)"
-        hint="Mail goes by itself, while a text waits for you to press Send."
+        hint={
+          canMail
+            ? 'Mail goes by itself, while a text waits for you to press Send.'
+            : 'Your server has no mail set up yet, so only a text can reach them.'
+        }
         inputMode="email"
         autoCapitalize="none"
       />

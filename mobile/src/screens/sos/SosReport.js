@@ -8,6 +8,7 @@ import Notice from '../../components/Notice';
 import { useAccount } from '../../stores/accountStore';
 import { useContacts } from '../../stores/contacts';
 import { confirm } from '../../stores/feedback';
+import { useProfile } from '../../stores/profile';
 import { useSos, useUnsentSos } from '../../stores/sos';
 import { formatRecent } from '../../wording/time';
 
@@ -29,6 +30,7 @@ export default function SosReport() {
   const { outbox } = useAccount();
   const { call, outcome, texting, textContacts } = useSos((state) => state);
   const contacts = useContacts((state) => state.contacts) ?? [];
+  const canMail = useProfile((state) => state.serverInfo.canMail);
   const unsent = useUnsentSos();
   const refusal = unsent.find(({ problem }) => problem)?.problem;
   const mailed = contacts.filter(({ id }) => outcome?.mailedContactIds.includes(id));
@@ -75,7 +77,7 @@ export default function SosReport() {
             detail={
               mailed.length > 0
                 ? `On its way to ${namesOf(mailed)}.`
-                : 'No emergency contact was e-mailed.'
+                : `No emergency contact was e-mailed${canMail ? '' : ': your server has no mail set up'}.`
             }
           />
         )}

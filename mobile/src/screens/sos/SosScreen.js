@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
@@ -6,13 +7,22 @@ import ProgressLine from '../../components/ProgressLine';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import { askBeforeClosing } from '../../services/platform/leaving';
 import { showToast } from '../../stores/feedback';
 import { SOS_COUNTDOWN_SECONDS, useSos } from '../../stores/sos';
 import SosReport from './SosReport';
 
 export default function SosScreen({ navigation }) {
-  const { secondsLeft, call, outcome, cancel } = useSos((state) => state);
+  const { secondsLeft, call, outcome, cancel, setInView } = useSos((state) => state);
   const isCounting = secondsLeft !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      setInView(true);
+      return () => setInView(false);
+    }, [setInView]),
+  );
+  useEffect(() => (isCounting ? askBeforeClosing() : undefined), [isCounting]);
 
   // A thumb that slides over the screen must not end a call for help.
   useEffect(() => navigation.setOptions({ gestureEnabled: !isCounting }), [navigation, isCounting]);

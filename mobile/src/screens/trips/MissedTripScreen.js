@@ -9,12 +9,13 @@ import VehicleChoice from '../../components/VehicleChoice';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import useToday from '../../hooks/useToday';
+import { showToast } from '../../stores/feedback';
 import { useGarage } from '../../stores/garage';
 import { useUnits } from '../../stores/profile';
 import { useTrips } from '../../stores/trips';
 import { CATEGORY_CHOICES } from '../../wording/trips';
 
-export default function MissedTripScreen() {
+export default function MissedTripScreen({ route }) {
   const addTypedIn = useTrips((state) => state.addTypedIn);
   const onlyVehicleId = useGarage(({ vehicles }) =>
     vehicles?.length === 1 ? vehicles[0].id : null,
@@ -26,12 +27,12 @@ export default function MissedTripScreen() {
   const initial = {
     date: today,
     distance: '',
-    category: 'uncategorized',
+    category: route.params.category ?? 'uncategorized',
     vehicleId: onlyVehicleId,
     note: '',
   };
   const form = useEditForm(typedTripFormSchema(units), initial, (values) =>
-    addTypedIn({ id, ...values }),
+    addTypedIn({ id, ...values }).then(() => showToast('Trip added.')),
   );
   const [date, vehicleId] = useWatch({ control: form.control, name: ['date', 'vehicleId'] });
 

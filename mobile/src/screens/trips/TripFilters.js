@@ -70,12 +70,13 @@ function RangeSheet({ filter, onChoose, onDismiss }) {
   const [range, setRange] = useState(() =>
     filter.from ? { from: filter.from, to: filter.to } : period('month', 0),
   );
-  const isBackwards = range.from > range.to;
+  const isWhole = Boolean(range.from && range.to);
+  const isBackwards = isWhole && range.from > range.to;
   return (
     <Sheet
       title="Dates"
       onDismiss={onDismiss}
-      action={{ label: 'Apply', disabled: isBackwards, onPress: () => onChoose(range) }}
+      action={{ label: 'Apply', disabled: !isWhole || isBackwards, onPress: () => onChoose(range) }}
     >
       <Line wrap>
         <Chip label="All dates" onPress={() => onChoose({ from: undefined, to: undefined })} />

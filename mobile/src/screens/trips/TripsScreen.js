@@ -94,7 +94,10 @@ export default function TripsScreen({ navigation }) {
           onPress={() => exporting.run(exportCsv)}
         />
       }
-      fab={{ label: 'Add a missed trip', onPress: () => navigation.navigate('MissedTrip') }}
+      fab={{
+        label: 'Add a missed trip',
+        onPress: () => navigation.navigate('MissedTrip', { category: filter.category }),
+      }}
     >
       <FlashList
         data={list?.items ?? []}

@@ -42,15 +42,16 @@ export default withVehicle(function RecordFormScreen({ route, vehicle }) {
   });
   const date = useWatch({ control: form.control, name: 'date' });
 
+  function setDate(day) {
+    // Today's odometer is not that of an earlier day.
+    if (!record && form.getValues('odometer') === initial.odometer) form.setValue('odometer', '');
+    form.change('date', day);
+  }
+
   return (
     <Screen title={record ? 'Edit Record' : 'New Record'}>
       <Field form={form} name="service" label="What was done" placeholder="Oil change" />
-      <DatePicker
-        label="Date"
-        value={date}
-        max={today}
-        onChange={(day) => form.change('date', day)}
-      />
+      <DatePicker label="Date" value={date} max={today} onChange={setDate} />
       <Field
         form={form}
         name="odometer"

@@ -79,11 +79,11 @@ export default function ReminderFormScreen({ route }) {
       <Card flush>
         <SwitchRow
           title="Due on a date"
-          isOn={Boolean(dueDate)}
+          isOn={dueDate !== null}
           onChange={(isOn) => setDueDate(isOn ? inAMonth : null)}
         />
       </Card>
-      {dueDate && <DatePicker label="Due date" value={dueDate} onChange={setDueDate} />}
+      {dueDate !== null && <DatePicker label="Due date" value={dueDate} onChange={setDueDate} />}
       <Field
         form={form}
         name="dueOdometer"

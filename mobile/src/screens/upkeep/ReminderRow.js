@@ -12,7 +12,7 @@ import Sheet from '../../components/Sheet';
 import useAction from '../../hooks/useAction';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useToday from '../../hooks/useToday';
-import { showToast } from '../../stores/feedback';
+import { confirm, showToast } from '../../stores/feedback';
 import { useGarage } from '../../stores/garage';
 import { useUnits } from '../../stores/profile';
 import { useReminders } from '../../stores/reminders';
@@ -40,6 +40,16 @@ export default function ReminderRow({ reminder, showsVehicle = false }) {
     showToast(next ? `Done. Next due by ${formatDue(next, units)}.` : `${title} is done.`);
   }
 
+  // The next one takes this one's place on screen, where a second tap would skip a whole period.
+  async function finishIfMeant() {
+    const question = {
+      title: 'Done already?',
+      message: `${title} is not due until ${formatDue(reminder, units)}.`,
+      action: 'Mark done',
+    };
+    if (state !== 'upcoming' || (await confirm(question))) await finish();
+  }
+
   const when = doneOn ? formatDay(doneOn) : formatDue(reminder, units);
   const kind = REMINDER_LOOKS[type].label;
   return (
@@ -59,7 +69,7 @@ export default function ReminderRow({ reminder, showsVehicle = false }) {
             kind="plain"
             accessibilityLabel={`Mark ${title} done`}
             busy={busy}
-            onPress={() => (reminder.intervalKm ? setAsking(true) : run(finish))}
+            onPress={() => (reminder.intervalKm ? setAsking(true) : run(finishIfMeant))}
           >
             Mark done
           </Action>

@@ -12,7 +12,7 @@ import SwitchRow from '../../components/SwitchRow';
 import withGroup from '../../components/withGroup';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
-import { useGroups } from '../../stores/groups';
+import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
 import PlacePicker from './PlacePicker';
 import RadiusSlider from './RadiusSlider';
@@ -34,9 +34,14 @@ export default withGroup(function ZoneEditorScreen({ route, group }) {
     isDestination: true,
     alertUserIds: [myId],
   };
-  const form = useEditForm(newZoneSchema, initial, (values) =>
-    zone ? changeZone(group.id, zone.id, values) : addZone(group.id, values),
-  );
+  const form = useEditForm(newZoneSchema, initial, (typed) => {
+    // Someone may have left while the form was open.
+    const values = {
+      ...typed,
+      alertUserIds: typed.alertUserIds.filter((id) => memberOf(group, id)),
+    };
+    return zone ? changeZone(group.id, zone.id, values) : addZone(group.id, values);
+  });
   const { lat, lng, radiusM, isDestination } = useWatch({ control: form.control });
 
   function place(chosen) {

@@ -165,6 +165,7 @@ export async function openTracker(account, source) {
 
     /** The position now, asking for leave if need be. */
     async locate() {
+      if (Date.now() - lastFix?.at < FIX_DELAY) return lastFix;
       const { level } = await askForAccess('whileUsing');
       const fix = level !== 'off' && (await source.currentFix().catch(() => null));
       if (!fix)

@@ -114,6 +114,11 @@ export async function openNotifier({ api, storage }) {
     hearOf: (alert) => check().catch(() => deliver([alert])),
     dismiss: (id) =>
       state.setState(({ banners }) => ({ banners: banners.filter((banner) => banner.id !== id) })),
+    dismissKind: (kind) =>
+      state.setState(({ banners }) => ({
+        banners: banners.filter((banner) => banner.kind !== kind),
+      })),
+
     setPreferences(preferences) {
       saved.preferences = preferences;
       return save();

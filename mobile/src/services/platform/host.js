@@ -8,5 +8,6 @@ export const worksInBackground = true;
 /** Opens the app's page in the system's settings. Null where there is none. */
 export const openSystemSettings = () => Linking.openSettings();
 
-/** The link that the app was opened with. It is given once. */
-export const takeLaunchLink = async () => null;
+/** The link that the app was opened with, until it has been used and forgotten. */
+export const launchLink = () => '';
+export const forgetLaunchLink = () => {};

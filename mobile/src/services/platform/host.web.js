@@ -4,8 +4,6 @@ export const worksInBackground = false;
 
 export const openSystemSettings = null;
 
-export async function takeLaunchLink() {
-  const { href, pathname } = window.location;
-  window.history.replaceState(null, '', pathname);
-  return href;
-}
+export const launchLink = () => window.location.href;
+export const forgetLaunchLink = () =>
+  window.history.replaceState(window.history.state, '', window.location.pathname);
