@@ -96,8 +96,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.m,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -71,6 +71,11 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
           />
         ))}
       </MapCanvas>
+      {everything.length === 0 && (
+        <View style={styles.note}>
+          <MapLabel>No positions yet</MapLabel>
+        </View>
+      )}
 
       <View style={[styles.reframe, { backgroundColor: colors.background }]}>
         <IconAction icon="fit-to-screen-outline" label="Show everyone" onPress={showEveryone} />
@@ -148,6 +153,7 @@ function formatShortAge(at, now) {
 const styles = StyleSheet.create({
   map: { flex: 0.85 },
   canvas: { flex: 1 },
+  note: { position: 'absolute', top: '45%', alignSelf: 'center' },
 
   reframe: { position: 'absolute', top: space.s, right: space.s, borderRadius: radius.pill },
   // The padding matches the label below, which keeps the avatar itself on the position.

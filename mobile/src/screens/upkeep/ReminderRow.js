@@ -1,3 +1,4 @@
+import { Divider } from 'react-native-paper';
 import { useNavigation } from '@react-navigation/native';
 import { formatDue, nextDue, odometerFormSchema, vehicleName } from '@tracker/shared';
 import { useState } from 'react';
@@ -76,6 +77,7 @@ export default function ReminderRow({ reminder, showsVehicle = false }) {
         )}
       </Line>
       <ErrorNotice error={error} />
+      <Divider />
       {isAsking && (
         <OdometerSheet
           {...{ vehicle, units }}
