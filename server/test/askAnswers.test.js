@@ -237,3 +237,13 @@ test("a light's picture is not taken for a symptom, nor a ticket for a light", (
   );
   expect(ask('what is the fine on a red light ticket')).toMatch(/^I don't know/);
 });
+
+test('a question that names its own subject does not take that of the one before', () => {
+  const previousQuestions = ['there is a whistle from the sunroof'];
+  const changed = [
+    ...EVERYDAY_QUESTIONS.map(([question]) => question),
+    'what oil does it take',
+    'what gas does it take',
+  ].filter((question) => ask(question, { previousQuestions }) !== ask(question));
+  expect(changed).toEqual([]);
+});

@@ -24,6 +24,11 @@ const PART_ENDINGS = new Set(
 export const isSubject = ({ isFiller, concepts }) =>
   !isFiller && !concepts.some((concept) => SAYS_NOTHING_NEW.has(concept));
 
+/** "What oil" both asks and names, in one token. */
+export const namesSomething = (token) =>
+  isSubject(token) ||
+  (token.word.includes(' ') && token.named.some((name) => !SAYS_NOTHING_NEW.has(name)));
+
 export const namesCarThing = (tokens) =>
   tokens.some(({ named, isCarName }) => isCarName || named.some((name) => name in carThings));
 

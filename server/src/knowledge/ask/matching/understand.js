@@ -4,7 +4,13 @@ import { mentions, readQuestion } from '../language/reading.js';
 import { asksPrevention, withoutSupposing } from '../language/supposing.js';
 import { isExplainedAway } from './cues.js';
 import { codeDescribed, colorIn, lightsDescribed } from './descriptions.js';
-import { believable, isAboutSomethingElse, isSubject, namesCarThing } from './relevance.js';
+import {
+  believable,
+  isAboutSomethingElse,
+  isSubject,
+  namesCarThing,
+  namesSomething,
+} from './relevance.js';
 import { matchTopics } from './topics.js';
 
 const POINTS_BACK = new Set(['it', 'that', 'this', 'them', 'those', 'they', 'one']);
@@ -84,17 +90,26 @@ function onlySupposes(text, carNames) {
   return question.codes.length === 0 && !subjectsOf(question, {}).some(isDanger);
 }
 
-/** "How much will that cost?" names nothing, and takes its subject from the question before. */
-function leansOnPrevious({ tokens, codes }) {
-  if (codes.length > 0 || tokens.some(isSubject)) return false;
-  const pointsBack = tokens.some(({ word }) =>
-    word.split(' ').some((part) => POINTS_BACK.has(part)),
+// "This car" points at the car, and not at what was said.
+const pointsBack = (tokens) =>
+  tokens.some(
+    ({ word }, at) =>
+      word.split(' ').some((part) => POINTS_BACK.has(part)) &&
+      !(/^th(is|at)/.test(word) && mentions(tokens.slice(at, at + 2), 'car')),
   );
-  const asksOfCar =
-    mentions(tokens, 'car', 'wrong', 'broken', 'spent', 'due') && !mentions(tokens, 'canDrive');
-  const asks = tokens.some(({ concepts }) => concepts.length > 0);
-  return asks && (pointsBack || !asksOfCar);
-}
+
+/** "Any problems?" is about the whole car, whatever came before. */
+const asksOfWholeCar = ({ tokens }) =>
+  mentions(tokens, 'car', 'wrong', 'broken', 'spent', 'due') &&
+  !mentions(tokens, 'canDrive') &&
+  !pointsBack(tokens);
+
+/** "How much will that cost?" names nothing, and takes its subject from the question before. */
+const leansOnPrevious = ({ tokens, codes }) =>
+  codes.length === 0 &&
+  !tokens.some(namesSomething) &&
+  tokens.some(({ concepts }) => concepts.length > 0) &&
+  !asksOfWholeCar({ tokens });
 
 /** "It's flashing now" adds a detail, and the two questions are read as one. */
 function withDetail(question, topic, intents) {
@@ -103,7 +118,10 @@ function withDetail(question, topic, intents) {
   const tokens = [...topic, ...question.tokens];
   const isNew = (at) => at >= topic.length;
   return subjectsOf({ tokens, codes: [] }, intents).filter(
-    ({ used, kind }) => kind !== 'car' && used?.some(isNew) && !used.every(isNew),
+    ({ used, kind }) =>
+      kind !== 'car' &&
+      used?.some(isNew) &&
+      used.some((at) => !isNew(at) && namesSomething(tokens[at])),
   );
 }
 
@@ -135,7 +153,8 @@ function takeTurn(previous, text, carNames) {
       ? { ...turn, subjects: previous.subjects, topic, isSupposed }
       : turn;
   }
-  if (!subjects.every(isLoose)) return turn;
+  if (!subjects.every(isLoose) || (subjects[0]?.kind === 'car' && asksOfWholeCar(question)))
+    return turn;
 
   const asksNothing = !Object.values(intents).includes(true);
   if (asksNothing && subjects.length > 0 && SWITCHES_SUBJECT.test(text))
