@@ -55,7 +55,7 @@ export const finishJob = (db, { key, claim }) =>
 export const postponeJob = (db, { key, claim, failures }, runAt) =>
   db
     .updateTable('jobs')
-    .set({ runAt, failures: failures + 1 })
+    .set({ runAt, failures: failures + 1, claim: null })
     .where('key', '=', key)
     .where('claim', '=', claim)
     .execute();

@@ -38,9 +38,7 @@ export function useServer(moreSettings = () => ({})) {
   server.settle = () =>
     eventually(async () => {
       const jobs = await server.context.db.selectFrom('jobs').selectAll().execute();
-      expect(
-        jobs.filter(({ runAt, claim, failures }) => runAt <= Date.now() || (claim && !failures)),
-      ).toEqual([]);
+      expect(jobs.filter(({ runAt, claim }) => runAt <= Date.now() || claim)).toEqual([]);
     });
 
   server.mailTo = async (email) => {
