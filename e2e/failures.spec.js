@@ -3,6 +3,14 @@ import { expect, test } from './support/fixtures.js';
 
 const failWith = (standIn, failure) => standIn.api.put('/stand-in/failure', { failure });
 
+async function openGarageWithCamry(standIn, newPhone) {
+  const user = await standIn.signIn('Dana');
+  await user.post('/vehicles', CAMRY);
+  const phone = await newPhone(standIn, { user });
+  await phone.sees('Camry');
+  return { user, phone };
+}
+
 async function typeInTrip(phone) {
   await phone.tab('Trips');
   await phone.tap('Add a missed trip');
@@ -32,10 +40,7 @@ test('a failing server is told with a way to try again, and the cache stays', as
   standIn,
   newPhone,
 }) => {
-  const user = await standIn.signIn('Dana');
-  await user.post('/vehicles', CAMRY);
-  const phone = await newPhone(standIn, { user });
-  await phone.sees('Camry');
+  const { phone } = await openGarageWithCamry(standIn, newPhone);
   await failWith(standIn, '500');
   await phone.page.reload();
   await phone.sees('The stand-in is set to fail.');
@@ -86,10 +91,7 @@ test('401 returns to sign-in, and what was unsent waits for that account alone',
   standIn,
   newPhone,
 }) => {
-  const user = await standIn.signIn('Dana');
-  await user.post('/vehicles', CAMRY);
-  const phone = await newPhone(standIn, { user });
-  await phone.sees('Camry');
+  const { user, phone } = await openGarageWithCamry(standIn, newPhone);
   await failWith(standIn, 'unreachable');
   await typeInTrip(phone);
   await phone.sees(/waiting to sync/);

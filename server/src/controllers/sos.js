@@ -7,6 +7,7 @@ import {
   removeContact,
 } from '../services/contacts.js';
 import { raiseSos } from '../services/sos.js';
+import { wholeList } from './params.js';
 import { serveResource } from './resource.js';
 
 export function sosController(app, context) {
@@ -16,7 +17,7 @@ export function sosController(app, context) {
 
   serveResource(app, context, '/contacts', {
     schemas: { create: newContactSchema, change: contactChangeSchema },
-    list: listContacts,
+    list: (db, userId) => wholeList(listContacts(db, userId)),
     read: readContact,
     create: createContact,
     change: changeContact,

@@ -6,4 +6,9 @@ const MESSAGE =
 
 export const isOutage = ({ code, message }) => CODE.test(code) || MESSAGE.test(message);
 
+/** For the `catch` of a write that can wait. */
+export function ignoreOutage(error) {
+  if (!isOutage(error)) throw error;
+}
+
 export const isDeadlock = ({ code }) => code === '40P01';

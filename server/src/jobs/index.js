@@ -1,4 +1,4 @@
-import { isOutage } from '../db/outage.js';
+import { ignoreOutage } from '../db/outage.js';
 import { scheduleJobs } from '../models/jobs.js';
 import { startExpectedJourney } from '../services/expectedArrivals.js';
 import { checkFlatBattery } from '../services/health.js';
@@ -15,9 +15,7 @@ const inTransaction = (work) => (context, payload) =>
 
 export async function startJobs(context) {
   // The job sets its own next time, so on a full disk the one from before this start will do.
-  await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]).catch(
-    (error) => isOutage(error) || Promise.reject(error),
-  );
+  await scheduleJobs(context.db, [{ kind: 'cleanUp', runAt: Date.now() }]).catch(ignoreOutage);
   // Mail has a runner of its own, so that a slow mail server holds up no alert.
   const stops = [
     startJobRunner(context, { mailMissedAlerts, sendMail }),

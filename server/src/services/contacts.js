@@ -12,10 +12,8 @@ import { invalid, notFound, repeatOf } from '../refusals.js';
 
 const contactView = ({ createdAt: _order, ...contact }) => contact;
 
-export const listContacts = async (db, userId) => ({
-  items: (await findContactsOf(db, userId)).map(contactView),
-  next: null,
-});
+export const listContacts = async (db, userId) =>
+  (await findContactsOf(db, userId)).map(contactView);
 
 export async function readContact(db, userId, id) {
   const contact = await findContact(db, id);

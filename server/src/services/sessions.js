@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@tracker/shared';
 import DataLoader from 'dataloader';
 import { gather } from '../db/gather.js';
-import { isOutage } from '../db/outage.js';
+import { ignoreOutage } from '../db/outage.js';
 import { deleteSession, extendSession, findSessions, insertSession } from '../models/sessions.js';
 import { findUserByEmail, insertUser } from '../models/users.js';
 import { notSignedIn } from '../refusals.js';
@@ -60,9 +60,7 @@ export function createAuthenticator(db) {
     const expiresAt = Date.now() + LASTS_UNUSED;
     if (expiresAt - session.expiresAt > HOUR)
       // It can wait for the next request, so a full disk does not stop reading.
-      await extendSession(db, session.id, expiresAt).catch(
-        (error) => isOutage(error) || Promise.reject(error),
-      );
+      await extendSession(db, session.id, expiresAt).catch(ignoreOutage);
     return session;
   };
 }
