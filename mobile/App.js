@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import FeedbackHost from './src/components/FeedbackHost';
 import GestureRoot from './src/components/GestureRoot';
 import { paperIcon } from './src/components/Icon';
-import RootNavigator from './src/navigation/RootNavigator';
+import AppGate from './src/navigation/AppGate';
 import { useAppearance } from './src/stores/appearance';
 import { themes } from './src/theme';
 
@@ -20,7 +20,7 @@ export default function App() {
       <SafeAreaProvider>
         <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          <RootNavigator />
+          <AppGate />
           <FeedbackHost />
         </PaperProvider>
       </SafeAreaProvider>

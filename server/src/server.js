@@ -11,7 +11,7 @@ import { loggerOptions } from './http/logging.js';
 import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
 import { addRoutes } from './routes.js';
-import { createAuthenticator } from './services/sessions.js';
+import { createAuthenticator } from './services/accounts/sessions.js';
 import { createWorker } from './workers/createWorker.js';
 
 const DRAIN_TIME = 10 * SECOND;

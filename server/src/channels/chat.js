@@ -1,7 +1,7 @@
 import { questionSchema } from '@tracker/shared';
 import { refusalFor } from '../http/errors.js';
 import { invalidInput, tooFast } from '../refusals.js';
-import { ask } from '../services/chat.js';
+import { ask } from '../services/upkeep/chat.js';
 
 const MOST_WAITING = 10;
 

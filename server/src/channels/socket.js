@@ -1,6 +1,6 @@
 import { HEARTBEAT_MS, LIMITS, SECOND, SILENCE_LIMIT_MS } from '@tracker/shared';
 import { tokenOf } from '../http/authentication.js';
-import { unconfirmedAlerts } from '../services/alerts.js';
+import { unconfirmedAlerts } from '../services/alerts/alerts.js';
 import { chatChannel } from './chat.js';
 import { sendText } from './hub.js';
 

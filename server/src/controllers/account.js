@@ -1,7 +1,7 @@
 import { accountChangeSchema, notificationsSchema } from '@tracker/shared';
-import { changeAccount, changeNotifications, readUser } from '../services/account.js';
-import { removeAccount } from '../services/accountRemoval.js';
-import { endSession } from '../services/sessions.js';
+import { changeAccount, changeNotifications, readUser } from '../services/accounts/account.js';
+import { removeAccount } from '../services/accounts/accountRemoval.js';
+import { endSession } from '../services/accounts/sessions.js';
 import { notificationsView, userView } from '../views/account.js';
 
 export function accountController(app, { db, transact }) {

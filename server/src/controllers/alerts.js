@@ -5,8 +5,8 @@ import {
   markRead,
   raiseTestAlert,
   unconfirmedAlerts,
-} from '../services/alerts.js';
-import { limitAttempts } from '../services/attempts.js';
+} from '../services/alerts/alerts.js';
+import { limitAttempts } from '../services/accounts/attempts.js';
 import { paging, wholeList } from './params.js';
 
 export function alertsController(app, { db, transact }) {

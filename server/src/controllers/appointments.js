@@ -10,8 +10,8 @@ import {
   listAppointments,
   readAppointment,
   removeAppointment,
-} from '../services/appointments.js';
-import { listNearbyShops } from '../services/shops.js';
+} from '../services/upkeep/appointments.js';
+import { listNearbyShops } from '../services/upkeep/shops.js';
 import { serveResource } from './resource.js';
 
 export function appointmentsController(app, context) {

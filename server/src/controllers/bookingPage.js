@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
 import * as z from 'zod';
 import { limitAddresses } from '../http/protection.js';
-import { answerBooking, readBooking } from '../services/shopBookings.js';
+import { answerBooking, readBooking } from '../services/upkeep/shopBookings.js';
 import { bookingPage } from '../views/bookingPage.js';
 
 const answerSchema = z.object({

@@ -1,5 +1,5 @@
 import { groupSchema, inviteSchema, joinSchema, memberChangeSchema } from '@tracker/shared';
-import { limitAttempts } from '../services/attempts.js';
+import { limitAttempts } from '../services/accounts/attempts.js';
 import {
   createGroup,
   joinGroup,
@@ -7,9 +7,9 @@ import {
   previewInvite,
   readGroup,
   renewInvite,
-} from '../services/groups.js';
-import { followMember, readTrail, unfollowMember } from '../services/following.js';
-import { changeMember, removeMember } from '../services/members.js';
+} from '../services/family/groups.js';
+import { followMember, readTrail, unfollowMember } from '../services/family/following.js';
+import { changeMember, removeMember } from '../services/family/members.js';
 import { ids, wholeList } from './params.js';
 
 export function groupsController(app, { db, transact }) {

@@ -17,9 +17,9 @@ import {
   explainCode,
   listIssues,
   listReadings,
-} from '../services/healthReports.js';
-import { receiveReadings } from '../services/readings.js';
-import { readVehicle } from '../services/vehicleAccess.js';
+} from '../services/health/healthReports.js';
+import { receiveReadings } from '../services/health/readings.js';
+import { readVehicle } from '../services/garage/vehicleAccess.js';
 import { ids, paging } from './params.js';
 
 const code = z

@@ -8,13 +8,13 @@ import {
   changeExpectedArrival,
   createExpectedArrival,
   removeExpectedArrival,
-} from '../services/expectedArrivals.js';
+} from '../services/arrivals/expectedArrivals.js';
 import {
   cancelJourney,
   listJourneys,
   postponeJourney,
   startJourney,
-} from '../services/journeys.js';
+} from '../services/arrivals/journeys.js';
 import { ids, wholeList } from './params.js';
 
 export function journeysController(app, { db, transact }) {

@@ -1,7 +1,7 @@
 import { codeCheckSchema, codeRequestSchema } from '@tracker/shared';
 import { checkDatabase } from '../db/status.js';
 import { limitAddresses } from '../http/protection.js';
-import { checkSignInCode, sendSignInCode } from '../services/signIn.js';
+import { checkSignInCode, sendSignInCode } from '../services/accounts/signIn.js';
 
 export function publicController(app, context) {
   app.get('/health', () => checkDatabase(context.db));

@@ -5,8 +5,8 @@ import {
   listContacts,
   readContact,
   removeContact,
-} from '../services/contacts.js';
-import { raiseSos } from '../services/sos.js';
+} from '../services/alerts/contacts.js';
+import { raiseSos } from '../services/alerts/sos.js';
 import { wholeList } from './params.js';
 import { serveResource } from './resource.js';
 

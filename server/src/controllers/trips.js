@@ -1,7 +1,13 @@
 import { LIMITS, newTripSchema, tripChangeSchema, tripFilterSchema } from '@tracker/shared';
 import { takeLargeBodies } from '../http/largeBodies.js';
 import { Refusal } from '../refusals.js';
-import { changeTrip, createTrip, listTrips, readTrip, removeTrip } from '../services/trips.js';
+import {
+  changeTrip,
+  createTrip,
+  listTrips,
+  readTrip,
+  removeTrip,
+} from '../services/garage/trips.js';
 import { measureUpload, spellRoute } from '../workers/tripRoutes.js';
 import { ids } from './params.js';
 

@@ -12,7 +12,7 @@ import {
   listRecords,
   readRecord,
   removeRecord,
-} from '../services/records.js';
+} from '../services/upkeep/records.js';
 import {
   changeReminder,
   createReminder,
@@ -20,7 +20,7 @@ import {
   listReminders,
   readReminder,
   removeReminder,
-} from '../services/reminders.js';
+} from '../services/upkeep/reminders.js';
 import { ids } from './params.js';
 import { serveResource } from './resource.js';
 

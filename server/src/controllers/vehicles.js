@@ -4,16 +4,16 @@ import {
   vehicleChangeSchema,
   vinLookupSchema,
 } from '@tracker/shared';
-import { readVehicle } from '../services/vehicleAccess.js';
-import { removeVehicle } from '../services/vehicleRemoval.js';
+import { readVehicle } from '../services/garage/vehicleAccess.js';
+import { removeVehicle } from '../services/garage/vehicleRemoval.js';
 import {
   changeVehicle,
   createVehicle,
   listVehicles,
   pairDevice,
   unpairDevice,
-} from '../services/vehicles.js';
-import { completeVehicle, lookUpVin } from '../services/vins.js';
+} from '../services/garage/vehicles.js';
+import { completeVehicle, lookUpVin } from '../services/garage/vins.js';
 import { vehicleView } from '../views/vehicles.js';
 import { ids, wholeList } from './params.js';
 

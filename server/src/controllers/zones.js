@@ -6,7 +6,7 @@ import {
   listZones,
   readZone,
   removeZone,
-} from '../services/zones.js';
+} from '../services/arrivals/zones.js';
 import { ids, paging, wholeList } from './params.js';
 
 export function zonesController(app, { db, transact }) {

@@ -1,10 +1,10 @@
 import { ignoreOutage } from '../db/outage.js';
 import { scheduleJobs } from '../models/jobs.js';
-import { startExpectedJourney } from '../services/expectedArrivals.js';
-import { checkFlatBattery } from '../services/health.js';
-import { checkJourney } from '../services/journeyWatch.js';
-import { reviewReminders } from '../services/reminderWatch.js';
-import { checkSilentArrival } from '../services/zoneWatch.js';
+import { startExpectedJourney } from '../services/arrivals/expectedArrivals.js';
+import { checkFlatBattery } from '../services/health/health.js';
+import { checkJourney } from '../services/arrivals/journeyWatch.js';
+import { reviewReminders } from '../services/upkeep/reminderWatch.js';
+import { checkSilentArrival } from '../services/arrivals/zoneWatch.js';
 import { cleanUp } from './cleanUp.js';
 import { mailMissedAlerts } from './mailMissedAlerts.js';
 import { startJobRunner } from './runner.js';

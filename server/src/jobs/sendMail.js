@@ -1,4 +1,4 @@
-import { noteDelivery } from '../services/shopBookings.js';
+import { noteDelivery } from '../services/upkeep/shopBookings.js';
 
 /** Sends a queued mail. A mail server that is down only delays it, since a failed job is run again. */
 export async function sendMail({ mailer, transact }, { mail, booking }) {

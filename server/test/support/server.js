@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readConfig } from '../../src/config.js';
 import { startServer } from '../../src/server.js';
-import { startSession } from '../../src/services/sessions.js';
+import { startSession } from '../../src/services/accounts/sessions.js';
 import { createClient, eventually, signIn } from './client.js';
 import { emptyStorage } from './database.js';
 

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import {
+  byId,
+  distinct,
+  INVITE_ALPHABET,
+  INVITE_LENGTH,
+  INVITE_LIFETIME,
+  LIMITS,
+  memberName,
+  newConsent,
+} from '@tracker/shared';
+import { findExpectedArrivals } from '../../models/expectedArrivals.js';
+import {
+  findGroup,
+  findGroupsOf,
+  insertGroup,
+  lockGroupByInvite,
+  updateGroup,
+} from '../../models/groups.js';
+import { findMembers, saveMembers } from '../../models/memberships.js';
+import { lockUser } from '../../models/users.js';
+import { findVehicles } from '../../models/vehicles.js';
+import { invalid, repeatOf } from '../../refusals.js';
+import { groupView } from '../../views/groups.js';
+import {
+  announceGroupChange,
+  loadCircles,
+  lockCircle,
+  memberIds,
+  readCircle,
+  requireOrganizer,
+} from './groupAccess.js';
+import { randomText } from '../secrets.js';
+
+export const newInvite = (now) => ({
+  inviteCode: randomText(INVITE_ALPHABET, INVITE_LENGTH),
+  inviteExpiresAt: now + INVITE_LIFETIME,
+});
+
+export async function readGroup(db, userId, groupId) {
+  return (await viewCircles(db, [await readCircle(db, groupId, userId)], userId))[0];
+}
+
+export async function listGroups(db, userId) {
+  const circles = await loadCircles(db, await findGroupsOf(db, userId));
+  // The user may have been removed between the queries.
+  return viewCircles(
+    db,
+    circles.filter((circle) => memberIds(circle).includes(userId)),
+    userId,
+  );
+}
+
+async function viewCircles(db, circles, viewerId) {
+  const members = circles.flatMap((circle) => circle.members);
+  const vehicles = byId(
+    await findVehicles(db, distinct(members.flatMap(({ cars }) => Object.keys(cars)))),
+  );
+  const expected = await findExpectedArrivals(
+    db,
+    circles.map(({ group }) => group.id),
+  );
+  return circles.map((circle) => {
+    const expectedArrivals = expected.filter(({ groupId }) => groupId === circle.group.id);
+    return groupView({ ...circle, vehicles, expectedArrivals }, viewerId);
+  });
+}
+
+export async function createGroup(tx, userId, { id = randomUUID(), name }) {
+  await lockUser(tx.db, userId);
+  const existing = repeatOf(await findGroup(tx.db, id), { ownerId: userId });
+  if (!existing) {
+    const group = { id, name, ownerId: userId, ...newInvite(tx.now), createdAt: tx.now };
+    await insertGroup(tx.db, group);
+    await addMember(tx, group, userId, 'organizer');
+  }
+  return readGroup(tx.db, userId, id);
+}
+
+export async function renewInvite(tx, userId, groupId) {
+  const circle = await lockCircle(tx.db, groupId, userId);
+  requireOrganizer(circle, 'invite people');
+  await updateGroup(tx.db, groupId, newInvite(tx.now));
+  announceGroupChange(tx, circle);
+  return readGroup(tx.db, userId, groupId);
+}
+
+async function lockInvitedCircle({ db, now }, code) {
+  const group = await lockGroupByInvite(db, code, now);
+  if (!group)
+    throw invalid('That code is wrong or has expired. Ask the organizer for a new one.', 'code');
+  return (await loadCircles(db, [group]))[0];
+}
+
+/** Who would see the user's location: what the consent screen needs, and no more. */
+export async function previewInvite(tx, userId, code) {
+  const circle = await lockInvitedCircle(tx, code);
+  return {
+    name: circle.group.name,
+    members: circle.members.map((member) => ({
+      displayName: memberName(member),
+      role: member.role,
+    })),
+    isMember: memberIds(circle).includes(userId),
+  };
+}
+
+export async function joinGroup(tx, userId, code) {
+  await lockUser(tx.db, userId);
+  const circle = await lockInvitedCircle(tx, code);
+  if (!memberIds(circle).includes(userId)) {
+    if (circle.members.length >= LIMITS.membersPerGroup) {
+      throw invalid(`This group is full: it can have ${LIMITS.membersPerGroup} members.`, 'code');
+    }
+    await addMember(tx, circle.group, userId, 'member');
+  }
+  return readGroup(tx.db, userId, circle.group.id);
+}
+
+async function addMember(tx, group, userId, role) {
+  const { db, now } = tx;
+  if ((await findGroupsOf(db, userId)).length >= LIMITS.groupsPerUser) {
+    throw invalid(`You can be in at most ${LIMITS.groupsPerUser} groups.`);
+  }
+  await saveMembers(db, [
+    {
+      groupId: group.id,
+      userId,
+      role,
+      consentAt: now,
+      consent: newConsent(now),
+      lastPing: null,
+      lastSeenAt: null,
+      presence: {},
+      cars: {},
+      followers: {},
+    },
+  ]);
+  announceGroupChange(tx, { group, members: await findMembers(db, [group.id]) });
+}

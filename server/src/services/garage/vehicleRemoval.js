@@ -1,0 +1,41 @@
+import { lockGroupsOf } from '../../models/groups.js';
+import { findMembers, saveMembers } from '../../models/memberships.js';
+import { deleteTrips } from '../../models/trips.js';
+import { lockUser } from '../../models/users.js';
+import { deleteVehicle } from '../../models/vehicles.js';
+import { cancelAppointmentsOf } from '../upkeep/appointments.js';
+import { removeBulkOfVehicle } from '../bulkRemoval.js';
+import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
+
+export async function removeVehicle(context, userId, id) {
+  const { transact } = context;
+  await removeBulkOfVehicle(context, await transact((tx) => lockOwnVehicle(tx.db, userId, id)));
+  await transact(async (tx) => {
+    await lockUser(tx.db, userId);
+    await eraseVehicle(tx, userId, id);
+  });
+}
+
+export async function eraseVehicle(tx, userId, id) {
+  const members = await findMembers(tx.db, await lockGroupsOf(tx.db, [userId]));
+  const vehicle = await lockOwnVehicle(tx.db, userId, id);
+  await cancelAppointmentsOf(tx, vehicle);
+  // Other drivers' trips are theirs, and stay.
+  await deleteTrips(tx.db, { userId, vehicleId: id });
+  await deleteVehicle(tx.db, id);
+  await saveMembers(
+    tx.db,
+    members.map((member) => withoutCar(member, id)),
+  );
+  await announceVehicleChange(tx, vehicle);
+}
+
+function withoutCar({ cars, lastPing, ...member }, id) {
+  const { [id]: _gone, ...others } = cars;
+  const isInIt = lastPing?.vehicleId === id;
+  return {
+    ...member,
+    cars: others,
+    lastPing: isInIt ? { ...lastPing, vehicleId: null, vehicleName: null } : lastPing,
+  };
+}

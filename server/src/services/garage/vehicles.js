@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { GARAGE_FULL, LIMITS, newHealthState, typedOdometer } from '@tracker/shared';
+import { lockUser } from '../../models/users.js';
+import {
+  findVehicles,
+  findVehiclesOf,
+  lockVehiclesOf,
+  saveVehicle,
+} from '../../models/vehicles.js';
+import { invalid, repeatOf } from '../../refusals.js';
+import { vehicleView } from '../../views/vehicles.js';
+import { lockCircle } from '../family/groupAccess.js';
+import { reviewReminders } from '../upkeep/reminderWatch.js';
+import { announceVehicleChange, lockOwnVehicle, readOwnVehicles } from './vehicleAccess.js';
+
+const NO_DEVICE = {
+  deviceId: null,
+  deviceFirmware: null,
+  devicePairedAt: null,
+  deviceSeenAt: null,
+};
+
+export const listVehicles = async (db, userId) =>
+  (await findVehiclesOf(db, userId)).map(vehicleView);
+
+export async function createVehicle(tx, userId, { id = randomUUID(), odometer = 0, ...given }) {
+  await lockUser(tx.db, userId);
+  const existing = repeatOf((await findVehicles(tx.db, [id]))[0], { ownerId: userId });
+  if (existing) return vehicleView(existing);
+
+  const owned = await readOwnVehicles(tx.db, userId);
+  if (owned.length >= LIMITS.vehiclesPerOwner) {
+    throw invalid(GARAGE_FULL);
+  }
+  if (given.groupId) await lockCircle(tx.db, given.groupId, userId);
+  return store(tx, {
+    ...{ engine: '', nickname: '', vin: null, plate: null, groupId: null, ...given },
+    ...{ id, ownerId: userId, createdAt: tx.now, ...NO_DEVICE },
+    ...{
+      odometer: typedOdometer(odometer, null),
+      healthState: newHealthState(),
+      thinning: null,
+      lastScanAt: null,
+    },
+  });
+}
+
+export async function changeVehicle(tx, userId, id, { odometer, ...changes }) {
+  if (changes.groupId) await lockCircle(tx.db, changes.groupId, userId);
+  const before = await lockOwnVehicle(tx.db, userId, id);
+  const isCorrected = odometer != null && odometer !== Math.round(before.odometer.km);
+  const changed = await store(
+    tx,
+    { ...before, ...changes, ...(isCorrected && { odometer: typedOdometer(odometer, tx.now) }) },
+    before,
+  );
+  if (isCorrected) await reviewReminders(tx, { vehicleId: id });
+  return changed;
+}
+
+export async function pairDevice(tx, userId, id, { id: deviceId, firmware }) {
+  const vehicles = await lockVehiclesOf(tx.db, [userId]);
+  const vehicle = await lockOwnVehicle(tx.db, userId, id);
+  // A device sits in one car at a time.
+  for (const other of vehicles.filter(
+    (candidate) => candidate.deviceId === deviceId && candidate.id !== id,
+  )) {
+    if (other.ownerId !== userId)
+      throw invalid(
+        "That device is paired with someone else's car. Ask them to unpair it first.",
+        'id',
+      );
+    await store(tx, { ...other, ...NO_DEVICE });
+  }
+  const pairing =
+    vehicle.deviceId === deviceId ? {} : { ...NO_DEVICE, deviceId, devicePairedAt: tx.now };
+  return store(tx, { ...vehicle, ...pairing, deviceFirmware: firmware });
+}
+
+export async function unpairDevice(tx, userId, id) {
+  return store(tx, { ...(await lockOwnVehicle(tx.db, userId, id)), ...NO_DEVICE });
+}
+
+async function store(tx, vehicle, before = vehicle) {
+  await saveVehicle(tx.db, vehicle);
+  await announceVehicleChange(tx, vehicle, before);
+  return vehicleView(vehicle);
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { byId, DAY, distinct } from '@tracker/shared';
+import { mapPage } from '../../db/paging.js';
+import { spellSlot } from '../../localTime.js';
+import {
+  deleteAppointment,
+  findAppointment,
+  findComingAppointments,
+  insertAppointment,
+  pageAppointments,
+  updateAppointment,
+} from '../../models/appointments.js';
+import { findIssues } from '../../models/issues.js';
+import { findShops } from '../../models/shops.js';
+import { lockUser } from '../../models/users.js';
+import { invalid, notFound, repeatOf } from '../../refusals.js';
+import { appointmentView } from '../../views/appointments.js';
+import { raiseAlerts } from '../alerts/alerts.js';
+import { announceAppointments, cancelWithShop, requestFromShop } from './shopBookings.js';
+import { lockUsableVehicle } from '../garage/vehicleAccess.js';
+
+const FURTHEST_AHEAD = 366 * DAY;
+
+export async function listAppointments(db, userId, filter) {
+  const page = await pageAppointments(db, userId, filter);
+  const shops = byId(await findShops(db, distinct(page.items.map(({ shopId }) => shopId))));
+  return mapPage(page, (appointment) =>
+    appointmentView(appointment, shops.get(appointment.shopId)),
+  );
+}
+
+async function ownAppointment(db, userId, id) {
+  const appointment = await findAppointment(db, id);
+  if (appointment?.userId !== userId) throw notFound('appointment');
+  return appointment;
+}
+
+export async function readAppointment(db, userId, id) {
+  const appointment = await ownAppointment(db, userId, id);
+  return appointmentView(appointment, (await findShops(db, [appointment.shopId]))[0]);
+}
+
+function checkSlot(slot, now) {
+  if (slot <= now) throw invalid('That time has already passed.', 'slot');
+  if (slot > now + FURTHEST_AHEAD) throw invalid('Pick a time within the next year.', 'slot');
+}
+
+export async function createAppointment(tx, userId, { id = randomUUID(), ...given }, context) {
+  await lockUser(tx.db, userId);
+  const existing = repeatOf(await findAppointment(tx.db, id), { userId });
+  if (!existing) {
+    await lockUsableVehicle(tx.db, userId, given.vehicleId);
+    if ((await findShops(tx.db, [given.shopId])).length === 0) throw notFound('shop', 'shopId');
+    const issueIds = distinct(given.issueIds);
+    if ((await findIssues(tx.db, given.vehicleId, issueIds)).length < issueIds.length)
+      throw invalid("One of those issues is not this vehicle's.", 'issueIds');
+    checkSlot(given.slot, tx.now);
+    await insertAppointment(tx.db, {
+      ...given,
+      id,
+      userId,
+      issueIds,
+      state: 'requested',
+      delivery: 'none',
+    });
+    await requestFromShop(tx, await findAppointment(tx.db, id), context);
+    announceAppointments(tx, userId);
+  }
+  return readAppointment(tx.db, userId, id);
+}
+
+/** A new time or note is a new request. A shop may answer by phone, so the user can record that. */
+export async function changeAppointment(tx, userId, id, { state, ...wish }, context) {
+  await lockUser(tx.db, userId);
+  const before = await ownAppointment(tx.db, userId, id);
+  const isRewritten = Object.entries(wish).some(([name, value]) => value !== before[name]);
+  const isRestated = state && state !== before.state;
+  if ((isRewritten || isRestated) && before.state === 'cancelled')
+    throw invalid('That appointment was cancelled. Book a new one.');
+
+  if (isRestated) {
+    if (state === 'cancelled') await cancelWithShop(tx, before);
+
+    await updateAppointment(tx.db, id, { ...wish, state });
+  } else if (isRewritten) {
+    checkSlot(wish.slot ?? before.slot, tx.now);
+    await updateAppointment(tx.db, id, { ...wish, state: 'requested' });
+    await requestFromShop(tx, await findAppointment(tx.db, id), context);
+  }
+  announceAppointments(tx, userId);
+  return readAppointment(tx.db, userId, id);
+}
+
+export async function removeAppointment(tx, userId, id) {
+  await lockUser(tx.db, userId);
+  await cancelWithShop(tx, await ownAppointment(tx.db, userId, id));
+  await deleteAppointment(tx.db, id);
+  announceAppointments(tx, userId);
+}
+
+/** For a vehicle that is being deleted. Someone else who booked it is told too. */
+export async function cancelAppointmentsOf(tx, vehicle) {
+  for (const appointment of await findComingAppointments(
+    tx.db,
+    { vehicleId: vehicle.id },
+    tx.now,
+  )) {
+    const { userId, slot } = appointment;
+    await cancelWithShop(tx, appointment);
+    announceAppointments(tx, userId);
+    if (userId === vehicle.ownerId) continue;
+    const wordFor = (user) => ({
+      title: 'Your appointment is cancelled',
+      body: `The car that was booked for ${spellSlot(user, slot)} was deleted by its owner.`,
+    });
+    await raiseAlerts(tx, [
+      { userId, type: 'appointment', kind: 'cancelled', at: tx.now, about: {}, wordFor },
+    ]);
+  }
+}

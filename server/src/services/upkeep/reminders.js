@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { byId, bySoonestDue, LIMITS, nextDue, wholeReminderSchema } from '@tracker/shared';
+import { dayFor } from '../../localTime.js';
+import {
+  deleteReminder,
+  findOpenReminders,
+  findReminder,
+  insertReminder,
+  pageDoneReminders,
+  updateReminder,
+} from '../../models/reminders.js';
+import { findUser } from '../../models/users.js';
+import { invalid, invalidInput, repeatOf } from '../../refusals.js';
+import { reminderView } from '../../views/upkeep.js';
+import { announceReminders, reviewReminders } from './reminderWatch.js';
+import { lockUpkeep, readUpkeep } from './upkeepAccess.js';
+import { lockOwnVehicle, readOwnVehicles } from '../garage/vehicleAccess.js';
+
+async function viewFor({ db, now = Date.now() }, userId, vehicles) {
+  const today = dayFor(await findUser(db, userId), now);
+  const vehiclesById = byId(vehicles);
+  return (reminder) =>
+    reminderView(reminder, { today, vehicle: vehiclesById.get(reminder.vehicleId) });
+}
+
+/** Those still to do, soonest first, and then the done ones, which go on over further pages. */
+export async function listReminders(db, userId, { vehicleId, ...paging }) {
+  const vehicles = await readOwnVehicles(db, userId, vehicleId);
+  const ids = vehicles.map(({ id }) => id);
+  const view = await viewFor({ db }, userId, vehicles);
+  const open = paging.cursor ? [] : await findOpenReminders(db, ids);
+  const { items, next } = await pageDoneReminders(db, ids, paging);
+  return { items: [...open.map(view).sort(bySoonestDue), ...items.map(view)], next };
+}
+
+export async function readReminder(db, userId, id) {
+  const { item, vehicle } = await readUpkeep(db, userId, 'reminder', () => findReminder(db, id));
+  return (await viewFor({ db }, userId, [vehicle]))(item);
+}
+
+const lockReminder = ({ db }, userId, id) =>
+  lockUpkeep(db, userId, 'reminder', () => findReminder(db, id));
+
+export async function createReminder(tx, userId, { id = randomUUID(), ...given }) {
+  const vehicle = await lockOwnVehicle(tx.db, userId, given.vehicleId);
+  const existing = repeatOf(await findReminder(tx.db, id), { vehicleId: vehicle.id });
+  if (!existing) {
+    if ((await findOpenReminders(tx.db, [vehicle.id])).length >= LIMITS.remindersPerVehicle)
+      throw invalid(
+        `A vehicle can have at most ${LIMITS.remindersPerVehicle} reminders that are not done.`,
+      );
+    await insertReminder(tx.db, { ...given, id, alertedState: 'upcoming' });
+  }
+  return settle(tx, vehicle, id);
+}
+
+export async function changeReminder(tx, userId, id, changes) {
+  const { item, vehicle } = await lockReminder(tx, userId, id);
+  const { error } = wholeReminderSchema.safeParse({ ...item, ...changes });
+  if (error) throw invalidInput(error);
+  await updateReminder(tx.db, id, changes);
+  return settle(tx, vehicle, id);
+}
+
+export async function finishReminder(tx, userId, id, details) {
+  const { item, vehicle } = await lockReminder(tx, userId, id);
+  if (!item.doneOn) {
+    const done = {
+      date: dayFor(await findUser(tx.db, userId), tx.now),
+      odometer: vehicle.odometer.km,
+      ...details,
+    };
+    await updateReminder(tx.db, id, { doneOn: done.date });
+    const next = nextDue(item, done);
+    if (next)
+      await insertReminder(tx.db, { ...item, ...next, id: randomUUID(), alertedState: 'upcoming' });
+  }
+  return settle(tx, vehicle, id);
+}
+
+export async function removeReminder(tx, userId, id) {
+  const { vehicle } = await lockReminder(tx, userId, id);
+  await deleteReminder(tx.db, id);
+  announceReminders(tx, vehicle);
+}
+
+async function settle(tx, vehicle, id) {
+  await reviewReminders(tx, { vehicleId: vehicle.id });
+  return readReminder(tx.db, vehicle.ownerId, id);
+}

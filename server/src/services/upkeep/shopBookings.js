@@ -1,0 +1,99 @@
+import { guidanceFor, isStillToHappen, isTroubleCode, vehicleName } from '@tracker/shared';
+import { spellSlot } from '../../localTime.js';
+import { bookingCancelledMail, bookingRequestMail } from '../../mailers/shopMail.js';
+import { findAppointmentByToken, updateAppointment } from '../../models/appointments.js';
+import { findIssues } from '../../models/issues.js';
+import { scheduleJobs } from '../../models/jobs.js';
+import { findShops } from '../../models/shops.js';
+import { findUser, lockUser } from '../../models/users.js';
+import { findVehicles } from '../../models/vehicles.js';
+import { raiseAlerts } from '../alerts/alerts.js';
+import { limitAttempts } from '../accounts/attempts.js';
+import { digest, newToken } from '../secrets.js';
+
+// The shop's side of an appointment: its mail, and the page that the mail links to.
+
+export const announceAppointments = (tx, userId) => tx.publish([userId], 'appointment.changed', {});
+
+async function loadBooking(db, appointment) {
+  const [vehicle] = await findVehicles(db, [appointment.vehicleId]);
+  const [shop] = await findShops(db, [appointment.shopId]);
+  const issues = await findIssues(db, vehicle.id, appointment.issueIds);
+  return {
+    appointment,
+    vehicle,
+    shop,
+    user: await findUser(db, appointment.userId),
+    faults: issues.map(
+      ({ code }) => `${isTroubleCode(code) ? `${code} ` : ''}${guidanceFor(code).title}`,
+    ),
+    isOpen: appointment.state === 'requested' && appointment.slot > Date.now(),
+  };
+}
+
+// A mail that is still waiting is replaced by the next about the same appointment.
+const queueMail = ({ db, now }, { id }, payload) =>
+  scheduleJobs(db, [{ kind: 'sendMail', subject: id, runAt: now, payload }]);
+
+export async function requestFromShop(tx, appointment, { config, mailer }) {
+  const booking = await loadBooking(tx.db, appointment);
+  if (!booking.shop.email) return;
+  await limitAttempts(tx.db, 'shopMail', appointment.userId);
+
+  const token = newToken();
+  const tokenHash = digest(token);
+  await updateAppointment(tx.db, appointment.id, {
+    tokenHash,
+    delivery: mailer.isReal ? 'sending' : 'none',
+  });
+  await queueMail(tx, appointment, {
+    mail: bookingRequestMail(booking, `${config.publicUrl}/booking/${token}`),
+    booking: tokenHash,
+    userId: appointment.userId,
+  });
+}
+
+/** This mail outlives the appointment, and the account too. */
+export async function cancelWithShop(tx, appointment) {
+  if (!appointment.tokenHash || !isStillToHappen(appointment, tx.now)) return;
+  const booking = await loadBooking(tx.db, appointment);
+  if (booking.shop.email) await queueMail(tx, appointment, { mail: bookingCancelledMail(booking) });
+}
+
+export async function noteDelivery(tx, tokenHash, isSent) {
+  const appointment = await findAppointmentByToken(tx.db, tokenHash);
+  if (!appointment) return;
+  await updateAppointment(tx.db, appointment.id, { delivery: isSent ? 'sent' : 'none' });
+  announceAppointments(tx, appointment.userId);
+}
+
+export async function readBooking(db, token) {
+  const appointment = await findAppointmentByToken(db, digest(token));
+  return appointment && loadBooking(db, appointment);
+}
+
+/** The first answer stands. Gives the booking as it then is. */
+export async function answerBooking(tx, token, state) {
+  const found = await findAppointmentByToken(tx.db, digest(token));
+  if (found) await lockUser(tx.db, found.userId);
+  const booking = await readBooking(tx.db, token);
+  if (!booking?.isOpen) return booking;
+
+  const { appointment, shop, vehicle } = booking;
+  await updateAppointment(tx.db, appointment.id, { state });
+  await raiseAlerts(tx, [
+    {
+      userId: appointment.userId,
+      type: 'appointment',
+      kind: state,
+      at: tx.now,
+      about: { vehicleId: vehicle.id, appointmentId: appointment.id },
+      wordFor: (user) => ({
+        title: `${shop.name} ${state} your appointment`,
+        body: `${vehicleName(vehicle)}, ${spellSlot(user, appointment.slot)}.${state === 'declined' ? ' Try another time or shop.' : ''}`,
+      }),
+    },
+  ]);
+  announceAppointments(tx, appointment.userId);
+  return readBooking(tx.db, token);
+}
