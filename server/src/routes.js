@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import { LIMITS, SERVER_MARK } from '@tracker/shared';
+import { LIMITS, SERVER_MARK, SERVER_TIME } from '@tracker/shared';
 import { socketChannel } from './channels/socket.js';
 import { accountController } from './controllers/account.js';
 import { alertsController } from './controllers/alerts.js';
@@ -43,7 +43,7 @@ const SIGNED_IN_CONTROLLERS = [
 /** `extend(app, context)` may add hooks and routes of its own, as the stand-in does. */
 export async function addRoutes(app, context, extend) {
   app.addHook('onRequest', (request, reply, done) => {
-    reply.header(SERVER_MARK, '1');
+    reply.header(SERVER_MARK, '1').header(SERVER_TIME, Date.now());
     done();
   });
   answerErrors(app);

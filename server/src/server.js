@@ -2,6 +2,7 @@ import { LIMITS, SECOND } from '@tracker/shared';
 import Fastify from 'fastify';
 import { createHub } from './channels/hub.js';
 import { openRelay } from './channels/relay.js';
+import { watchClock } from './clock.js';
 import { startCheckpoints } from './db/checkpoints.js';
 import { openForServing } from './db/connect.js';
 import { openLateSync } from './db/lateSync.js';
@@ -12,6 +13,7 @@ import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
 import { addRoutes } from './routes.js';
 import { createAuthenticator } from './services/accounts/sessions.js';
+import { mendAfterStepBack, readLastRanAt } from './services/clockSteps.js';
 import { createWorker } from './workers/createWorker.js';
 
 const DRAIN_TIME = 10 * SECOND;
@@ -32,8 +34,12 @@ export async function startServer(settings, { print = console.log, logStream, ex
   const lateSync = await openLateSync(config, db);
   const hub = createHub();
   const relay = await openRelay(config, hub);
+  const transact = createTransactor(inTransactionOf(db), relay);
+  const clock = watchClock(await readLastRanAt(db), (step) =>
+    transact((tx) => mendAfterStepBack(tx, step)),
+  );
   const context = {
-    startedAt: Date.now(),
+    clock,
     config,
     db,
     hub,
@@ -45,17 +51,19 @@ export async function startServer(settings, { print = console.log, logStream, ex
       tripRoutes: createWorker(new URL('workers/tripRoutes.js', import.meta.url), app.log),
       vins: createWorker(new URL('workers/vins.js', import.meta.url), app.log),
     },
-    transact: createTransactor(inTransactionOf(db), relay),
-    batches: { transact: createTransactor(lateSync.transaction, relay), synced: lateSync.synced },
+    transact: clock.guard(transact),
+    batches: {
+      transact: clock.guard(createTransactor(lateSync.transaction, relay)),
+      synced: lateSync.synced,
+    },
     authenticate: createAuthenticator(db),
   };
 
   const stopCheckpoints = startCheckpoints(config, app.log);
-  let stopJobs;
   async function close() {
     hub.dropAll();
     await drain(app);
-    await stopJobs?.();
+    await context.jobs?.stop();
     await Promise.all(
       [...Object.values(context.workers), relay, lateSync].map((part) => part.close()),
     );
@@ -67,7 +75,7 @@ export async function startServer(settings, { print = console.log, logStream, ex
     await addRoutes(app, context, extend);
     const url = await listen(app, config);
     config.publicUrl ??= url;
-    stopJobs = await startJobs(context);
+    context.jobs = await startJobs(context);
     return { url, context, close };
   } catch (error) {
     await close();

@@ -35,6 +35,7 @@ test('a backup of a running server restores whole, into SQLite and from there in
   const original = await rowsAt(server.storage.settings);
   const tables = (await server.context.db.introspection.getTables()).map(({ name }) => name);
   expect(tables.filter((name) => !original.some((row) => row.startsWith(`${name} `)))).toEqual([
+    'clockSteps',
     'signInCodes',
   ]);
 

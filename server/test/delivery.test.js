@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@tracker/shared';
 import { eventually } from './support/client.js';
-import { familyWithHome, ping } from './support/factories.js';
+import { familyWithHome, GATE_M, parked, ping } from './support/factories.js';
 import { skipTime, useServer } from './support/server.js';
 import { startSmtp } from './support/smtp.js';
 
@@ -15,8 +15,8 @@ async function pass(ms) {
 }
 
 test('a watcher who is offline for a day gets one mail, and one alert on returning', async () => {
-  const { parent, teen } = await familyWithHome(server, 5000);
-  await teen.post('/pings', ping(0));
+  const { parent, teen } = await familyWithHome(server, GATE_M);
+  await teen.post('/pings', parked());
   await pass(MINUTE);
   await pass(DAY);
   expect(await server.mailTo(parent.email)).toEqual([
@@ -27,9 +27,9 @@ test('a watcher who is offline for a day gets one mail, and one alert on returni
 });
 
 test('each of two phones gets the alert once, a later sign-in none, and no mail goes', async () => {
-  const { parent, teen } = await familyWithHome(server, 5000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   const tablet = await server.signIn(null, parent.email);
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await confirmAll(parent);
   expect([await unconfirmed(parent), (await unconfirmed(tablet)).length]).toEqual([[], 1]);
   expect(await unconfirmed(await server.signIn(null, parent.email))).toEqual([]);
@@ -38,10 +38,10 @@ test('each of two phones gets the alert once, a later sign-in none, and no mail 
 });
 
 test('a backlog comes fifty at a time, oldest first, and as one mail', async () => {
-  const { parent, teen } = await familyWithHome(server, 5000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   await teen.post(
     '/pings',
-    Array.from({ length: 30 }, () => [ping(0), ping(900), ping(900)]).flat(),
+    Array.from({ length: 30 }, () => [parked(), ping(900), ping(900)]).flat(),
   );
   const first = await unconfirmed(parent);
   expect(first.map(({ kind }) => kind)).toEqual(Array(25).fill(['arrived', 'exit']).flat());
@@ -52,7 +52,7 @@ test('a backlog comes fifty at a time, oldest first, and as one mail', async () 
 });
 
 test("the inbox keeps unread marks, and nobody can mark another's", async () => {
-  const { parent, teen } = await familyWithHome(server, 5000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   await parent.post('/alerts/test');
   const ids = (await parent.list('/alerts')).map(({ id }) => id);
   await teen.post('/alerts/read', { ids });
@@ -62,13 +62,13 @@ test("the inbox keeps unread marks, and nobody can mark another's", async () => 
 });
 
 test('a mail server that is down delays the mail and loses none', async () => {
-  const { parent, teen } = await familyWithHome(server, 5000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   await teen.patch('/account', { displayName: 'Riley\r\nBcc: x@example.com' });
   const smtp = await startSmtp();
   await server.close();
   Object.assign(server, await server.startAnother(smtp.settings));
   smtp.isDown = true;
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   for (let i = 0; i < 3; i++) await pass(5 * MINUTE);
   smtp.isDown = false;
   for (let i = 0; i < 2; i++) await pass(5 * MINUTE);

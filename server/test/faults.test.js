@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { eventually, signIn } from './support/client.js';
 import { emptyStorage, isOnPostgres } from './support/database.js';
-import { family, familyWithHome, ping, trip } from './support/factories.js';
+import { family, familyWithHome, GATE_M, parked, ping, trip } from './support/factories.js';
 import { openLink } from './support/link.js';
 import { startLoad } from './support/load.js';
 import { spawnServer } from './support/process.js';
@@ -89,7 +89,7 @@ describe('a server', () => {
 
   if (isOnPostgres) {
     test('that loses its database answers 503, drops its sockets, and recovers by itself', async () => {
-      const { parent, teen } = await familyWithHome(server, 5000);
+      const { parent, teen } = await familyWithHome(server, GATE_M);
       const { socket } = await parent.listen();
       link.setUp(false);
       await once(socket, 'close');
@@ -103,18 +103,18 @@ describe('a server', () => {
       link.setUp(true);
       await eventually(() => expect(server.context.relay.isListening()).toBe(true));
       const listener = await parent.listen();
-      await teen.post('/pings', ping(0));
+      await teen.post('/pings', parked());
       await eventually(() => expect(listener.of('alert')).toMatchObject([{ kind: 'arrived' }]));
     });
 
     test('whose database connections fall silent answers 503, and recovers by itself', async () => {
-      const { parent, teen } = await familyWithHome(server, 5000);
+      const { parent, teen } = await familyWithHome(server, GATE_M);
       const { socket } = await parent.listen();
       link.freeze();
       const [answer] = await Promise.all([teen.try.post('/pings', ping(0)), once(socket, 'close')]);
       expect(answer.status).toBe(503);
 
-      await eventually(() => teen.post('/pings', ping(0)), 60_000);
+      await eventually(() => teen.post('/pings', parked()), 60_000);
       expect(await eventually(() => parent.list('/alerts'), 60_000)).toMatchObject([
         { kind: 'arrived' },
       ]);
@@ -135,8 +135,8 @@ describe('a server', () => {
     });
 
     test('whose disk is full answers 503 to writes, goes on reading, and recovers by itself', async () => {
-      const { parent, teen } = await familyWithHome(server, 5000);
-      const backlog = Array.from({ length: 1000 }, () => ping(0));
+      const { parent, teen } = await familyWithHome(server, GATE_M);
+      const backlog = Array.from({ length: 1000 }, () => parked());
       // SQLite then meets the same error as on a full disk.
       const allowPages = (count) =>
         sql.raw(`pragma max_page_count = ${count}`).execute(server.context.db);

@@ -91,7 +91,8 @@ test("the first release's data opens whole, and is then deleted with the account
       .selectAll()
       .orderBy(table === 'jobs' ? 'key' : 'id')
       .execute();
-  for (const [table, rows] of Object.entries(FIRST_RELEASE))
+  const jobs = [{ ...FIRST_RELEASE.jobs[0], kind: 'checkMember' }];
+  for (const [table, rows] of Object.entries({ ...FIRST_RELEASE, jobs }))
     expect(await rowsOf(table)).toMatchObject(rows);
   expect(await totalTrips(db, 'dana', {})).toEqual({ count: 2, distance: 2.01 });
   await db.deleteFrom('users').where('id', '=', 'riley').execute();

@@ -1,6 +1,14 @@
 import { createClient, eventually, signIn } from './support/client.js';
 import { emptyStorage } from './support/database.js';
-import { familyWithHome, pairedCar, ping, record, trip } from './support/factories.js';
+import {
+  familyWithHome,
+  GATE_M,
+  pairedCar,
+  parked,
+  ping,
+  record,
+  trip,
+} from './support/factories.js';
 import { runCommand, samplePath, spawnServer } from './support/process.js';
 
 let storage;
@@ -24,11 +32,11 @@ const replay = (user, file) =>
   });
 
 test('everything is still there after a kill, undelivered alerts included', async () => {
-  const { parent, teen, path } = await familyWithHome(server, 5000);
+  const { parent, teen, path } = await familyWithHome(server, GATE_M);
   const car = await pairedCar(parent);
   await parent.post(car.readings, record({ dtc: ['P0420'] }));
   await parent.post('/trips', trip(2));
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   const everything = () =>
     Promise.all(
       [

@@ -1,7 +1,7 @@
 import { MINUTE, toIso } from '@tracker/shared';
 import fc from 'fast-check';
 import { eventually } from './support/client.js';
-import { CAMRY, family, familyWithHome, ping } from './support/factories.js';
+import { CAMRY, family, familyWithHome, GATE_M, parked, ping } from './support/factories.js';
 import { skipTime, useServer } from './support/server.js';
 
 const server = useServer();
@@ -61,9 +61,10 @@ test('a pause and resume sent again change nothing', async () => {
 });
 
 test('a pause that reaches back withdraws the alerts from its time, before they are mailed', async () => {
-  const { parent, teen, path } = await familyWithHome(server, 5000);
-  const arriving = ping(0);
+  const { parent, teen, path } = await familyWithHome(server, GATE_M);
+  const arriving = parked();
   await teen.post('/pings', arriving);
+  expect(await parent.list('/alerts')).toHaveLength(1);
   await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused', at: arriving.at });
   skipTime(2 * MINUTE);
   await server.settle();

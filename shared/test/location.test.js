@@ -1,123 +1,29 @@
 import fc from 'fast-check';
 import {
-  applyPingToZone,
-  applySilenceToZone,
   changeSharing,
   coversTime,
+  DAY,
   HOUR,
   MINUTE,
   newCadence,
   newConsent,
-  newPresence,
+  offsetAfterAnswer,
+  onOwnClock,
   paceFix,
   SECOND,
-  shiftBy,
 } from '../src/index.js';
-
-const HOME = { id: 'home', lat: 40, lng: -75, radiusM: 100, isDestination: true };
-const at = (seconds, northM, rest) => ({
-  ...shiftBy(HOME, northM, 0),
-  at: seconds * SECOND,
-  accuracy: 10,
-  speed: null,
-  ...rest,
-});
-
-function watch(pings, { zone = HOME, known = at(-60, -5000) } = {}) {
-  let presence = newPresence(zone, known);
-  const events = pings.flatMap((ping) => {
-    const result = applyPingToZone(presence, zone, ping, ping.at);
-    presence = JSON.parse(JSON.stringify(result.presence));
-    return result.events;
-  });
-  return { presence, events, kinds: events.map(({ kind }) => kind) };
-}
-
-describe('zones', () => {
-  test('an exit takes two pings beyond radius plus accuracy, and is dated at the first', () => {
-    const known = at(-60, 0);
-    expect(watch([at(0, 200), at(60, 0), at(120, 200), at(180, 105)], { known }).events).toEqual(
-      [],
-    );
-    expect(watch([at(0, 200), at(60, 300), at(120, 400)], { known }).events).toMatchObject([
-      { kind: 'exit', at: 0 },
-    ]);
-  });
-
-  test('driving through a destination is no arrival, though it enters a plain zone', () => {
-    const through = [-800, 0, 800, 1600].map((northM, i) => at(i * 60, northM, { speed: 13 }));
-    expect(watch(through).kinds).toEqual([]);
-    expect(watch(through, { zone: { ...HOME, isDestination: false } }).kinds).toEqual([
-      'enter',
-      'exit',
-    ]);
-  });
-
-  test.each([null, 0.4, 3])('a ping inside at speed %s arrives at once, and once', (speed) => {
-    expect(watch([at(0, 0, { speed }), at(60, 0, { speed })]).events).toMatchObject([
-      { kind: 'arrived', at: 0 },
-    ]);
-  });
-
-  test("Android's speed of 0 waits 45 seconds", () => {
-    expect(watch([at(0, 0, { speed: 0 }), at(44, 0, { speed: 0 })]).kinds).toEqual([]);
-    expect(watch([at(0, 0, { speed: 0 }), at(45, 0, { speed: 0 })]).kinds).toEqual(['arrived']);
-  });
-
-  test('two minutes of silence inside is an arrival, live or in a backlog', () => {
-    const { presence } = watch([at(0, 0, { speed: 8 })]);
-    const lastSeen = { kind: 'arrived', certainty: 'lastSeen', at: 0 };
-    expect(applySilenceToZone(presence, 119 * SECOND).events).toEqual([]);
-    expect(applySilenceToZone(presence, 120 * SECOND).events).toMatchObject([lastSeen]);
-    expect(watch([at(0, 0, { speed: 8 }), at(3600, 900), at(3660, 1800)]).events).toMatchObject([
-      lastSeen,
-      { kind: 'exit', after: 0 },
-    ]);
-  });
-
-  test('a ping vaguer than the radius does not enter', () => {
-    expect(watch([at(0, 0, { accuracy: 101 })]).kinds).toEqual([]);
-  });
-
-  test('with no position known, inside is silent and outside is said once', () => {
-    expect(watch([at(0, 0)], { known: null }).kinds).toEqual([]);
-    expect(watch([at(0, 900), at(60, 900), at(120, 900)], { known: null }).events).toMatchObject([
-      { kind: 'exit', certainty: 'firstSeen' },
-    ]);
-  });
-
-  test('arrivals and exits alternate, and repeated pings change nothing', () => {
-    const step = fc.record({
-      gap: fc.constantFrom(5, 60, 900),
-      northM: fc.constantFrom(0, 95, 105, 900),
-      accuracy: fc.constantFrom(10, 150),
-      speed: fc.constantFrom(null, 0, 13),
-    });
-    fc.assert(
-      fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
-        let seconds = 0;
-        const pings = steps.map(({ gap, northM, ...rest }) => at((seconds += gap), northM, rest));
-        const { kinds, events } = watch(pings);
-        expect(kinds).toEqual(kinds.map((_, i) => (i % 2 ? 'exit' : 'arrived')));
-        expect(watch(pings.flatMap((ping, i) => [ping, ping, pings[i >> 1]])).events).toEqual(
-          events,
-        );
-      }),
-    );
-  });
-});
+import { at, HOME } from './fixes.js';
 
 describe('cadence', () => {
-  function pingSeconds(fixes, options) {
+  function pingsOf(fixes, options) {
     let cadence = newCadence();
-    return fixes
-      .filter((fix) => {
-        const paced = paceFix(cadence, fix, { zones: [], ...options });
-        cadence = paced.cadence;
-        return paced.isPingDue;
-      })
-      .map((fix) => fix.at / SECOND);
+    return fixes.flatMap((fix) => {
+      const paced = paceFix(cadence, fix, { zones: [], ...options });
+      cadence = JSON.parse(JSON.stringify(paced.cadence));
+      return paced.ping ?? [];
+    });
   }
+  const pingSeconds = (...args) => pingsOf(...args).map((ping) => ping.at / SECOND);
   const eachSecond = (count, fixAt) => Array.from({ length: count }, (_, i) => fixAt(i));
   const driving = eachSecond(130, (i) => at(i, 12 * i, { speed: 12 }));
 
@@ -136,6 +42,31 @@ describe('cadence', () => {
 
   test("pings at a zone's edge, and again soon enough to confirm it", () => {
     expect(pingSeconds(driving.slice(0, 40), { zones: [HOME] })).toEqual([0, 10, 25]);
+  });
+
+  test('pings every 15 s after stopping in a destination, until the server has its arrival', () => {
+    const fixes = eachSecond(600, (i) =>
+      at(i, Math.min(0, 10 * i - 300), { speed: i < 30 ? 10 : 0 }),
+    );
+    const stopped = pingSeconds(fixes, { zones: [HOME] }).filter((second) => second >= 49);
+    expect(stopped).toEqual([49, 64, 79, 94, 109, 124, 135]);
+  });
+
+  test('marks a stray fix as doubtful, and takes the pin back at once', () => {
+    const fixes = eachSecond(40, (i) => at(i, i >= 10 && i < 30 ? 3000 : 0));
+    expect(
+      pingsOf(fixes, { zones: [HOME] }).map(({ at: ms, isDoubtful }) => [ms / SECOND, isDoubtful]),
+    ).toEqual([
+      [0, false],
+      [10, true],
+      [25, true],
+      [30, false],
+    ]);
+  });
+
+  test('gives the speed of a phone that does not know its own', () => {
+    const fixes = eachSecond(20, (i) => at(4 * i, 60 * i, { speed: 0 }));
+    expect(pingsOf(fixes).at(-1).speed).toBeCloseTo(15, 0);
   });
 
   test('pings as soon as a new group may see it, and never an unusable fix', () => {
@@ -158,4 +89,36 @@ test('consent covers exactly the time since joining that was not paused', () => 
       );
     }),
   );
+});
+
+describe("the phone's clock", () => {
+  const NOW = Date.UTC(2027, 0, 6);
+
+  test("comes within the answer's own time of the server's, and then holds still", () => {
+    const error = fc.integer({ min: -3 * DAY, max: 3 * DAY });
+    fc.assert(
+      fc.property(error, fc.nat(8000), fc.nat(8000), (ahead, there, back) => {
+        const answer = {
+          askedAt: NOW,
+          serverAt: NOW + there + ahead,
+          answeredAt: NOW + there + back,
+        };
+        const offset = offsetAfterAnswer(0, answer);
+        expect(Math.abs(offset - ahead)).toBeLessThanOrEqual(there + back + 2 * SECOND);
+        expect(offsetAfterAnswer(offset, answer)).toBe(offset);
+      }),
+    );
+  });
+
+  test.each([
+    ['the phone', 0],
+    ['the satellites', 3 * MINUTE],
+    ['a receiver that lost count of the weeks', 3 * MINUTE - 1024 * 7 * DAY],
+  ])('three minutes slow, keeps the true age of fixes dated by %s', (_, error) => {
+    const fixes = [20, 5].map((age) => ({ at: NOW - age * SECOND + error }));
+    expect(onOwnClock(fixes, { now: NOW, offset: 3 * MINUTE })).toEqual([
+      { at: NOW - 20 * SECOND },
+      { at: NOW - 5 * SECOND },
+    ]);
+  });
 });

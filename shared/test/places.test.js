@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DAY, readTypedPlace, toIso } from '../src/index.js';
-import { nextOccurrence } from '../src/rules/location/schedule.js';
+import { nextOccurrence } from '../src/rules/arrivals/schedule.js';
 
 test.each([
   '40.7128, -74.006',
@@ -29,7 +29,12 @@ test.each(['', 'Main Street 5', '40.7128', '40,7', '0, 0', '95, 10', '74 W, 40 N
 );
 
 describe('an expected arrival', () => {
-  const school = { time: '08:15', weekdays: [1, 2, 3, 4, 5], timeZone: 'America/New_York' };
+  const school = {
+    time: '08:15',
+    weekdays: [1, 2, 3, 4, 5],
+    timeZone: 'America/New_York',
+    skips: [],
+  };
   const next = (arrival, now) => toIso(nextOccurrence(arrival, Date.parse(now))).slice(0, 16);
 
   test('keeps its time on the wall across both clock changes', () => {
@@ -45,7 +50,16 @@ describe('an expected arrival', () => {
 
   test('skips a range of days, both ends included', () => {
     expect(
-      next({ ...school, skip: { from: '2026-06-29', to: '2026-09-01' } }, '2026-06-27T00:00Z'),
+      next(
+        {
+          ...school,
+          skips: [
+            { from: '2026-07-20', to: '2026-09-01' },
+            { from: '2026-06-29', to: '2026-07-24' },
+          ],
+        },
+        '2026-06-27T00:00Z',
+      ),
     ).toBe('2026-09-02T12:15');
   });
 
@@ -63,7 +77,10 @@ describe('an expected arrival', () => {
         fc.integer({ min: 1, max: 7 }),
         fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2029, 0) }),
         (timeZone, weekday, now) => {
-          const at = nextOccurrence({ time: '08:15', weekdays: [weekday], timeZone }, now);
+          const at = nextOccurrence(
+            { time: '08:15', weekdays: [weekday], timeZone, skips: [] },
+            now,
+          );
           const wall = new Date(at).toLocaleString('en-GB', {
             timeZone,
             weekday: 'short',

@@ -1,9 +1,11 @@
-import { vehicleName } from '@tracker/shared';
+import { SECOND, vehicleName } from '@tracker/shared';
 import { playRecords } from '../replay/playRecords.js';
-import { playTrack } from '../replay/playTrack.js';
+import { parkAt, playTrack } from '../replay/playTrack.js';
 import { parseRecording } from '../replay/recordingFile.js';
 import { signIn } from './signIn.js';
 import { readText } from './support.js';
+
+const LOAN_RENEWAL = 30 * SECOND;
 
 export async function replay(file, options) {
   const speed = Number(options.speed);
@@ -25,10 +27,27 @@ export async function replay(file, options) {
   }
 }
 
+/** The account's own phone is not heard meanwhile. If this command dies, the loan runs out by itself. */
+async function asSharingPhone({ account }, work) {
+  await account.borrowSharing();
+  const warn = ({ message }) => console.error(message);
+  const timer = setInterval(() => account.borrowSharing().catch(warn), LOAN_RENEWAL);
+  try {
+    return await work();
+  } finally {
+    clearInterval(timer);
+    await account.returnSharing();
+  }
+}
+
 async function replayTrack(api, fixes, vehicle, pace) {
-  const { pingCount, trip } = await playTrack(api, fixes, {
-    ...pace,
-    ping: vehicle && { vehicleId: vehicle.id },
+  const ping = vehicle && { vehicleId: vehicle.id };
+  const onWait = () =>
+    console.log('Parked. The server takes up to a minute to believe so fast a drive.');
+  const { pingCount, trip } = await asSharingPhone(api, async () => {
+    const played = await playTrack(api, fixes, { ...pace, ping });
+    if (played.place) await parkAt(api, played.place, { ping, onWait });
+    return played;
   });
   console.log(`Sent ${pingCount} pings.`);
   try {

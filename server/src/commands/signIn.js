@@ -40,7 +40,7 @@ async function askForCode(api, knownEmail) {
   try {
     const email = knownEmail ?? (await ask('E-mail address of the account: '));
     await api.account.requestCode(email);
-    return await api.account.checkCode(email, await ask('Sign-in code: '));
+    return await api.account.checkCode(email, await ask('Sign-in code: '), 'The replay command');
   } finally {
     terminal.close();
   }

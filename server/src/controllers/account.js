@@ -1,16 +1,35 @@
 import { accountChangeSchema, notificationsSchema } from '@tracker/shared';
 import { changeAccount, changeNotifications, readUser } from '../services/accounts/account.js';
 import { removeAccount } from '../services/accounts/accountRemoval.js';
-import { endSession } from '../services/accounts/sessions.js';
+import { endSession, endSignIn, listSignIns } from '../services/accounts/sessions.js';
+import {
+  borrowSharing,
+  chooseSharingPhone,
+  returnSharing,
+} from '../services/accounts/sharingPhone.js';
 import { notificationsView, userView } from '../views/account.js';
+import { ids, wholeList } from './params.js';
 
 export function accountController(app, { db, transact }) {
-  app.post('/auth/sign-out', ({ session }) => transact((tx) => endSession(tx, session)));
+  const asCaller =
+    (service) =>
+    ({ session }) =>
+      transact((tx) => service(tx, session));
+
+  app.post('/auth/sign-out', asCaller(endSession));
 
   app.get('/account', async ({ userId }) => userView(await readUser(db, userId)));
-  app.patch('/account', { schema: { body: accountChangeSchema } }, ({ userId, body }) =>
-    transact((tx) => changeAccount(tx, userId, body)),
+  app.patch('/account', { schema: { body: accountChangeSchema } }, ({ session, body }) =>
+    transact((tx) => changeAccount(tx, session, body)),
   );
+
+  app.get('/account/sign-ins', ({ session }) => wholeList(listSignIns(db, session)));
+  app.delete('/account/sign-ins/:id', { schema: { params: ids('id') } }, ({ userId, params }) =>
+    transact((tx) => endSignIn(tx, userId, params.id)),
+  );
+  app.put('/account/sharing-phone', asCaller(chooseSharingPhone));
+  app.put('/account/sharing-phone/loan', asCaller(borrowSharing));
+  app.delete('/account/sharing-phone/loan', asCaller(returnSharing));
 
   app.delete('/account', ({ userId }) => removeAccount({ db, transact }, userId));
   app.get('/account/notifications', async ({ userId }) =>

@@ -4,6 +4,7 @@ import {
   newExpectedArrivalSchema,
   newJourneySchema,
 } from '@tracker/shared';
+import { timeZoneNames } from '@tracker/shared/src/rules/arrivals/schedule.js';
 import {
   changeExpectedArrival,
   createExpectedArrival,
@@ -11,6 +12,7 @@ import {
 } from '../services/arrivals/expectedArrivals.js';
 import {
   cancelJourney,
+  checkIn,
   listJourneys,
   postponeJourney,
   startJourney,
@@ -34,7 +36,12 @@ export function journeysController(app, { db, transact }) {
     app.delete(path, { schema: { params } }, ({ userId, params: { id } }) =>
       transact((tx) => cancelJourney(tx, userId, id)),
     );
+    app.post(`${path}/arrived`, { schema: { params } }, ({ userId, params: { id } }) =>
+      transact((tx) => checkIn(tx, userId, id)),
+    );
   }
+
+  app.get('/time-zones', () => wholeList(timeZoneNames()));
 
   const arrivals = '/groups/:groupId/expected-arrivals';
   const arrival = ids('groupId', 'id');

@@ -16,8 +16,8 @@ export function publicController(app, context) {
     auth.post('/auth/otp/request', { schema: { body: codeRequestSchema } }, ({ body }) =>
       sendSignInCode(context, body.email),
     );
-    auth.post('/auth/otp/verify', { schema: { body: codeCheckSchema } }, ({ body }) =>
-      checkSignInCode(context, body),
+    auth.post('/auth/otp/verify', { schema: { body: codeCheckSchema } }, ({ body, headers }) =>
+      checkSignInCode(context, { ...body, userAgent: headers['user-agent'] }),
     );
   });
 }

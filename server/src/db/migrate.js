@@ -2,12 +2,14 @@ import { Migrator, sql } from 'kysely';
 import * as initial from './migrations/001-initial.js';
 import * as upkeepAndSos from './migrations/002-upkeep-and-sos.js';
 import * as speed from './migrations/003-speed.js';
+import * as arrivals from './migrations/004-arrivals.js';
 import { isPostgres } from './queries.js';
 
 const migrations = {
   '001-initial': initial,
   '002-upkeep-and-sos': upkeepAndSos,
   '003-speed': speed,
+  '004-arrivals': arrivals,
 };
 
 /** The last migration that the database has had, if any. */

@@ -11,7 +11,7 @@ export function requireSignIn(scope, { authenticate }) {
   scope.decorateRequest('session', null);
   scope.decorateRequest('userId', null);
   scope.addHook('onRequest', async (request) => {
-    request.session = await authenticate(tokenOf(request));
+    request.session = await authenticate(tokenOf(request), request.headers['user-agent']);
     request.userId = request.session.userId;
   });
 }

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { SERVER_MARK } from '@tracker/shared';
+import { SERVER_MARK, SERVER_TIME } from '@tracker/shared';
 import { tooFast } from '../refusals.js';
 
 export async function protect(app) {
@@ -9,7 +9,7 @@ export async function protect(app) {
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 600,
-    exposedHeaders: [SERVER_MARK],
+    exposedHeaders: [SERVER_MARK, SERVER_TIME],
   });
   await app.register(rateLimit, {
     global: false,

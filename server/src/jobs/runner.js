@@ -11,7 +11,7 @@ export const JOB_LEASE = MINUTE;
 
 /** Runs the due jobs that `handlers` names, overdue ones included, until stopped. */
 export function startJobRunner(context, handlers) {
-  const { db, log } = context;
+  const { db, log, clock } = context;
   const running = new Set();
   let polling = null;
   let isStopped = false;
@@ -27,6 +27,7 @@ export function startJobRunner(context, handlers) {
   }
 
   async function claim() {
+    await clock.settle();
     const now = Date.now();
     const limit = AT_ONCE - running.size;
     const jobs = await claimDueJobs(db, {
@@ -58,10 +59,14 @@ export function startJobRunner(context, handlers) {
 
   const timer = setInterval(poll, POLL_MS);
   poll();
-  return async function stop() {
-    isStopped = true;
-    clearInterval(timer);
-    await polling;
-    await Promise.all(running);
+  return {
+    /** Looks now, and not at the next poll. */
+    wake: poll,
+    async stop() {
+      isStopped = true;
+      clearInterval(timer);
+      await polling;
+      await Promise.all(running);
+    },
   };
 }

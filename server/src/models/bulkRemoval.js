@@ -3,6 +3,7 @@ const KEYS = {
   chats: ['userId', 'id'],
   signInCodes: ['email'],
   attempts: ['key'],
+  clockSteps: ['serverId'],
 };
 
 export const EXPIRING_TABLES = [
@@ -15,6 +16,7 @@ export const EXPIRING_TABLES = [
   'sessions',
   'signInCodes',
   'attempts',
+  'clockSteps',
 ];
 
 async function deleteSome(db, table, condition, limit) {

@@ -1,6 +1,9 @@
 import { inChunks, rowCodec, rowsById, upsertRows } from '../db/queries.js';
 
-const { toRow, fromRow } = rowCodec({ json: ['weekdays', 'skip'] });
+const { toRow, fromRow } = rowCodec({
+  json: ['weekdays', 'skips', 'alertUserIds'],
+  flags: ['isDropOff'],
+});
 const arrivals = (db) => db.selectFrom('expectedArrivals').selectAll();
 
 export const { find: findExpectedArrival, remove: deleteExpectedArrival } = rowsById(
@@ -18,5 +21,15 @@ export const findExpectedArrivals = async (db, groupIds) =>
 export const saveExpectedArrival = (db, arrival) =>
   upsertRows(db, 'expectedArrivals', [toRow(arrival)], {
     key: ['id'],
-    columns: ['zoneId', 'userId', 'time', 'weekdays', 'timeZone', 'skip', 'nextAt'],
+    columns: [
+      'zoneId',
+      'userId',
+      'time',
+      'weekdays',
+      'timeZone',
+      'alertUserIds',
+      'isDropOff',
+      'skips',
+      'nextAt',
+    ],
   });

@@ -15,6 +15,8 @@ export const {
 export const lockGroup = (db, id) =>
   locking(db, groups(db).where('id', '=', id)).executeTakeFirst();
 
+export const lockAllGroups = (db) => locking(db, groups(db)).execute();
+
 export const findGroupsOf = (db, userId) =>
   groups(db)
     .where('id', 'in', joinedBy(db, [userId]))

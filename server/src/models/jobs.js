@@ -59,3 +59,8 @@ export const postponeJob = (db, { key, claim, failures }, runAt) =>
     .where('key', '=', key)
     .where('claim', '=', claim)
     .execute();
+
+/** When the one job of its kind is due, if it is waiting. */
+export const findJobTime = async (db, kind) =>
+  (await db.selectFrom('jobs').select('runAt').where('key', '=', `${kind}:`).executeTakeFirst())
+    ?.runAt;

@@ -1,32 +1,44 @@
-import { HOUR, OPEN_JOURNEY_STATES } from '@tracker/shared';
+import { HOUR, isOpenJourney, WATCHED_JOURNEY_STATES } from '@tracker/shared';
 import { inChunks, rowsById, upsertRows } from '../db/queries.js';
 
-// How long past its time a journey waits for the arrival that is its all-clear.
-const KEPT_FOR = 12 * HOUR;
+// Once over, it is kept for a repeat of its request, and for a backlog that disproves its arrival.
+const KEPT_FOR = 24 * HOUR;
 
-const journeys = (db) => db.selectFrom('journeys').selectAll();
-const open = (db) => journeys(db).where('state', 'in', OPEN_JOURNEY_STATES).orderBy('createdAt');
+// What is looked up has a column. The rest, most of it the rules' own, is in `details`.
+function toRow(journey) {
+  const { id, groupId, zoneId, userId, expectedArrivalId, state, createdAt, ...details } = journey;
+  return {
+    ...{ id, groupId, zoneId, userId, expectedArrivalId, state, createdAt },
+    details: JSON.stringify(details),
+    expiresAt: isOpenJourney(journey) ? null : Date.now() + KEPT_FOR,
+  };
+}
 
-export const { find: findJourney } = rowsById('journeys');
+function fromRow(row) {
+  if (!row) return row;
+  const { details, expiresAt: _expiry, ...columns } = row;
+  return { ...columns, ...JSON.parse(details) };
+}
 
-export const findOpenJourneys = (db, groupIds) =>
-  inChunks(groupIds, (chunk) => open(db).where('groupId', 'in', chunk));
+const journeys = (db) => db.selectFrom('journeys').selectAll().orderBy('createdAt').orderBy('id');
 
-export const findOpenJourneysOf = (db, userId) => open(db).where('userId', '=', userId).execute();
+export const { find: findJourney } = rowsById('journeys', { fromRow });
+
+const findWatchedBy = (column) => async (db, ids) =>
+  (
+    await inChunks(ids, (chunk) =>
+      journeys(db).where('state', 'in', WATCHED_JOURNEY_STATES).where(column, 'in', chunk),
+    )
+  ).map(fromRow);
+
+export const findWatchedJourneys = findWatchedBy('groupId');
+export const findWatchedJourneysOf = findWatchedBy('userId');
+
+export const findJourneysIn = async (db, groupId) =>
+  (await journeys(db).where('groupId', '=', groupId).execute()).map(fromRow);
 
 export const saveJourneys = (db, changed) =>
-  upsertRows(
-    db,
-    'journeys',
-    changed.map((journey) => ({
-      ...journey,
-      expiresAt: Math.max(journey.expectBy, Date.now()) + KEPT_FOR,
-    })),
-    {
-      key: ['id'],
-      columns: ['state', 'expectBy', 'expiresAt'],
-    },
-  );
-
-export const findJourneysOfArrival = (db, { groupId, id }) =>
-  journeys(db).where('groupId', '=', groupId).where('expectedArrivalId', '=', id).execute();
+  upsertRows(db, 'journeys', changed.map(toRow), {
+    key: ['id'],
+    columns: ['state', 'createdAt', 'details', 'expiresAt'],
+  });

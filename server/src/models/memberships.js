@@ -3,7 +3,7 @@ import { inChunks, isPostgres, rowCodec, upsertRows } from '../db/queries.js';
 import { lockGroupsOf } from './groups.js';
 
 const { toRow, fromRow } = rowCodec({
-  json: ['consent', 'lastPing', 'presence', 'cars', 'followers'],
+  json: ['consent', 'lastPing', 'track', 'presence', 'cars', 'followers'],
 });
 
 /** The groups' members, oldest first, each with their name and their phone's location access. */
@@ -45,7 +45,16 @@ export async function lockMembershipsOf(db, userIds) {
 }
 
 const KEY = ['groupId', 'userId'];
-const CHANGING = ['role', 'consent', 'lastPing', 'lastSeenAt', 'presence', 'cars', 'followers'];
+const CHANGING = [
+  'role',
+  'consent',
+  'lastPing',
+  'lastSeenAt',
+  'track',
+  'presence',
+  'cars',
+  'followers',
+];
 const COLUMNS = [...KEY, 'consentAt', ...CHANGING];
 
 // A member as it was read also carries columns of other tables.

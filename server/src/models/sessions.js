@@ -1,25 +1,30 @@
-import { inChunks, isPostgres, rowsById } from '../db/queries.js';
+import { inChunks, isPostgres, rowCodec, rowsById } from '../db/queries.js';
 
-export const { insert: insertSession, remove: deleteSession } = rowsById('sessions');
+const codec = rowCodec({ flags: ['isBrowser'] });
+const sessions = (db) => db.selectFrom('sessions').selectAll();
 
-export const findSessions = (db, tokenHashes, now) =>
-  inChunks(tokenHashes, (chunk) =>
-    db
-      .selectFrom('sessions')
-      .selectAll()
-      .where('tokenHash', 'in', chunk)
-      .where('expiresAt', '>', now),
-  );
+export const {
+  insert: insertSession,
+  update: updateSession,
+  remove: deleteSession,
+} = rowsById('sessions', codec);
+
+export const findSessions = async (db, tokenHashes, now) =>
+  (
+    await inChunks(tokenHashes, (chunk) =>
+      sessions(db).where('tokenHash', 'in', chunk).where('expiresAt', '>', now),
+    )
+  ).map(codec.fromRow);
 
 /** They cannot be ended before the transaction is, so rows may refer to them. */
-export const findSessionsOf = (db, userIds) =>
-  inChunks(userIds, (chunk) =>
-    db
-      .selectFrom('sessions')
-      .select(['id', 'userId'])
-      .where('userId', 'in', chunk)
-      .$if(isPostgres(db), (query) => query.forKeyShare()),
-  );
+export const findSessionsOf = async (db, userIds) =>
+  (
+    await inChunks(userIds, (chunk) =>
+      sessions(db)
+        .where('userId', 'in', chunk)
+        .$if(isPostgres(db), (query) => query.forKeyShare()),
+    )
+  ).map(codec.fromRow);
 
-export const extendSession = (db, id, expiresAt) =>
-  db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute();
+export const updateSessionsOf = (db, userId, changes) =>
+  db.updateTable('sessions').set(changes).where('userId', '=', userId).execute();

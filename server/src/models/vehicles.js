@@ -25,6 +25,9 @@ export const lockVehiclesOf = async (db, userIds) =>
 export const lockVehicle = async (db, id) =>
   fromRow(await locking(db, vehicles(db).where('id', '=', id)).executeTakeFirst());
 
+export const lockAllVehicles = async (db) =>
+  (await locking(db, vehicles(db)).execute()).map(fromRow);
+
 export const findVehicles = async (db, ids) =>
   (await inChunks(ids, (chunk) => vehicles(db).where('id', 'in', chunk))).map(fromRow);
 

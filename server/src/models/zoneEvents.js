@@ -8,7 +8,10 @@ export const insertZoneEvents = (db, events) =>
   insertRows(
     db,
     'zoneEvents',
-    events.map((event) => ({ ...event, expiresAt: event.at + KEPT_FOR })),
+    events.map(({ id, groupId, zoneId, userId, kind, certainty, at, after }) => ({
+      ...{ id, groupId, zoneId, userId, kind, certainty, at, after },
+      expiresAt: at + KEPT_FOR,
+    })),
   );
 
 export const pageZoneEvents = (db, groupId, paging) =>

@@ -1,6 +1,9 @@
 import { inChunks, rowCodec, rowsById, upsertRows } from '../db/queries.js';
 
-const { toRow, fromRow } = rowCodec({ json: ['alertUserIds'], flags: ['isDestination'] });
+const { toRow, fromRow } = rowCodec({
+  json: ['alertUserIds', 'memberIds', 'night'],
+  flags: ['isDestination'],
+});
 const zones = (db) => db.selectFrom('zones').selectAll();
 
 export const { find: findZone, remove: deleteZone } = rowsById('zones', { toRow, fromRow });
@@ -27,5 +30,14 @@ export const findZoneShapes = (db, groupIds) =>
 export const saveZones = (db, changed) =>
   upsertRows(db, 'zones', changed.map(toRow), {
     key: ['id'],
-    columns: ['name', 'lat', 'lng', 'radiusM', 'isDestination', 'alertUserIds'],
+    columns: [
+      'name',
+      'lat',
+      'lng',
+      'radiusM',
+      'isDestination',
+      'alertUserIds',
+      'memberIds',
+      'night',
+    ],
   });

@@ -1,4 +1,4 @@
-import { ALERT_TYPES, toIso } from '@tracker/shared';
+import { ALERT_SWITCHES, toIso } from '@tracker/shared';
 
 export const userView = ({
   id,
@@ -11,7 +11,7 @@ export const userView = ({
 }) => ({ id, email, displayName, units, timeZone, locationAccess, createdAt: toIso(createdAt) });
 
 export const notificationsView = ({ notifications }) =>
-  Object.fromEntries(ALERT_TYPES.map((type) => [type, notifications[type] ?? true]));
+  Object.fromEntries(ALERT_SWITCHES.map((name) => [name, notifications[name] ?? true]));
 
 export const alertView = ({ id, type, kind, title, body, about, at, raisedAt, readAt }) => ({
   id,

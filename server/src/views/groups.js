@@ -1,6 +1,7 @@
 import {
   followersOf,
   isBeingDriven,
+  isOpenJourney,
   isPaused,
   sharingSince,
   toIso,
@@ -73,7 +74,7 @@ export function groupView(circle, viewerId) {
     members: members.map((member) => memberView(member, circle)),
     cars: carViews(circle),
     zones: zones.map(zoneView),
-    journeys: journeys.map(journeyView),
+    journeys: journeys.filter(isOpenJourney).map(journeyView),
     expectedArrivals: expectedArrivals.map(expectedArrivalView),
   };
 }

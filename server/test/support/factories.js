@@ -21,10 +21,16 @@ let lastPingAt = 0;
 
 /** A ping so many metres north of Home, dated now and after every ping before it. */
 export function ping(northM, fields) {
-  lastPingAt = Math.max(lastPingAt + 1, Date.now());
-  while (Date.now() < lastPingAt);
+  while (Date.now() === lastPingAt);
+  lastPingAt = Date.now();
   return { ...shiftBy(HOME, northM, 0), accuracy: 10, at: toIso(lastPingAt), ...fields };
 }
+
+/** Just outside Home, so near that a ping from inside is believed however soon it follows. */
+export const GATE_M = 114;
+
+/** The ignition goes off just inside Home, which is an arrival with no waiting. */
+export const parked = (fields) => ping(98, { isParked: true, ...fields });
 
 /** A trip due north, at 100 m every 10 s. */
 export function trip(km, { startAt = ago(3600 * SECOND), ...fields } = {}) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createHttp, getAll } from '../../../shared/src/services/http.js';
 import { createClient, eventually } from './client.js';
-import { familyWithHome, pairedCar, ping, record, trip } from './factories.js';
+import { familyWithHome, pairedCar, parked, ping, record, trip } from './factories.js';
 
 /**
  * Families whose phones keep writing until stopped, and as the app does send again only what was not
@@ -32,7 +32,7 @@ export async function startLoad(server, urlsOf) {
     for (; isRunning || rounds < 5; rounds++) {
       await send(teen, '/pings', ping(5000));
       await send(teen, '/pings', ping(5000));
-      await send(teen, '/pings', ping(0));
+      await send(teen, '/pings', parked());
       await send(
         parent,
         car.readings,
@@ -45,7 +45,7 @@ export async function startLoad(server, urlsOf) {
 
   const families = [];
   for (let i = 0; i < 4; i++) {
-    const made = await familyWithHome(server, 0);
+    const made = await familyWithHome(server, 90);
     families.push({ ...made, car: await pairedCar(made.parent) });
   }
   const lives = families.map(live);

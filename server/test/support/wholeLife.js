@@ -2,7 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@tracker/shared';
 import { saveShops } from '../../src/models/shops.js';
 import { eventually } from './client.js';
-import { ago, dayFromNow, HOME, pairedCar, ping, record, trip } from './factories.js';
+import {
+  ago,
+  dayFromNow,
+  GATE_M,
+  HOME,
+  pairedCar,
+  parked,
+  ping,
+  record,
+  trip,
+} from './factories.js';
 
 export async function addShop({ context }, fields) {
   const shop = {
@@ -42,10 +52,10 @@ export async function wholeLife(server, mark) {
   const car = await pairedCar(user, { nickname: `Car ${mark}`, groupId: group.id });
   const vehicleId = car.id;
 
-  await user.post('/pings', ping(5000, { vehicleId }));
+  await user.post('/pings', ping(GATE_M, { vehicleId }));
   await other.post('/pings', ping(5000, { vehicleId }));
   const zone = await user.post(`${path}/zones`, { ...HOME, alertUserIds: [user.id, other.id] });
-  await user.post('/pings', [ping(0), ping(5000), ping(5100)]);
+  await user.post('/pings', [parked(), ping(5000), ping(5100)]);
   await user.put(`${path}/members/${other.id}/follow`);
   await other.post(car.readings, record({ dtc: ['P0420'] }));
   await other.post('/trips', trip(2, { vehicleId }));

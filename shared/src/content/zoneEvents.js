@@ -2,7 +2,8 @@ const VERBS = {
   enter: 'entered',
   exit: 'left',
   arrived: 'arrived at',
-  firstSeen: 'was outside',
+  firstSeen: 'was away from',
+  found: 'was at',
   lastSeen: 'was last seen at',
 };
 

@@ -8,6 +8,7 @@ export const LIMITS = {
   questionLength: 1000,
   zonesPerGroup: 100,
   expectedArrivalsPerGroup: 100,
+  skipsPerArrival: 30,
   zoneRadiusM: { min: 100, max: 5000 },
   batchItems: 1000,
   pageItems: 1000,

@@ -10,7 +10,9 @@ export function formatDistance(km, units) {
 }
 
 /** Phones report their battery from 0 to 1. Anything higher is taken as a percentage. */
-export const formatPhoneBattery = (level) => `${Math.round(level > 1 ? level : level * 100)}%`;
+export const batteryPercent = (level) => Math.round(level > 1 ? level : level * 100);
+
+export const formatPhoneBattery = (level) => `${batteryPercent(level)}%`;
 
 export const formatOdometer = (km, units) =>
   `${Math.round(fromKm(km, units)).toLocaleString('en-US')} ${units}`;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { ALERT_SWITCHES } from '../rules/alerts.js';
 import { LIMITS } from '../rules/limits.js';
-import { email, id, requiredText, timeZone } from './fields.js';
+import { email, id, lenient, requiredText, timeZone } from './fields.js';
 
 export const codeRequestSchema = z.object({ email });
 
@@ -10,6 +11,7 @@ export const codeCheckSchema = z.object({
     .string('Enter the six digits.')
     .overwrite((value) => value.replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, 'The code has six digits.'),
+  deviceName: lenient(requiredText('A name', 60)),
 });
 
 export const nameSchema = z.object({ displayName: requiredText('Your name', 60) });
@@ -22,9 +24,7 @@ export const accountChangeSchema = nameSchema
   })
   .partial();
 
-export const ALERT_TYPES = ['health', 'reminder', 'zone', 'arrival', 'sos', 'appointment'];
-
-export const notificationsSchema = z.partialRecord(z.enum(ALERT_TYPES), z.boolean());
+export const notificationsSchema = z.partialRecord(z.enum(ALERT_SWITCHES), z.boolean());
 
 export const alertIdsSchema = z.object({ ids: z.array(id).max(LIMITS.batchItems) });
 

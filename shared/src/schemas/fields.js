@@ -42,6 +42,12 @@ function isTimeZone(name) {
 
 export const timeZone = text('A time zone', 64).refine(isTimeZone, TIME_ZONE_HINT);
 
+export const timeOfDay = z
+  .string('Give a time like 08:15.')
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time like 08:15.');
+
+export const memberIds = z.array(id).max(LIMITS.membersPerGroup);
+
 const coordinate = (label, limit) => {
   const message = `${label} must be a number from -${limit} to ${limit}.`;
   return z.number(message).min(-limit, message).max(limit, message);

@@ -1,7 +1,16 @@
 import * as z from 'zod';
 import { INVITE_LENGTH, tidyInviteCode } from '../rules/invites.js';
 import { LIMITS } from '../rules/limits.js';
-import { id, instant, place, refuseNullIsland, requiredText } from './fields.js';
+import {
+  id,
+  instant,
+  memberIds,
+  place,
+  refuseNullIsland,
+  requiredText,
+  timeOfDay,
+  timeZone,
+} from './fields.js';
 
 export const groupSchema = z.object({ id: id.optional(), name: requiredText('A name', 40) });
 
@@ -33,7 +42,12 @@ const zone = z.object({
   ...place,
   radiusM: z.int(RADIUS_HINT).min(min, RADIUS_HINT).max(max, RADIUS_HINT),
   isDestination: z.boolean().optional(),
-  alertUserIds: z.array(id).max(LIMITS.membersPerGroup).optional(),
+  alertUserIds: memberIds.optional(),
+  memberIds: memberIds.nullish(),
+  night: z
+    .object({ from: timeOfDay, to: timeOfDay, timeZone })
+    .refine(({ from, to }) => from !== to, 'The night cannot end when it begins.')
+    .nullish(),
 });
 
 export const newZoneSchema = zone.extend({ id: id.optional() }).refine(...refuseNullIsland);

@@ -17,6 +17,7 @@ export const pingSchema = z
       battery: known(z.number('Battery is a number.').max(100, 'Battery is at most 100.')),
       vehicleId: id.nullish(),
       isParked: z.boolean().optional(),
+      isDoubtful: z.boolean().optional(),
     },
     'A ping is a JSON object.',
   )

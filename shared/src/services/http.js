@@ -6,17 +6,21 @@ export const UPLOAD_TIMEOUT_MS = 90_000;
 
 /** On every answer of our server. A Wi-Fi's sign-in page also says 200, and has stored nothing. */
 export const SERVER_MARK = 'x-family-tracker';
+/** Also on every answer: the server's clock, in epoch milliseconds. */
+export const SERVER_TIME = 'x-server-time';
 const isOurs = ({ headers }) => Boolean(headers[SERVER_MARK]);
 
 /**
  * The one way to call the server. Calls give the answer's body. `token` may be a function that
- * fetches it. `onRefused` hears of a 401, and `onReachable` whether each call was answered.
+ * fetches it. `onRefused` hears of a 401, `onReachable` whether each call was answered, and
+ * `onServerTime` the server's clock, with the time on ours at which it was `askedAt`.
  */
-export function createHttp({ serverUrl, token, onRefused, onReachable }) {
+export function createHttp({ serverUrl, token, onRefused, onReachable, onServerTime }) {
   const http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
   http.interceptors.request.use(async (request) => {
     const bearer = typeof token === 'function' ? await token() : token;
     if (bearer) request.headers.Authorization = `Bearer ${bearer}`;
+    request.askedAt = Date.now();
     return request;
   });
   function fail(error) {
@@ -28,6 +32,7 @@ export function createHttp({ serverUrl, token, onRefused, onReachable }) {
   http.interceptors.response.use((response) => {
     if (!isOurs(response)) fail({ response });
     onReachable?.(true);
+    onServerTime?.(Number(response.headers[SERVER_TIME]), response.config.askedAt);
     return response.data;
   }, fail);
   return http;

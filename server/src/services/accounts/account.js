@@ -1,19 +1,15 @@
-import { findGroupsOf } from '../../models/groups.js';
-import { findMembers } from '../../models/memberships.js';
 import { lockUser, saveUser } from '../../models/users.js';
 import { notificationsView, userView } from '../../views/account.js';
-import { announceGroupChange } from '../family/groupAccess.js';
+import { announceToGroupsOf } from '../family/groupAccess.js';
+import { reportLocationAccess } from './sharingPhone.js';
 
 export { findUser as readUser } from '../../models/users.js';
 
-export async function changeAccount(tx, userId, changes) {
-  const user = { ...(await lockUser(tx.db, userId)), ...changes };
+export async function changeAccount(tx, session, { locationAccess, ...changes }) {
+  if (locationAccess) await reportLocationAccess(tx, session, locationAccess);
+  const user = { ...(await lockUser(tx.db, session.userId)), ...changes };
   await saveUser(tx.db, user);
-  if (changes.displayName || changes.locationAccess) {
-    for (const group of await findGroupsOf(tx.db, userId)) {
-      announceGroupChange(tx, { group, members: await findMembers(tx.db, [group.id]) });
-    }
-  }
+  if (changes.displayName) await announceToGroupsOf(tx, user.id);
   return userView(user);
 }
 

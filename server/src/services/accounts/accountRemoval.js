@@ -25,7 +25,8 @@ export async function removeAccount({ db, transact }, userId) {
     for (const appointment of await findComingAppointments(tx.db, { userId }, tx.now))
       await cancelWithShop(tx, appointment);
     for (const { id } of await readOwnVehicles(tx.db, userId)) await eraseVehicle(tx, userId, id);
-    for (const groupId of groupIds) await removeMember(tx, userId, { groupId, userId });
+    for (const groupId of groupIds)
+      await removeMember(tx, userId, { groupId, userId }, 'accountDeleted');
 
     tx.endSessions((await findSessionsOf(tx.db, [userId])).map(({ id }) => id));
     await deleteSignInCode(tx.db, user.email);

@@ -13,6 +13,7 @@ const HOURLY_LIMITS = {
   question: { most: 600, message: 'That is a lot of questions. Try again in an hour.' },
   shopMail: { most: 20, message: 'Too many requests were sent to shops. Try again in an hour.' },
   sosMail: { most: 10 },
+  journeyMail: { most: 10 },
 };
 
 const keyOf = (kind, who) => `${kind}:${digest(who)}`;

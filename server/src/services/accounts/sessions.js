@@ -1,23 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR } from '@tracker/shared';
+import { DAY, HOUR, toIso } from '@tracker/shared';
 import DataLoader from 'dataloader';
 import { gather } from '../../db/gather.js';
 import { ignoreOutage } from '../../db/outage.js';
 import {
   deleteSession,
-  extendSession,
   findSessions,
+  findSessionsOf,
   insertSession,
+  updateSession,
 } from '../../models/sessions.js';
-import { findUserByEmail, insertUser } from '../../models/users.js';
-import { notSignedIn } from '../../refusals.js';
+import { findUserByEmail, insertUser, lockUser } from '../../models/users.js';
+import { notFound, notSignedIn } from '../../refusals.js';
 import { userView } from '../../views/account.js';
 import { digest, newToken } from '../secrets.js';
+import { describeDevice } from './deviceNames.js';
+import { announceSignIns, giveUpSharing, hasSharingRole, roleOfNewSignIn } from './sharingPhone.js';
 
 const LASTS_UNUSED = 90 * DAY;
 
 /** Signs in whoever has shown that the address is theirs. A first sign-in makes the account. */
-export async function startSession({ db, now }, email) {
+export async function startSession(tx, email, device) {
+  const { db, now } = tx;
   let user = await findUserByEmail(db, email);
   if (!user) {
     user = {
@@ -32,17 +36,23 @@ export async function startSession({ db, now }, email) {
     };
     await insertUser(db, user);
   }
+  await lockUser(db, user.id);
   const token = newToken();
+  const described = describeDevice(device);
   await insertSession(db, {
     id: randomUUID(),
     tokenHash: digest(token),
     userId: user.id,
+    ...described,
+    sharing: roleOfNewSignIn(described, await findSessionsOf(db, [user.id])),
+    createdAt: now,
     expiresAt: now + LASTS_UNUSED,
   });
+  announceSignIns(tx, user.id);
   return { token, user: userView(user) };
 }
 
-/** Gives `authenticate(token)`. Requests that arrive together share one query, and none is cached. */
+/** Gives `authenticate(token, userAgent)`. Requests that arrive together share one query, and none is cached. */
 export function createAuthenticator(db) {
   let asked = 0;
   const sessions = new DataLoader(
@@ -58,19 +68,46 @@ export function createAuthenticator(db) {
     { cache: false, batchScheduleFn: (dispatch) => gather(() => asked).then(dispatch) },
   );
 
-  return async function authenticate(token) {
+  return async function authenticate(token, userAgent) {
     asked++;
     const session = token && (await sessions.load(digest(token)));
     if (!session) throw notSignedIn();
     const expiresAt = Date.now() + LASTS_UNUSED;
-    if (expiresAt - session.expiresAt > HOUR)
-      // It can wait for the next request, so a full disk does not stop reading.
-      await extendSession(db, session.id, expiresAt).catch(ignoreOutage);
-    return session;
+    const changes = {
+      ...(Math.abs(expiresAt - session.expiresAt) > HOUR && { expiresAt }),
+      // A sign-in from before they had names.
+      ...(session.name == null && describeDevice({ userAgent })),
+    };
+    // It can wait for the next request, so a full disk does not stop reading.
+    await updateSession(db, session.id, changes).catch(ignoreOutage);
+    return Object.assign(session, changes);
   };
 }
 
+export const listSignIns = async (db, session) =>
+  (await findSessionsOf(db, [session.userId]))
+    .sort((a, b) => b.expiresAt - a.expiresAt)
+    .map((signIn) => ({
+      id: signIn.id,
+      name: signIn.name ?? 'An earlier sign-in',
+      isBrowser: signIn.isBrowser,
+      isCurrent: signIn.id === session.id,
+      isSharingPhone: hasSharingRole(signIn),
+      mayStartSharing: signIn.sharing === 'mayTake',
+      createdAt: toIso(signIn.createdAt),
+      usedAt: toIso(signIn.expiresAt - LASTS_UNUSED),
+    }));
+
 export async function endSession(tx, session) {
+  await giveUpSharing(tx, session);
   await deleteSession(tx.db, session.id);
   tx.endSessions([session.id]);
+  announceSignIns(tx, session.userId);
+}
+
+export async function endSignIn(tx, userId, id) {
+  await lockUser(tx.db, userId);
+  const signIn = (await findSessionsOf(tx.db, [userId])).find((each) => each.id === id);
+  if (!signIn) throw notFound('sign-in');
+  await endSession(tx, signIn);
 }

@@ -50,7 +50,7 @@ export async function sendSignInCode({ db, config, mailer, log, print }, email) 
   return { sentBy: mailer.isReal ? 'email' : 'terminal' };
 }
 
-export async function checkSignInCode({ db, config, transact }, { email, code }) {
+export async function checkSignInCode({ db, config, transact }, { email, code, ...device }) {
   await limitAttempts(db, 'codeGuess', email);
   // A refusal is returned, not thrown, so that the spent try is committed.
   const outcome = await transact(async (tx) => {
@@ -59,7 +59,7 @@ export async function checkSignInCode({ db, config, transact }, { email, code })
     if (stored.codeHash !== hashCode(email, code) || !(await maySignIn(tx.db, config, email)))
       return invalid('That code is not right. Check it and try again.', 'code');
     await deleteSignInCode(tx.db, email);
-    return startSession(tx, email);
+    return startSession(tx, email, device);
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

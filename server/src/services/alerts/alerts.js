@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { byId, distinct, groupBy, LIMITS, MINUTE } from '@tracker/shared';
+import { byId, distinct, groupBy, isSwitchedOn, LIMITS, MINUTE } from '@tracker/shared';
 import { mapPage } from '../../db/paging.js';
 import {
   confirmAlerts,
@@ -12,7 +12,7 @@ import {
 import { scheduleJobs } from '../../models/jobs.js';
 import { findSessionsOf } from '../../models/sessions.js';
 import { findUsers } from '../../models/users.js';
-import { alertView, notificationsView } from '../../views/account.js';
+import { alertView } from '../../views/account.js';
 
 /** An alert that reaches the server later than this says so. */
 export const DELAY_WORTH_TELLING = 5 * MINUTE;
@@ -21,14 +21,16 @@ const MAIL_AFTER = MINUTE;
 /**
  * Stores alerts in the transaction of their cause, and starts their delivery. A draft is
  * `{userId, type, kind, at, about, isUrgent, wordFor(user)}`; an urgent one may go by e-mail.
- * Gives those that were raised: a type that the user turned off raises none.
+ * Gives those that were raised: what the user switched off raises none.
  */
 export async function raiseAlerts(tx, drafts) {
   if (drafts.length === 0) return [];
   const { db, now } = tx;
   const users = byId(await findUsers(db, distinct(drafts.map(({ userId }) => userId))));
   const alerts = drafts
-    .filter(({ userId, type }) => notificationsView(users.get(userId))[type] !== false)
+    .filter(({ userId, about, ...alert }) =>
+      isSwitchedOn({ ...alert, ...about }, users.get(userId).notifications),
+    )
     .map(({ isUrgent, wordFor, ...draft }) => ({
       zoneEventId: null,
       ...draft,

@@ -1,6 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { distinct, EXPECTED_JOURNEY_TIME, fields, HOUR, LIMITS } from '@tracker/shared';
-import { isKnownTimeZone, nextOccurrence } from '@tracker/shared/src/rules/location/schedule.js';
+import {
+  distinct,
+  EXPECTED_JOURNEY_TIME,
+  fields,
+  HOUR,
+  isWaiting,
+  LIMITS,
+  SKIPS_HINT,
+} from '@tracker/shared';
+import {
+  dayIn,
+  isKnownTimeZone,
+  nextOccurrence,
+} from '@tracker/shared/src/rules/arrivals/schedule.js';
 import {
   deleteExpectedArrival,
   findExpectedArrival,
@@ -8,7 +20,7 @@ import {
   saveExpectedArrival,
 } from '../../models/expectedArrivals.js';
 import { scheduleJobs } from '../../models/jobs.js';
-import { findJourneysOfArrival } from '../../models/journeys.js';
+import { findJourneysIn, saveJourneys } from '../../models/journeys.js';
 import { invalid, notFound, repeatOf } from '../../refusals.js';
 import { expectedArrivalView } from '../../views/journeys.js';
 import {
@@ -16,10 +28,12 @@ import {
   lockCircle,
   lockCircleIfMember,
   memberOf,
+  requireMembers,
   requireOrganizer,
   zoneOf,
 } from '../family/groupAccess.js';
-import { beginJourney, storeJourney } from './journeyWatch.js';
+import { abandonJourneys, beginJourney, postpone } from './journeyChanges.js';
+import { closeWatches, twinsOf, watchOf } from './memberWatch.js';
 
 // Found later than this, after an outage, a morning's arrival cannot be judged from where anyone is now.
 const STALE_AFTER = 2 * HOUR;
@@ -43,46 +57,74 @@ export async function createExpectedArrival(tx, userId, groupId, { id = randomUU
   if (arrivals.length >= LIMITS.expectedArrivalsPerGroup) {
     throw invalid(`A group can have at most ${LIMITS.expectedArrivalsPerGroup} expected arrivals.`);
   }
-  return reschedule(tx, circle, { id, groupId, skip: null, ...given });
+  const alertUserIds = [...zoneOf(circle, given.zoneId).alertUserIds, userId];
+  return setTerms(tx, circle, { id, groupId, alertUserIds, isDropOff: false, skips: [], ...given });
 }
 
 export async function changeExpectedArrival(tx, userId, { groupId, id }, changes) {
   const { circle, arrivals } = await lockAsOrganizer(tx, userId, groupId);
-  return reschedule(tx, circle, { ...arrivalOf(arrivals, id), ...changes });
+  return setTerms(tx, circle, { ...arrivalOf(arrivals, id), ...changes });
 }
 
 export async function removeExpectedArrival(tx, userId, { groupId, id }) {
   const { circle, arrivals } = await lockAsOrganizer(tx, userId, groupId);
+  await withdraw(tx, circle, ({ expectedArrivalId }) => expectedArrivalId === id);
   await deleteExpectedArrival(tx.db, arrivalOf(arrivals, id).id);
   announceGroupChange(tx, circle);
 }
 
-async function reschedule(tx, circle, arrival) {
-  memberOf(circle, arrival.userId);
-  if (!zoneOf(circle, arrival.zoneId).isDestination)
-    throw invalid('Pick a zone that is marked as a destination.', 'zoneId');
-  if (!isKnownTimeZone(arrival.timeZone)) throw invalid(fields.TIME_ZONE_HINT, 'timeZone');
+const withdraw = (tx, circle, isWithdrawn) =>
+  abandonJourneys(tx, circle, isWithdrawn, ({ lateAt }) => lateAt != null && 'withdrawn');
 
-  // A day that has begun, or is done, stands as long as the new terms still call for it.
-  let from = tx.now;
-  for (const journey of await findJourneysOfArrival(tx.db, arrival)) {
-    const { userId, zoneId, scheduledFor, state } = journey;
-    const stillHolds =
-      userId === arrival.userId &&
-      zoneId === arrival.zoneId &&
-      nextOccurrence(arrival, scheduledFor - 1) === scheduledFor;
-    if (!stillHolds) await storeJourney(tx, circle, { ...journey, state: 'withdrawn' });
-    else if (state !== 'withdrawn') from = Math.max(from, scheduledFor);
-  }
-  return scheduleNext(
-    tx,
-    circle,
-    { ...arrival, weekdays: distinct(arrival.weekdays).sort() },
-    from,
-  );
+/** `skip` adds one to `skips`, and null clears them. Those that are over are forgotten. */
+function skipsOf({ skips, skip, timeZone }, now) {
+  const all = skip === null ? [] : [...skips, ...(skip ? [skip] : [])];
+  const coming = all.filter(({ to }) => to >= dayIn(timeZone, now - STALE_AFTER));
+  const kept = [...new Map(coming.map((each) => [each.from + each.to, each])).values()];
+  if (kept.length > LIMITS.skipsPerArrival) throw invalid(SKIPS_HINT, 'skips');
+  return kept.sort((a, b) => a.from.localeCompare(b.from));
 }
 
-async function scheduleNext(tx, circle, arrival, from) {
+async function setTerms(tx, circle, { skip, ...terms }) {
+  memberOf(circle, terms.userId);
+  requireMembers(circle, terms.alertUserIds, 'alertUserIds');
+  if (!zoneOf(circle, terms.zoneId).isDestination)
+    throw invalid('Pick a zone that is marked as a destination.', 'zoneId');
+  if (!isKnownTimeZone(terms.timeZone)) throw invalid(fields.TIME_ZONE_HINT, 'timeZone');
+  const arrival = {
+    ...terms,
+    weekdays: distinct(terms.weekdays).sort(),
+    alertUserIds: distinct(terms.alertUserIds).filter((id) => id !== terms.userId),
+    skips: skipsOf({ ...terms, skip }, tx.now),
+  };
+
+  // A day that has begun, or is done, stands as long as the new terms still call for it.
+  const { alertUserIds, isDropOff } = arrival;
+  const isOwn = ({ expectedArrivalId }) => expectedArrivalId === arrival.id;
+  const stillHolds = ({ userId, zoneId, scheduledFor }) =>
+    userId === arrival.userId &&
+    zoneId === arrival.zoneId &&
+    nextOccurrence(arrival, scheduledFor - 1) === scheduledFor;
+  const journeys = (await findJourneysIn(tx.db, arrival.groupId)).map((journey) =>
+    isOwn(journey) && stillHolds(journey) ? { ...journey, alertUserIds, isDropOff } : journey,
+  );
+  await saveJourneys(tx.db, journeys.filter(isOwn));
+  await withdraw(tx, { ...circle, journeys }, (journey) => isOwn(journey) && !stillHolds(journey));
+
+  announceGroupChange(tx, circle);
+  return scheduleAnew(tx, arrival);
+}
+
+/** Sets the next time, after any day that already has its journey. */
+export async function scheduleAnew(tx, arrival) {
+  const begun = (await findJourneysIn(tx.db, arrival.groupId)).filter(
+    ({ expectedArrivalId, state }) => expectedArrivalId === arrival.id && state !== 'withdrawn',
+  );
+  const from = Math.max(tx.now, ...begun.map(({ scheduledFor }) => scheduledFor));
+  return scheduleNext(tx, arrival, from);
+}
+
+async function scheduleNext(tx, arrival, from) {
   const { id, groupId, userId } = arrival;
   const next = { ...arrival, nextAt: nextOccurrence(arrival, from) };
   await saveExpectedArrival(tx.db, next);
@@ -90,7 +132,6 @@ async function scheduleNext(tx, circle, arrival, from) {
   await scheduleJobs(tx.db, [
     { kind: 'startExpectedJourney', subject: id, runAt, payload: { id, groupId, userId } },
   ]);
-  announceGroupChange(tx, circle);
   return expectedArrivalView(next);
 }
 
@@ -105,12 +146,20 @@ export async function startExpectedJourney(tx, { id, groupId, userId }) {
       ? nextOccurrence(arrival, tx.now - STALE_AFTER)
       : arrival.nextAt;
   const isDue = tx.now >= expectBy - EXPECTED_JOURNEY_TIME;
-  if (isDue)
-    await beginJourney(tx, circle, {
-      id: randomUUID(),
-      zoneId: arrival.zoneId,
-      expectBy,
-      expectedArrivalId: id,
-    });
-  await scheduleNext(tx, circle, arrival, isDue ? expectBy : tx.now);
+  if (isDue) await beginDay(tx, watchOf(circle, circle.me), arrival, expectBy);
+  await scheduleNext(tx, arrival, isDue ? expectBy : tx.now);
+  announceGroupChange(tx, circle);
+}
+
+function beginDay(tx, watch, { id, zoneId, alertUserIds, isDropOff }, expectBy) {
+  const terms = {
+    ...{ id: randomUUID(), expectedArrivalId: id, zoneId, alertUserIds, isDropOff },
+    ...{ expectBy, scheduledFor: expectBy },
+    // One that starts late, after an outage, still counts from its own time.
+    createdAt: expectBy - EXPECTED_JOURNEY_TIME,
+  };
+  const journey = beginJourney(watch, terms, tx.now);
+  const ownWord = twinsOf(watch, journey).find((twin) => isWaiting(twin) && !twin.scheduledFor);
+  if (ownWord?.expectBy > expectBy) postpone(watch, journey, ownWord.expectBy);
+  return closeWatches(tx, [watch]);
 }

@@ -1,71 +1,71 @@
-import {
-  distanceToZoneM,
-  formatDistance,
-  formatPhoneBattery,
-  isPaused,
-  LATE_AFTER,
-  memberName,
-  spellSpan,
-} from '@tracker/shared';
-import moment from 'moment';
-import { clockFor } from '../../localTime.js';
-import { raiseAlerts } from '../alerts/alerts.js';
-import { zoneOf } from '../family/groupAccess.js';
-import { watchersOf } from './zoneAlerts.js';
+import { distinct, isWaiting, journeyWatchers } from '@tracker/shared';
+import { memberIds } from '../family/groupAccess.js';
+import { wordJourneyNews } from './journeyWords.js';
 
+// For each piece of news: the alert's `kind` if that differs, who it goes `to` if not the
+// watchers, and when a twin journey `covers` it, so that nobody hears the same thing twice.
 const NEWS = {
-  check: ({ place, due }) => ({
-    title: `Still on your way to ${place}?`,
-    body: `You were expected by ${due}. Add time, or your group is told in ${spellSpan(LATE_AFTER)}.`,
-  }),
-  late: ({ name, place, due, whereabouts }) => ({
-    title: `${name} has not arrived at ${place}`,
-    body: `Expected by ${due}. ${whereabouts}`,
-  }),
-  postponed: ({ name, place, due }) => ({
-    title: `${name} added time`,
-    body: `Now expected at ${place} by ${due}.`,
-  }),
-  left: ({ name, place }) => ({
-    title: `${name} left the group`,
-    body: `You will not hear whether they reach ${place}.`,
-  }),
-  cancelled: ({ name, place }) => ({
-    title: `${name} is not going to ${place}`,
-    body: 'They called the journey off.',
-  }),
+  check: { to: 'traveller', covers: ({ state }) => state === 'asked' || state === 'late' },
+  leftEarly: { kind: 'check', to: 'traveller' },
+  late: { covers: ({ state }) => state === 'late' },
+  unconfirmed: { isQuiet: true, covers: isWaiting },
+  sharingStopped: {},
+  lowBattery: {},
+  checkedIn: { kind: 'arrived', isEnding: true },
+  postponed: { isEnding: true },
+  tooEarly: { kind: 'postponed', isEnding: true },
+  cancelled: { isEnding: true },
+  withdrawn: { kind: 'cancelled', isEnding: true, covers: isWaiting },
+  zoneDeleted: { kind: 'cancelled', to: 'both', isEnding: true },
+  groupEnded: { kind: 'cancelled', to: 'both', isEnding: true },
+  leftGroup: { kind: 'cancelled', isEnding: true },
+  accountDeleted: { kind: 'cancelled', isEnding: true, isNameless: true },
+  lapsed: { isEnding: true, covers: isWaiting },
 };
 
-/** `check` goes to the traveller, who is the circle's `me`. All other news goes to the watchers. */
-export function alertAboutJourney(tx, circle, journey, kind) {
-  const member = circle.me;
-  const zone = zoneOf(circle, journey.zoneId);
-  const recipients =
-    kind === 'check' ? [member.userId] : watchersOf({ circle, zone, member, journey });
-  const drafts = recipients.map((userId) => ({
-    userId,
-    type: 'arrival',
-    kind: kind === 'left' ? 'cancelled' : kind,
-    at: tx.now,
-    about: { groupId: zone.groupId, zoneId: zone.id, userId: member.userId, journeyId: journey.id },
-    isUrgent: kind !== 'check',
-    wordFor: (user) =>
-      NEWS[kind]({
-        name: memberName(member),
-        place: zone.name,
-        due: clockFor(user, tx.now)(journey.expectBy),
-        whereabouts: describeWhereabouts(member, zone, user, tx.now),
-      }),
-  }));
-  return raiseAlerts(tx, drafts);
-}
+/** A journey's watchers, with those who were told that it was late. */
+export const audienceOf = (journey, circle) =>
+  distinct([
+    ...journeyWatchers(journey, circle),
+    ...journey.worriedIds.filter((id) => memberIds(circle).includes(id)),
+  ]);
 
-// An alert outlives a pause or a removal, so it gives a distance and leaves the position to the map.
-function describeWhereabouts({ consent, lastPing }, zone, { units }, now) {
-  if (isPaused(consent)) return 'Sharing is paused, so there is no position.';
-  if (!lastPing) return 'Their phone has not reported a position.';
-  const distance = formatDistance(distanceToZoneM(zone, lastPing) / 1000, units);
-  const battery =
-    lastPing.battery == null ? '' : ` Phone battery ${formatPhoneBattery(lastPing.battery)}.`;
-  return `Last seen ${distance} away, ${moment(lastPing.at).from(now)}.${battery}`;
+export function journeyTidings(scene, news) {
+  const { circle, member, now } = scene;
+  const said = new Set();
+  const isFirstTime = (...parts) => !said.has(parts.join()) && said.add(parts.join());
+
+  return news.map(({ kind: name, journey, twins }) => {
+    const { kind = name, to, covers, isQuiet, isEnding, isNameless } = NEWS[name];
+    const recipientsOf = (each) => [
+      ...(to === 'traveller' ? [] : audienceOf(each, circle)),
+      ...(to ? [member.userId] : []),
+    ];
+    const coveredIds = twins
+      .filter((twin) => covers?.(twin) && twin.expectBy >= journey.createdAt)
+      .flatMap(recipientsOf);
+    const endsWorry = Boolean(isEnding) && journey.lateAt != null;
+
+    return {
+      travellerId: member.userId,
+      userIds: recipientsOf(journey).filter(
+        (userId) => !coveredIds.includes(userId) && isFirstTime(userId, kind, journey.zoneId),
+      ),
+      contactIds: to === 'traveller' ? [] : journey.contactIds,
+      draft: {
+        type: 'arrival',
+        kind,
+        at: now,
+        about: {
+          groupId: journey.groupId,
+          zoneId: journey.zoneId,
+          journeyId: journey.id,
+          ...(!isNameless && { userId: member.userId }),
+          ...(endsWorry && { isEnding: true }),
+        },
+        isUrgent: to !== 'traveller' && !isQuiet,
+        wordFor: (reader) => wordJourneyNews(name, { ...scene, journey, reader }),
+      },
+    };
+  });
 }

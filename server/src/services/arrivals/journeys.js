@@ -1,13 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { isPaused, LONGEST_JOURNEY, OPEN_JOURNEY_STATES, spellSpan } from '@tracker/shared';
+import {
+  applyOwnWord,
+  destinationOf,
+  isOpenJourney,
+  isPaused,
+  isWaiting,
+  LONGEST_JOURNEY,
+  spellSpan,
+} from '@tracker/shared';
+import { findContactsOf } from '../../models/contacts.js';
 import { lockGroupsOf } from '../../models/groups.js';
-import { findJourney, findOpenJourneysOf } from '../../models/journeys.js';
+import { findJourney, findWatchedJourneysOf } from '../../models/journeys.js';
 import { findZone } from '../../models/zones.js';
 import { invalid, notFound, repeatOf } from '../../refusals.js';
 import { journeyView } from '../../views/journeys.js';
 import { lockCircle, lockCircleIfMember } from '../family/groupAccess.js';
-import { alertAboutJourney } from './journeyAlerts.js';
-import { beginJourney, storeJourney } from './journeyWatch.js';
+import { beginJourney, callOff, postpone, postponeTwins } from './journeyChanges.js';
+import { changeJourney, closeWatches, stepPresence, twinsOf, watchOf } from './memberWatch.js';
+
+const UNNAMED_PLACE = 'the place on the map';
+
+const findOpenJourneysOf = async (db, userId) =>
+  (await findWatchedJourneysOf(db, [userId])).filter(isOpenJourney);
 
 export const listJourneys = async (db, userId) =>
   (await findOpenJourneysOf(db, userId)).map(journeyView);
@@ -18,57 +32,118 @@ function checkTime(expectBy, now) {
     throw invalid(`Pick a time within the next ${spellSpan(LONGEST_JOURNEY)}.`, 'expectBy');
 }
 
+async function checkContacts(db, userId, contactIds) {
+  const contacts = contactIds.length > 0 ? await findContactsOf(db, userId) : [];
+  for (const contactId of contactIds) {
+    const contact = contacts.find(({ id }) => id === contactId);
+    if (!contact) throw notFound('contact', 'contactIds');
+    if (!contact.email) throw invalid(`${contact.name} has no e-mail address.`, 'contactIds');
+  }
+}
+
+/** The circle that is to watch, and where the journey ends: a zone, a point, or neither. */
+async function lockDestination({ db }, userId, { zoneId, groupId, lat, lng, placeName }) {
+  if (!zoneId) {
+    const place = lat == null ? null : { lat, lng, name: placeName ?? UNNAMED_PLACE };
+    return { circle: await lockCircle(db, groupId, userId), zoneId: null, place };
+  }
+  const zone = await findZone(db, zoneId);
+  const circle = zone && (await lockCircleIfMember(db, zone.groupId, userId));
+  if (!circle) throw notFound('zone', 'zoneId');
+  if (!zone.isDestination) throw invalid(`${zone.name} is not marked as a destination.`, 'zoneId');
+  return { circle, zoneId, place: null };
+}
+
 /** "On my way". It replaces the one that the user had started before, if that is still open. */
-export async function startJourney(tx, userId, { id = randomUUID(), zoneId, expectBy }) {
+export async function startJourney(tx, userId, { id = randomUUID(), expectBy, ...given }) {
   await lockGroupsOf(tx.db, [userId]);
   const existing = repeatOf(await findJourney(tx.db, id), { userId });
   if (existing) return journeyView(existing);
 
-  const zone = await findZone(tx.db, zoneId);
-  const circle = zone && (await lockCircleIfMember(tx.db, zone.groupId, userId));
-  if (!circle) throw notFound('zone', 'zoneId');
-  if (!zone.isDestination) throw invalid(`${zone.name} is not marked as a destination.`, 'zoneId');
-  if (isPaused(circle.me.consent))
+  const { contactIds = [] } = given;
+  const { circle, zoneId, place } = await lockDestination(tx, userId, given);
+  if ((zoneId || place) && isPaused(circle.me.consent))
     throw invalid('Resume sharing with this group first, or nobody will see you arrive.');
   checkTime(expectBy, tx.now);
+  await checkContacts(tx.db, userId, contactIds);
 
-  const earlier = (await findOpenJourneysOf(tx.db, userId)).find(
-    ({ expectedArrivalId }) => !expectedArrivalId,
-  );
-  const isRenewed = earlier?.zoneId === zoneId;
-  if (isRenewed) await storeJourney(tx, circle, { ...earlier, state: 'cancelled' });
-  else if (earlier) await cancelJourney(tx, userId, earlier.id);
-
-  const journey = await beginJourney(tx, circle, { id, zoneId, expectBy });
-  if (isRenewed && earlier.state === 'late')
-    await alertAboutJourney(tx, circle, journey, 'postponed');
-  return journeyView(journey);
+  const watch = watchOf(circle, circle.me);
+  const terms = { id, zoneId, place, expectBy, contactIds };
+  const journey = beginJourney(watch, terms, tx.now);
+  for (const earlier of await findWatchedJourneysOf(tx.db, [userId]))
+    if (!earlier.expectedArrivalId) await replace(tx, watch, earlier, journey);
+  postponeTwins(watch, journey);
+  return closeWith(tx, watch, id);
 }
 
-export function postponeJourney(tx, userId, id, { expectBy }) {
-  checkTime(expectBy, tx.now);
-  return changeJourney(tx, userId, id, { state: 'underWay', expectBy }, 'postponed');
+async function replace(tx, watch, earlier, journey) {
+  if (earlier.groupId !== journey.groupId) return actOn(tx, earlier, callOff);
+  const isRenewal =
+    isWaiting(earlier) && earlier.zoneId === journey.zoneId && !earlier.place && !journey.place;
+  if (!isRenewal) return callOff(watch, earlier);
+
+  // To its watchers it is the same journey with more time, and a worry about it still needs an end.
+  const { lateAt, worriedIds } = earlier;
+  const contactIds = [...journey.contactIds, ...earlier.contactIds];
+  changeJourney(watch, { ...earlier, state: 'cancelled' });
+  return postpone(watch, { ...journey, lateAt, worriedIds, contactIds }, journey.expectBy);
 }
 
-export const cancelJourney = (tx, userId, id) =>
-  changeJourney(tx, userId, id, { state: 'cancelled' }, 'cancelled');
+async function closeWith(tx, watch, id) {
+  await closeWatches(tx, [watch]);
+  return journeyView(watch.journeys.find((journey) => journey.id === id));
+}
+
+async function actOn(tx, journey, act) {
+  const circle = await lockCircle(tx.db, journey.groupId, journey.userId);
+  const watch = watchOf(circle, circle.me);
+  act(watch, journey);
+  return closeWith(tx, watch, journey.id);
+}
 
 // With no id, it is the user's newest open journey.
-async function changeJourney(tx, userId, id, changes, news) {
-  await lockGroupsOf(tx.db, [userId]);
-  const before = id
-    ? await findJourney(tx.db, id)
-    : (await findOpenJourneysOf(tx.db, userId)).at(-1);
-  if (before?.userId !== userId) throw notFound('journey');
-  if (!OPEN_JOURNEY_STATES.includes(before.state)) {
-    if (news === 'postponed') throw invalid('That journey is already over.');
-    return journeyView(before);
-  }
-  const circle = await lockCircle(tx.db, before.groupId, userId);
-  const journey = { ...before, ...changes };
-  await storeJourney(tx, circle, journey);
-  // Watchers who were told to worry, or who set the time themselves, must hear of the change.
-  if (before.state === 'late' || before.expectedArrivalId)
-    await alertAboutJourney(tx, circle, journey, news);
-  return journeyView(journey);
+async function lockOwnJourney({ db }, userId, id) {
+  await lockGroupsOf(db, [userId]);
+  const journey = id ? await findJourney(db, id) : (await findOpenJourneysOf(db, userId)).at(-1);
+  if (journey?.userId !== userId) throw notFound('journey');
+  return journey;
+}
+
+const withOpenTwins = (watch, journey) => [
+  journey,
+  ...twinsOf(watch, journey).filter(isOpenJourney),
+];
+
+export async function postponeJourney(tx, userId, id, { expectBy }) {
+  const journey = await lockOwnJourney(tx, userId, id);
+  checkTime(expectBy, tx.now);
+  if (!isWaiting(journey)) throw invalid('That journey is already over.');
+  return actOn(tx, journey, (watch) => {
+    postpone(watch, journey, expectBy);
+    postponeTwins(watch, { ...journey, expectBy });
+  });
+}
+
+export async function cancelJourney(tx, userId, id) {
+  const journey = await lockOwnJourney(tx, userId, id);
+  if (!isOpenJourney(journey)) return journeyView(journey);
+  return actOn(tx, journey, (watch) => {
+    for (const each of withOpenTwins(watch, journey)) callOff(watch, each);
+  });
+}
+
+/** "I'm here", or for a check-in "I'm OK". The traveller's word ends it, wherever their phone is. */
+export async function checkIn(tx, userId, id) {
+  const journey = await lockOwnJourney(tx, userId, id);
+  if (!isOpenJourney(journey)) return journeyView(journey);
+  return actOn(tx, journey, (watch) => {
+    const placeId = destinationOf(journey, watch.circle.zones)?.id;
+    const settle = (presence, { id: each }) =>
+      each === placeId ? applyOwnWord(presence) : { presence, events: [] };
+    stepPresence(watch, settle, tx.now);
+
+    const current = watch.journeys.find((each) => each.id === journey.id);
+    for (const each of withOpenTwins(watch, current))
+      changeJourney(watch, { ...each, state: 'arrived' }, isWaiting(each) && 'checkedIn');
+  });
 }

@@ -1,72 +1,104 @@
-import { groupBy, memberName, zoneVerb } from '@tracker/shared';
+import {
+  destinationOf,
+  distinct,
+  formatDistance,
+  groupBy,
+  memberName,
+  zoneVerb,
+  zoneWatchers,
+} from '@tracker/shared';
+import { isAtNight } from '@tracker/shared/src/rules/arrivals/schedule.js';
 import { clockFor } from '../../localTime.js';
 import { DELAY_WORTH_TELLING } from '../alerts/alerts.js';
+import { zoneOf } from '../family/groupAccess.js';
+import { audienceOf } from './journeyAlerts.js';
 
-const zoneList = new Intl.ListFormat('en');
+const list = new Intl.ListFormat('en');
 
-/** Who is told of a member at a zone. Nobody is told about themselves, and no journey goes unwatched. */
-export function watchersOf({ circle, zone, member, journey }) {
-  const others = circle.members.filter((other) => other !== member);
-  const chosen = others.filter(({ userId }) => zone.alertUserIds.includes(userId));
-  const fallbacks = journey ? [others.filter(({ role }) => role === 'organizer'), others] : [];
-  return ([chosen, ...fallbacks].find((watchers) => watchers.length > 0) ?? []).map(
-    ({ userId }) => userId,
+/** What each watcher is told of one member's crossings. */
+export function crossingTidings(scene, crossings) {
+  const { circle, member } = scene;
+  const heard = crossings.flatMap(({ event, journeys }) => {
+    const zone = journeys[0]
+      ? destinationOf(journeys[0], circle.zones)
+      : zoneOf(circle, event.zoneId);
+    const tellsItsOwn = zone.alertUserIds && event.certainty !== 'found';
+    const userIds = distinct([
+      ...(tellsItsOwn ? zoneWatchers(zone, circle, member.userId) : []),
+      ...journeys.flatMap((journey) => audienceOf(journey, circle)),
+    ]);
+    const contactIds = journeys.flatMap((journey) => journey.contactIds);
+    return [
+      ...userIds.map((userId) => ({ event, journeys, zone, userIds: [userId], contactIds: [] })),
+      ...(contactIds.length > 0 ? [{ event, journeys, zone, userIds: [], contactIds }] : []),
+    ];
+  });
+  // A member first seen away from several zones is one piece of news.
+  const together = groupBy(heard, (item) =>
+    item.event.certainty === 'firstSeen' ? item.userIds[0] : item,
   );
+  return [...together.values()].map((items) => toTiding(scene, items));
 }
 
-/** One alert for each watcher of each crossing. */
-export function zoneAlertDrafts(crossings, now) {
-  const told = crossings.flatMap((crossing) =>
-    watchersOf(crossing).map((watcherId) => ({ ...crossing, watcherId })),
-  );
-  // A member first seen outside several zones is one piece of news.
-  const together = groupBy(told, (item) =>
-    item.event.certainty === 'firstSeen' ? `${item.watcherId} ${item.member.userId}` : item,
-  );
-
-  return [...together.values()].map((items) => {
-    const [{ watcherId, zone, member, event, journey }] = items;
-    const allClear = journey?.state === 'late' ? 'All clear: ' : '';
-    const place = zoneList.format(items.map((item) => item.zone.name));
-    return {
-      userId: watcherId,
+function toTiding({ member, now }, items) {
+  const [{ event, journeys, zone, userIds, contactIds }] = items;
+  const isEnding = journeys.some(({ lateAt }) => lateAt != null);
+  const isNightExit =
+    event.kind === 'exit' &&
+    event.certainty === 'seen' &&
+    Boolean(zone.night) &&
+    isAtNight(zone.night, event.at);
+  return {
+    travellerId: member.userId,
+    userIds,
+    contactIds,
+    draft: {
       type: event.kind === 'arrived' ? 'arrival' : 'zone',
       kind: event.kind,
       at: event.at,
       zoneEventId: event.id,
-      about: { groupId: zone.groupId, zoneId: zone.id, userId: member.userId },
-      isUrgent: event.kind === 'arrived',
-      wordFor(watcher) {
-        const { title, body } = wordCrossing(
-          event,
-          memberName(member),
-          place,
-          clockFor(watcher, now),
-          now,
-        );
-        return { title: allClear + title, body };
+      about: {
+        groupId: member.groupId,
+        zoneId: journeys[0] ? journeys[0].zoneId : zone.id,
+        userId: member.userId,
+        ...(journeys[0] && { journeyId: journeys[0].id }),
+        ...(isEnding && { isEnding }),
+        ...(isNightExit && { isAtNight: true }),
       },
-    };
-  });
+      isUrgent: event.kind === 'arrived' || isNightExit,
+      wordFor(reader) {
+        const { title, body } = wordCrossing(items, memberName(member), reader, now);
+        return {
+          title: `${isEnding ? 'All clear: ' : ''}${title}${isNightExit ? ' at night' : ''}`,
+          body,
+        };
+      },
+    },
+  };
 }
 
-function wordCrossing({ kind, certainty, at, after }, name, place, clock, now) {
+function wordCrossing(items, name, reader, now) {
+  const [{ event, zone }] = items;
+  const { certainty, at, after } = event;
+  const clock = clockFor(reader, now);
   const lateNote =
-    now - at > DELAY_WORTH_TELLING
+    now - at > DELAY_WORTH_TELLING && certainty !== 'found'
       ? ` This came late: the phone reported it at ${clock(now)}.`
       : '';
   if (certainty === 'firstSeen') {
+    const distances = items.map(
+      (item) =>
+        `${formatDistance(item.event.distanceM / 1000, reader.units)} from ${item.zone.name}`,
+    );
     return {
-      title: `${name} is outside ${place}`,
-      body: `First seen there at ${clock(at)}.${lateNote}`,
+      title: `${name} is away from ${list.format(items.map((item) => item.zone.name))}`,
+      body: `Their first position, at ${clock(at)}, was ${list.format(distances)}.${lateNote}`,
     };
   }
-  if (certainty === 'lastSeen') {
-    return {
-      title: `${name} ${zoneVerb({ certainty })} ${place}`,
-      body: `At ${clock(at)}. Phones often go quiet on parking.${lateNote}`,
-    };
-  }
+  if (certainty === 'found')
+    return { title: `${name} is at ${zone.name}`, body: `Their phone was there at ${clock(at)}.` };
+
   const when = after ? `Between ${clock(after)} and ${clock(at)}.` : `At ${clock(at)}.`;
-  return { title: `${name} ${zoneVerb({ kind, certainty })} ${place}`, body: when + lateNote };
+  const hint = certainty === 'lastSeen' ? ' Phones often go quiet on parking.' : '';
+  return { title: `${name} ${zoneVerb(event)} ${zone.name}`, body: when + hint + lateNote };
 }

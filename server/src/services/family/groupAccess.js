@@ -1,11 +1,11 @@
 import { groupBy } from '@tracker/shared';
-import { findGroup, lockGroup } from '../../models/groups.js';
-import { findOpenJourneys } from '../../models/journeys.js';
-import { findMembers } from '../../models/memberships.js';
+import { findGroup, findGroupsOf, lockGroup } from '../../models/groups.js';
+import { findWatchedJourneys } from '../../models/journeys.js';
+import { findMembers, findRosters } from '../../models/memberships.js';
 import { findZones } from '../../models/zones.js';
-import { notAllowed, notFound } from '../../refusals.js';
+import { invalid, notAllowed, notFound } from '../../refusals.js';
 
-// A `circle` is a group with its members, zones and open journeys. `me` is one user's membership.
+// A `circle` is a group with its members, zones and watched journeys. `me` is one user's membership.
 
 export async function loadCircles(db, groups) {
   const ids = groups.map(({ id }) => id);
@@ -16,7 +16,7 @@ export async function loadCircles(db, groups) {
   const [membersOf, zonesOf, journeysOf] = [
     await load(findMembers),
     await load(findZones),
-    await load(findOpenJourneys),
+    await load(findWatchedJourneys),
   ];
   return groups.map((group) => ({
     group,
@@ -65,6 +65,16 @@ export function requireOrganizer({ me }, action) {
 
 export const memberIds = ({ members }) => members.map(({ userId }) => userId);
 
+export function requireMembers(circle, userIds, field) {
+  if (!userIds.every((id) => memberIds(circle).includes(id)))
+    throw invalid('Only members of the group can be picked.', field);
+}
+
 /** Tells the members' apps to fetch the group again. */
 export const announceGroupChange = (tx, circle) =>
   tx.publish(memberIds(circle), 'group.changed', { groupId: circle.group.id });
+
+export async function announceToGroupsOf(tx, userId) {
+  for (const group of await findGroupsOf(tx.db, userId))
+    announceGroupChange(tx, { group, members: await findRosters(tx.db, [group.id]) });
+}

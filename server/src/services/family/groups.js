@@ -8,6 +8,7 @@ import {
   LIMITS,
   memberName,
   newConsent,
+  newTrack,
 } from '@tracker/shared';
 import { findExpectedArrivals } from '../../models/expectedArrivals.js';
 import {
@@ -131,6 +132,7 @@ async function addMember(tx, group, userId, role) {
       consent: newConsent(now),
       lastPing: null,
       lastSeenAt: null,
+      track: newTrack(null),
       presence: {},
       cars: {},
       followers: {},

@@ -5,7 +5,6 @@ import { deleteMember, saveMembers } from '../../models/memberships.js';
 import { deletePingsOf } from '../../models/pings.js';
 import { unshareVehicles } from '../../models/vehicles.js';
 import { deleteZoneEventsSince } from '../../models/zoneEvents.js';
-import { saveZones } from '../../models/zones.js';
 import { invalid, notAllowed } from '../../refusals.js';
 import { memberView } from '../../views/groups.js';
 import {
@@ -16,8 +15,9 @@ import {
   requireOrganizer,
 } from './groupAccess.js';
 import { newInvite } from './groups.js';
-import { alertAboutJourney } from '../arrivals/journeyAlerts.js';
-import { stopWaiting } from '../arrivals/zoneWatch.js';
+import { handOverRules } from '../arrivals/handingOver.js';
+import { abandonJourneys } from '../arrivals/journeyChanges.js';
+import { breakWatch, closeWatches, warnWatchers, watchOf } from '../arrivals/memberWatch.js';
 
 export async function changeMember(tx, callerId, { groupId, userId }, { sharing, at, role }) {
   const circle = await lockCircle(tx.db, groupId, callerId);
@@ -49,7 +49,10 @@ async function setSharing(tx, circle, sharing, at) {
   );
   Object.assign(member, { cars: Object.fromEntries(parked), lastPing: null, followers: {} });
   member.lastSeenAt &&= Math.min(member.lastSeenAt, at);
-  stopWaiting(member);
+  const watch = watchOf(circle, member);
+  breakWatch(watch);
+  warnWatchers(watch, 'sharingStopped');
+  await closeWatches(tx, [watch]);
   // A pause made offline reaches back, over whatever another phone of theirs sent meanwhile.
   const events = await deleteZoneEventsSince(tx.db, member, at);
   await deleteAlertsOfEvents(
@@ -59,28 +62,28 @@ async function setSharing(tx, circle, sharing, at) {
   );
 }
 
-export async function removeMember(tx, callerId, { groupId, userId }) {
+/** `farewell` names the news that goes to whoever is waiting for the member to arrive. */
+export async function removeMember(tx, callerId, { groupId, userId }, farewell = 'leftGroup') {
   const circle = await lockCircle(tx.db, groupId, callerId);
   if (userId !== callerId) requireOrganizer(circle, 'remove members');
   const member = memberOf(circle, userId);
   const heir = otherOrganizer(circle, userId);
 
+  // Those who count on hearing of an arrival must know that they will not.
+  const isLeavers = (journey) => journey.userId === userId;
+  await abandonJourneys(
+    tx,
+    circle,
+    (journey) => isLeavers(journey) || !heir,
+    (journey) => (isLeavers(journey) ? farewell : 'groupEnded'),
+  );
   if (heir) {
-    // Those who count on hearing of an arrival must know that they will not.
-    for (const journey of circle.journeys.filter((open) => open.userId === userId))
-      await alertAboutJourney(tx, { ...circle, me: member }, journey, 'left');
     await deleteMember(tx.db, member);
     await unshareVehicles(tx.db, member);
     const others = circle.members.filter((other) => other !== member);
     for (const other of others) delete other.followers[userId];
     await saveMembers(tx.db, others);
-    await saveZones(
-      tx.db,
-      circle.zones.map((zone) => ({
-        ...zone,
-        alertUserIds: zone.alertUserIds.filter((id) => id !== userId),
-      })),
-    );
+    await handOverRules(tx, circle, userId);
     const ownerId = circle.group.ownerId === userId ? heir.userId : circle.group.ownerId;
     await updateGroup(tx.db, groupId, { ownerId, ...(userId !== callerId && newInvite(tx.now)) });
   } else {

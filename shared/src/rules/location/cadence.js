@@ -1,80 +1,87 @@
-import { distanceM } from '../geo.js';
+import { newPresence } from '../arrivals/presence.js';
+import { newTrack } from '../arrivals/sighting.js';
+import { isUndecided, watchPing } from '../arrivals/watch.js';
 import { MINUTE, SECOND } from '../time.js';
+import { newestFixOf, newTrust, weighFix } from './doubt.js';
 import { isUsableFix } from './fixes.js';
-import { sideOfZone } from './zones.js';
+import { newMotion, paceBetween, senseMotion } from './motion.js';
 
 export const FOLLOW_TIME = 10 * MINUTE;
-const PING_INTERVAL = { followed: 5 * SECOND, moving: MINUTE, still: 15 * MINUTE };
-
-const MOVING_FROM_MPS = 3;
-const MOVED_BEYOND_M = 50;
+const PING_INTERVAL = {
+  followed: 5 * SECOND,
+  undecided: 15 * SECOND,
+  moving: MINUTE,
+  still: 15 * MINUTE,
+};
 const STOPPED_AFTER = 20 * SECOND;
-// The server needs a second ping to believe an exit, and a later one to believe some arrivals.
-const CONFIRM_AFTER = { outside: 15 * SECOND, inside: 45 * SECOND };
+// One hop can be scatter, and an average over longer than this says little of the speed now.
+const SPEED_SPAN = 10 * SECOND;
 
+/** `trust` and `motion` follow every fix. `sent` is what the server can know from the pings alone. */
 export const newCadence = () => ({
-  anchor: null,
-  movedAt: null,
+  trust: newTrust(),
+  motion: newMotion(),
   isMoving: false,
-  sides: {},
-  pingedAt: null,
-  confirmAt: null,
+  sent: { track: newTrack(null), presence: {} },
+  isPinOnJump: false,
 });
 
+export const lastPingOf = ({ sent }) => newestFixOf(sent.track.trust);
+
 /**
- * Decides whether a fix is worth a ping: on the clock, and at once on starting, stopping or
- * crossing a zone's edge. `since` is when the newest group began to be shared with.
+ * Decides whether a fix is worth a ping: on the clock, at once on starting, stopping or crossing a
+ * zone's edge, and often while the server needs more to go on. Gives the `ping`, or null.
+ * `since` is when the newest group began to be shared with.
  */
 export function paceFix(previous, fix, { zones, since = 0, isFollowed = false }) {
-  const stale = previous.pingedAt != null && fix.at <= previous.pingedAt;
-  if (!isUsableFix(fix) || fix.at < since || stale) return { cadence: previous, isPingDue: false };
+  const isStale = fix.at <= (newestFixOf(previous.trust)?.at ?? -Infinity);
+  if (!isUsableFix(fix) || fix.at < since || isStale) return { cadence: previous, ping: null };
 
-  const motion = senseMotion(previous, fix);
-  const { sides, crossedTo } = senseEdges(previous.sides, zones, fix);
-  const movingInterval = isFollowed ? PING_INTERVAL.followed : PING_INTERVAL.moving;
-  const isConfirming = previous.confirmAt != null && fix.at >= previous.confirmAt;
-  const isPingDue =
-    previous.pingedAt == null ||
-    previous.pingedAt < since ||
-    motion.isMoving !== previous.isMoving ||
-    crossedTo != null ||
-    isConfirming ||
-    fix.at - previous.pingedAt >= (motion.isMoving ? movingInterval : PING_INTERVAL.still);
+  const { trust, isJump, isVague } = weighFix(previous.trust, fix);
+  const motion = senseMotion(previous.motion, fix);
+  const isMoving = motion.movedAt != null && fix.at - motion.movedAt < STOPPED_AFTER;
+  const isDoubtful = isJump || isVague;
+  const speed = isDoubtful ? fix.speed : speedOf(fix, previous.motion, motion);
+  const ping = { ...fix, speed, isDoubtful };
 
-  const pendingConfirmAt = isConfirming ? null : previous.confirmAt;
-  return {
-    cadence: {
-      ...motion,
-      sides,
-      pingedAt: isPingDue ? fix.at : previous.pingedAt,
-      confirmAt: crossedTo ? fix.at + CONFIRM_AFTER[crossedTo] : pendingConfirmAt,
-    },
-    isPingDue,
-  };
+  const lastPing = lastPingOf(previous);
+  const sent = { ...previous.sent, presence: presenceIn(zones, previous.sent.presence, lastPing) };
+  const { events: _events, ...ifSent } = watchPing(sent, zones, ping, fix.at);
+  const isDue =
+    !lastPing ||
+    lastPing.at < since ||
+    isMoving !== previous.isMoving ||
+    (previous.isPinOnJump && !isJump) ||
+    zones.some(({ id }) => cannotWait(sent.presence[id], ifSent.presence[id])) ||
+    fix.at - lastPing.at >= intervalFor({ isMoving, isFollowed, sent });
+
+  const cadence = { ...previous, trust, motion, isMoving };
+  return isDue
+    ? { cadence: { ...cadence, sent: ifSent, isPinOnJump: isJump }, ping }
+    : { cadence, ping: null };
 }
 
-function senseMotion({ anchor, movedAt }, fix) {
-  const here = { lat: fix.lat, lng: fix.lng, accuracy: fix.accuracy };
-  const hasMoved =
-    fix.speed > MOVING_FROM_MPS ||
-    (anchor != null &&
-      distanceM(anchor, fix) > Math.max(MOVED_BEYOND_M, anchor.accuracy + fix.accuracy));
-  if (hasMoved) return { anchor: here, movedAt: fix.at, isMoving: true };
-  return {
-    anchor: anchor == null || fix.accuracy < anchor.accuracy / 2 ? here : anchor,
-    movedAt,
-    isMoving: movedAt != null && fix.at - movedAt < STOPPED_AFTER,
-  };
+// The server sees too few fixes to tell driving through from parking, so it is given the speed.
+function speedOf(fix, before, after) {
+  const isTravellingNow = after.travelledAt === fix.at && fix.at - before.travelledAt <= SPEED_SPAN;
+  return !fix.speed && isTravellingNow ? paceBetween(before.anchor, fix) : fix.speed;
 }
 
-function senseEdges(previousSides, zones, fix) {
-  const sides = {};
-  let crossedTo = null;
-  for (const zone of zones) {
-    const side = sideOfZone(zone, fix);
-    const was = previousSides[zone.id];
-    sides[zone.id] = side === 'unsure' ? was : side;
-    if (was && sides[zone.id] !== was && crossedTo !== 'outside') crossedTo = side;
-  }
-  return { sides, crossedTo };
+const presenceIn = (zones, presence, lastPing) =>
+  Object.fromEntries(
+    zones.map((zone) => [zone.id, presence[zone.id] ?? newPresence(zone, lastPing)]),
+  );
+
+function cannotWait(before, after) {
+  // The second ping of an exit waits its turn, so that a flicker of a few seconds is none.
+  if (before.leaving) return false;
+  const phaseOf = ({ side, entering, leaving }) =>
+    [side, Boolean(leaving), Boolean(entering), Boolean(entering?.silence)].join();
+  return phaseOf(before) !== phaseOf(after);
+}
+
+function intervalFor({ isMoving, isFollowed, sent }) {
+  if (isMoving && isFollowed) return PING_INTERVAL.followed;
+  if (isUndecided(sent)) return PING_INTERVAL.undecided;
+  return isMoving ? PING_INTERVAL.moving : PING_INTERVAL.still;
 }

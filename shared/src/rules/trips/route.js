@@ -1,12 +1,10 @@
 import { distanceM, isRealPlace, pathLengthM } from '../geo.js';
+import { errorM, isReachable, WORST_ACCURACY_M } from '../location/fixes.js';
 import { byTime, SECOND } from '../time.js';
 
 export const SHORTEST_TRIP_KM = 0.3;
 export const TRIP_CATEGORIES = ['business', 'personal', 'school', 'uncategorized'];
 
-const WORST_ACCURACY_M = 50;
-const ASSUMED_ACCURACY_M = 10;
-const FASTEST_MPS = 70;
 // A receiver measures speed apart from position, and seldom claims this much while standing.
 const ROLLING_FROM_MPS = 1.5;
 // Drift wanders and comes back; travel gets clear of where it was within this time.
@@ -27,11 +25,6 @@ export function measureRoute(fixes) {
     : withoutDrift(sound.filter((_, i) => !isFlicker(sound, i)));
   return { points, distanceKm: pathLengthM(points) / 1000 };
 }
-
-const errorM = (a, b) => (a.accuracy ?? ASSUMED_ACCURACY_M) + (b.accuracy ?? ASSUMED_ACCURACY_M);
-
-const isReachable = (a, b) =>
-  distanceM(a, b) <= (FASTEST_MPS * Math.abs(b.at - a.at)) / SECOND + errorM(a, b);
 
 // The first fix may itself be the stray, so the route grows both ways from its longest sound run.
 function withoutJumps(points) {

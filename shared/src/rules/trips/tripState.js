@@ -1,4 +1,4 @@
-import { distanceM } from '../geo.js';
+import { senseMotion } from '../location/motion.js';
 import { MINUTE, SECOND } from '../time.js';
 import { isAccurate } from './route.js';
 
@@ -6,8 +6,6 @@ export const DEVICE_TRIP_ENDS_AFTER = 3 * MINUTE;
 // With no fix for this long the phone was off, and what it missed cannot be drawn.
 const SILENCE_ENDS_TRIP = 30 * MINUTE;
 export const ASK_TO_STOP_AFTER = 10 * MINUTE;
-const TRAVELLING_FROM_MPS = 2.5;
-const MOVED_BEYOND_M = 50;
 // Rolling into a parking space is too slow to look like travel.
 const PARKING_TIME = 20 * SECOND;
 
@@ -95,16 +93,9 @@ const newTrip = ({ id, vehicleId = null, utcOffsetMinutes, at }, source) => ({
   },
 });
 
-function senseTravel({ anchor, travelledAt }, fix) {
-  if (!anchor) return { anchor: fix };
-  const movedM = distanceM(anchor, fix);
-  const hasMoved = movedM > Math.max(MOVED_BEYOND_M, anchor.accuracy + fix.accuracy);
-  // Android's speed is 0 when unknown, so the ground covered counts too.
-  const speed = Math.max(fix.speed ?? 0, hasMoved ? (movedM * SECOND) / (fix.at - anchor.at) : 0);
-  return {
-    travelledAt: speed >= TRAVELLING_FROM_MPS ? fix.at : travelledAt,
-    ...(hasMoved && { anchor: fix, movedAt: fix.at, isAsked: false }),
-  };
+function senseTravel(trip, fix) {
+  const motion = senseMotion(trip, fix);
+  return { ...motion, isAsked: trip.isAsked && motion.movedAt === trip.movedAt };
 }
 
 const deviceTripEndAt = ({ ignitionOffAt, linkLostAt, travelledAt, heardAt }) =>

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE } from '@tracker/shared';
+
+// The rules ride out anything smaller by themselves.
+const SMALLEST_STEP = MINUTE;
+// A machine with no clock battery starts years behind, until the network sets it.
+const UNSET_CLOCK = 7 * DAY;
+const JUMPS_REMEMBERED = 100;
+
+const skewNow = () => Date.now() - performance.now();
+
+/**
+ * Notices when the machine's clock is set back, by comparing it with one that cannot be.
+ * `onStepBack({byMs, wrongFrom})` then mends what is stored: the times written from `wrongFrom` on
+ * are `byMs` too late. A jump forward counts as time that has passed, as it has after a sleep.
+ * `lastRanAt` is the latest time that any server on this database is known to have seen.
+ */
+export function watchClock(lastRanAt, onStepBack) {
+  const serverId = randomUUID();
+  const jumps = [];
+  let startedAt = Date.now();
+  let skew = skewNow();
+  let mending = null;
+  if (lastRanAt != null && lastRanAt - startedAt < UNSET_CLOCK) skew += lastRanAt - startedAt;
+
+  async function mend(byMs) {
+    // If it undoes an earlier jump forward, what was written before that jump is right.
+    const undone = jumps.findLast((jump) => jump.byMs >= byMs - SMALLEST_STEP);
+    await onStepBack({ serverId, byMs, wrongFrom: undone?.at ?? 0 });
+    if (undone) undone.byMs -= byMs;
+    skew -= byMs;
+    if (startedAt >= (undone?.at ?? 0)) startedAt -= byMs;
+  }
+
+  /** Settles once what is stored agrees with the clock. */
+  function settle() {
+    if (mending) return mending.then(settle);
+    const change = Math.round(skewNow() - skew);
+    if (change <= -SMALLEST_STEP) return (mending = mend(-change).finally(() => (mending = null)));
+    if (change >= SMALLEST_STEP) jumps.push({ at: Date.now() - SMALLEST_STEP, byMs: change });
+    jumps.splice(0, jumps.length - JUMPS_REMEMBERED);
+    skew += change;
+    return undefined;
+  }
+
+  return {
+    settle,
+    /** Makes transactions wait for that, and tells each when the server started. */
+    guard: (transact) => async (work) => {
+      await settle();
+      return transact((tx) => work(Object.assign(tx, { serverStartedAt: startedAt })));
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { appliesTo, distinct } from '@tracker/shared';
+import { insertZoneEvents } from '../../models/zoneEvents.js';
+import { zoneEventView } from '../../views/groups.js';
+import { raiseAlerts } from '../alerts/alerts.js';
+import { loadCircles, memberIds, memberOf } from '../family/groupAccess.js';
+import { mailContacts } from './contactMail.js';
+import { journeyTidings } from './journeyAlerts.js';
+import { crossingTidings } from './zoneAlerts.js';
+
+// Of a long backlog every event is stored, but nobody needs an alert for each.
+const TOLD_OF_A_BACKLOG = 100;
+
+/**
+ * Stores the watches' zone events, and raises their alerts. A `tiding` is the draft of an alert,
+ * with the `userIds` and `contactIds` who are to get it.
+ */
+export async function tellOfWatches(tx, watches) {
+  const eventful = watches.filter(({ crossings, news }) => crossings.length + news.length > 0);
+  if (eventful.length === 0) return;
+  const groups = distinct(eventful.map(({ member }) => member.groupId)).map((id) => ({ id }));
+  const circles = new Map((await loadCircles(tx.db, groups)).map((each) => [each.group.id, each]));
+
+  const events = [];
+  const tidings = [];
+  for (const watch of eventful) {
+    const circle = circles.get(watch.member.groupId);
+    const scene = { circle, member: memberOf(circle, watch.member.userId), now: tx.now };
+    const isInTimeline = ({ event }) =>
+      circle.zones.some((zone) => zone.id === event.zoneId && appliesTo(zone, event.userId));
+    events.push(...watch.crossings.filter(isInTimeline).map(({ event }) => event));
+
+    const told = watch.crossings
+      .filter((crossing) => crossing.journeys.length > 0 || isInTimeline(crossing))
+      .filter(({ journeys }, i, all) => journeys.length > 0 || i >= all.length - TOLD_OF_A_BACKLOG);
+    for (const { event } of told.filter(isInTimeline))
+      tx.publish(memberIds(circle), 'zone.event', zoneEventView(event));
+
+    const news = journeyTidings(scene, watch.news);
+    watch.journeys = watch.journeys.map((journey) => withWorried(journey, news));
+    tidings.push(...crossingTidings(scene, told), ...news);
+  }
+
+  await insertZoneEvents(tx.db, events);
+  await raiseAlerts(
+    tx,
+    tidings.flatMap(({ userIds, draft }) => userIds.map((userId) => ({ ...draft, userId }))),
+  );
+  for (const tiding of tidings) await mailContacts(tx, tiding);
+}
+
+// Whoever was told to worry must hear how it ends, even if they are then taken off the list.
+function withWorried(journey, tidings) {
+  const toldIds = tidings
+    .filter(({ draft }) => draft.kind === 'late' && draft.about.journeyId === journey.id)
+    .flatMap(({ userIds }) => userIds);
+  return { ...journey, worriedIds: distinct([...journey.worriedIds, ...toldIds]) };
+}

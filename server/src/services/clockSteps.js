@@ -1,0 +1,42 @@
+import { MINUTE } from '@tracker/shared';
+import { noteClockStep, rewindInstants } from '../models/clockSteps.js';
+import { lockAllGroups } from '../models/groups.js';
+import { findJobTime, scheduleJobs } from '../models/jobs.js';
+import { lockAllVehicles, saveReadingResults } from '../models/vehicles.js';
+import { rewindCircle } from './arrivals/rewinding.js';
+import { loadCircles } from './family/groupAccess.js';
+
+const NOTE_INTERVAL = MINUTE;
+// Trails reach this far into the past, so their pings must move with the pauses.
+const RECENT = 30 * MINUTE;
+// Instants are epoch milliseconds, and nothing else that the rules keep is nearly so large.
+const SMALLEST_INSTANT = 1e12;
+
+/** The job whose own next time tells a later start what the clock last said. */
+export const noteClock = ({ db }) =>
+  scheduleJobs(db, [{ kind: 'noteClock', runAt: Date.now() + NOTE_INTERVAL }]);
+
+export async function readLastRanAt(db) {
+  const runAt = await findJobTime(db, 'noteClock');
+  return runAt && runAt - NOTE_INTERVAL;
+}
+
+/** Brings what is stored into line with a clock that was set back, so that ages and waits stay true. */
+export async function mendAfterStepBack(tx, step) {
+  const { db, now } = tx;
+  const { byMs, wrongFrom } = step;
+  const groups = await lockAllGroups(db);
+  if (await noteClockStep(db, step, now)) return;
+
+  const isWrong = (value) => value >= Math.max(wrongFrom, SMALLEST_INSTANT);
+  const rewind = (state) =>
+    JSON.parse(JSON.stringify(state), (name, value) =>
+      typeof value === 'number' && isWrong(value) ? value - byMs : value,
+    );
+
+  await rewindInstants(db, Math.max(wrongFrom, now - RECENT), byMs);
+  for (const circle of await loadCircles(db, groups)) await rewindCircle(tx, circle, rewind);
+  // A reading from the future would make every true one count as late.
+  const ahead = (await lockAllVehicles(db)).filter(({ healthState }) => healthState.at > now);
+  await saveReadingResults(db, ahead.map(rewind));
+}

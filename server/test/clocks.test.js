@@ -1,0 +1,147 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@tracker/shared';
+import {
+  ago,
+  family,
+  familyWithHome,
+  HOME,
+  pairedCar,
+  parked,
+  ping,
+  record,
+} from './support/factories.js';
+import { skipTime, useServer } from './support/server.js';
+import { drive, kindsFor, newestAlertOf, travellingOn } from './support/travelling.js';
+
+const server = useServer();
+const { pass, onMyWay, expected, until } = travellingOn(server);
+
+async function restartAfter(ms) {
+  await server.settle();
+  await server.close();
+  skipTime(ms);
+  await server.start();
+}
+
+// So that a step back is not taken for the undoing of an earlier test's skip.
+beforeEach(() => restartAfter(0));
+
+test('every answer carries the time, for the phone to correct its own by', async () => {
+  const { headers } = await fetch(`${server.url}/info`);
+  expect(Math.abs(headers.get('x-server-time') - Date.now())).toBeLessThan(5 * SECOND);
+});
+
+test('a fix dated 1,024 weeks back is a pin at once, with its true age', async () => {
+  const { teen, seenAs } = await family(server);
+  skipTime(MINUTE);
+  const at = ago(30 * SECOND);
+  await teen.post(
+    '/pings',
+    ping(0, { at: new Date(Date.parse(at) - 1024 * 7 * DAY).toISOString() }),
+  );
+  expect((await seenAs(teen)).location.at).toBe(at);
+});
+
+describe.each([
+  ['while it runs', (ms) => skipTime(ms)],
+  ['across a restart', restartAfter],
+])('when the clock goes back an hour %s', (_, step) => {
+  test.each([
+    ["the server's", 0],
+    ['the true', HOUR],
+  ])(
+    'a paused group sees nothing of pings in %s time, then or after a resume',
+    async (__, aheadBy) => {
+      const { parent, teen, path, seenAs } = await familyWithHome(server, 5000, { name: 'Clinic' });
+      await teen.post('/groups', { name: 'Friends' });
+      for (let i = 0; i < 4; i++) await pass(30 * MINUTE);
+      await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused' });
+      await step(-HOUR);
+      skipTime(2 * MINUTE);
+      await teen.post('/pings', parked({ at: ago(-aheadBy) }));
+      skipTime(MINUTE);
+      await teen.patch(`${path}/members/${teen.id}`, { sharing: 'on' });
+
+      expect([
+        await parent.list('/alerts'),
+        await parent.list(`${path}/events`),
+        await parent.list(`${path}/members/${teen.id}/trail`),
+        await seenAs(teen),
+      ]).toMatchObject([[], [], [], { sharing: 'on', location: null }]);
+      await teen.post('/pings', ping(9000, { at: ago(-aheadBy) }));
+      expect((await seenAs(teen)).location).not.toBeNull();
+    },
+  );
+
+  test('pins move, events come, and the late alert keeps its 25 minutes', async () => {
+    const { parent, teen, seenAs } = await onMyWay({ fromM: 0 });
+    await step(-HOUR);
+    await drive(teen, 0, 1680);
+    expect([(await seenAs(teen)).location.lat, await kindsFor(parent)]).toEqual([
+      expect.closeTo(ping(1680).lat, 6),
+      ['exit'],
+    ]);
+    await pass(21 * MINUTE);
+    expect(await kindsFor(parent)).toEqual(['exit']);
+    await pass(3 * MINUTE);
+    expect(await kindsFor(parent)).toEqual(['exit', 'late']);
+  });
+
+  test('an alert that was waiting is still mailed in a minute, and a fault still raises one', async () => {
+    const parent = await server.signIn('Dana');
+    const car = await pairedCar(parent);
+    await parent.post(car.readings, record({ dtc: [] }));
+    await parent.post('/alerts/test');
+    await step(-HOUR);
+    await server.context.clock.settle();
+    await pass(2 * MINUTE);
+    await parent.post(car.readings, record({ dtc: ['P0420'] }));
+    expect([await kindsFor(parent), (await server.mailTo(parent.email)).length]).toEqual([
+      ['test', 'code'],
+      1,
+    ]);
+  });
+});
+
+describe('when the clock goes two days forward and back', () => {
+  async function thereAndBack() {
+    await pass(2 * DAY);
+    skipTime(-2 * DAY);
+    await server.context.clock.settle();
+  }
+
+  test("today's expected arrival is still watched, and so is tomorrow's", async () => {
+    const { parent, teen } = await expected(5000);
+    await thereAndBack();
+    await until('08:24');
+    expect([await kindsFor(teen), await kindsFor(parent)]).toEqual([['check'], []]);
+    await until('08:26');
+    await teen.post('/pings', [parked(), ping(900), ping(900)]);
+    await until('08:20');
+    await until('08:26');
+    expect((await kindsFor(parent)).filter((kind) => kind === 'late')).toHaveLength(2);
+  });
+
+  test('a late alert that came too early is taken back, and comes again on time', async () => {
+    const { parent } = await onMyWay();
+    await thereAndBack();
+    expect((await newestAlertOf(parent)).title).toBe('Riley is not late');
+    await pass(24 * MINUTE);
+    expect(await kindsFor(parent)).toEqual(['late', 'postponed']);
+    await pass(2 * MINUTE);
+    expect(await kindsFor(parent)).toEqual(['late', 'postponed', 'late']);
+  });
+});
+
+test('a server that started an hour fast takes pins and is late on time once it is set right', async () => {
+  await restartAfter(HOUR);
+  const { parent, teen, path, seenAs } = await family(server);
+  const zone = await parent.post(`${path}/zones`, HOME);
+  skipTime(-HOUR);
+  await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-5 * MINUTE) });
+  await teen.post('/pings', ping(5000));
+  await pass(15 * MINUTE);
+  expect([await kindsFor(parent), (await seenAs(teen)).location.lat]).toEqual([
+    ['late'],
+    ping(5000).lat,
+  ]);
+});
