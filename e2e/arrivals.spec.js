@@ -1,6 +1,16 @@
-import { shiftBy } from '@tracker/shared';
-import { ago, family, familyWithHome, HOME, ping } from '../server/test/support/factories.js';
+import { MINUTE, shiftBy } from '@tracker/shared';
+import {
+  ago,
+  family,
+  familyWithHome,
+  GATE_M,
+  HOME,
+  parked,
+  ping,
+} from '../server/test/support/factories.js';
+import { kindsFor } from '../server/test/support/travelling.js';
 import { expect, test } from './support/fixtures.js';
+import { picture } from './support/inspect.js';
 
 test('check 10: two pings outside a zone give the organizer one exit alert', async ({
   server,
@@ -65,10 +75,158 @@ test('on my way, in two taps: progress, the check, the late alert and the all-cl
   await expect(parent.banner).toContainText('Riley has not arrived at Home');
   await parent.sees('Riley is late to Home');
 
-  await teen.moveTo(HOME);
-  await expect(parent.banner).toContainText('All clear: Riley arrived at Home');
+  await picture(parent, 'late');
+  await picture(teen, 'own-late');
+
+  await teen.tap("I'm here");
+  await expect(parent.banner).toContainText('All clear: Riley says they are at Home');
   await expect(parent.text('Riley is late to Home')).toBeHidden();
   expect((await users.parent.list('/alerts')).map(({ kind }) => kind)).toEqual(['arrived', 'late']);
+});
+
+test('a red light in the circle is no arrival; a short stop is, until the traveller drives on', async ({
+  server,
+  newPhone,
+}) => {
+  const users = await familyWithHome(server, -400);
+  const parent = await newPhone(server, { user: users.parent, isDark: false });
+  const teen = await newPhone(server, {
+    user: users.teen,
+    place: shiftBy(HOME, -400, 0),
+    clockError: 0,
+    isDark: false,
+  });
+  await Promise.all([parent.openGroup(), teen.openGroup()]);
+  await teen.tap('On my way');
+  await teen.tap(/^Home/);
+  let northM = -400;
+  async function go(seconds, speed) {
+    for (let gone = 0; gone < seconds; gone += 5) {
+      await Promise.all([server.skipTime(5000), teen.page.clock.fastForward(5000)]);
+      await teen.moveTo(shiftBy(HOME, (northM += 5 * speed), 0));
+      await teen.page.waitForTimeout(100);
+    }
+  }
+
+  await go(30, 13);
+  await go(85, 0);
+  await go(30, 13);
+  await parent.sees('Riley is on the way to Home');
+  expect(await kindsFor(users.parent)).toEqual([]);
+
+  await go(30, -13);
+  await go(130, 0);
+  await expect(parent.banner).toContainText('Riley arrived at Home');
+  await picture(parent, 'arrived');
+  await go(60, -13);
+  await expect(teen.banner).toContainText('Did you arrive at Home?');
+  await teen.sees('You stopped at Home and left');
+  await picture(teen, 'left-early');
+  await server.skipTime(30 * MINUTE);
+  await expect(parent.banner).toContainText('Riley stopped at Home and left');
+  await teen.tap('All is well');
+  await expect(parent.banner).toContainText('All clear: Riley says that all is well');
+});
+
+test('a second phone is asked whether to share, moves no pin until it does, and can sign the first out', async ({
+  server,
+  newPhone,
+}) => {
+  const users = await familyWithHome(server, 5000);
+  const parent = await newPhone(server, { user: users.parent });
+  const tablet = await newPhone(server, { place: HOME });
+  await tablet.signIn(users.teen.email);
+  await tablet.sees('Is this the phone that you carry?');
+  await picture(tablet, 'second-phone');
+  await tablet.tap('No');
+  await Promise.all([parent.openGroup(), tablet.openGroup()]);
+  await tablet.sees('Your location comes from A program');
+  await expect(parent.byId('member-Riley')).not.toContainText('at Home');
+
+  await tablet.tab('Settings');
+  await tablet.tap(/^Phones and sign-ins/);
+  await picture(tablet, 'sign-ins');
+  await tablet.tap('Share from this phone');
+  await expect(parent.byId('member-Riley')).toContainText('at Home');
+  expect(await users.teen.post('/pings', ping(5000))).toMatchObject({ isSharingPhone: false });
+  await tablet.tap('Sign out A program');
+  await tablet.tap('Sign it out');
+  await expect.poll(async () => (await users.teen.try.get('/account')).status).toBe(401);
+});
+
+test('a check-in by time is asked, is late, and is ended in one tap; one to a point shows on the map', async ({
+  server,
+  newPhone,
+}) => {
+  const users = await family(server);
+  const parent = await newPhone(server, { user: users.parent });
+  const teen = await newPhone(server, { user: users.teen, place: HOME, timezoneId: 'UTC' });
+  await Promise.all([parent.openGroup(), teen.openGroup()]);
+  const time = ago(-40 * MINUTE).slice(11, 16);
+  await teen.tap('On my way');
+  await teen.choose('At a time');
+  await teen.page.getByLabel('By', { exact: true }).fill(time);
+  await picture(teen, 'check-in');
+  await teen.tap(/^Just check on me/);
+  await parent.sees('Riley will check in');
+  expect((await users.teen.list('/journeys'))[0].expectBy).toContain(`T${time}:00`);
+
+  await server.skipTime(40 * MINUTE);
+  await expect(teen.banner).toContainText('Time to check in');
+  await server.skipTime(10 * MINUTE);
+  await expect(parent.banner).toContainText('Riley has not checked in');
+  await teen.tap("I'm OK");
+  await expect(parent.banner).toContainText('All clear: Riley checked in');
+
+  await teen.tap('On my way');
+  await teen.tap(/^Somewhere else/);
+  await teen.tap('Coordinates');
+  await teen.fill({ Coordinates: '40.03, -75' });
+  await teen.tap('Use');
+  await teen.fill({ 'What to call it': "Sam's" });
+  await teen.tap(/^Start, due by/);
+  await parent.sees("Riley is on the way to Sam's");
+  await parent.sees("Sam's");
+  await picture(parent, 'point');
+});
+
+test('a phone whose clock is three minutes slow has a pin at once, and reads true ages', async ({
+  server,
+  newPhone,
+}) => {
+  const users = await family(server);
+  await users.parent.post('/pings', ping(900));
+  await server.skipTime(4.2 * MINUTE);
+  const teen = await newPhone(server, { user: users.teen, place: HOME, clockError: 1.2 * MINUTE });
+  await teen.openGroup();
+  await expect(teen.byId('member-Riley')).toContainText('Updated just now');
+  await expect(teen.byId('member-Dana')).toContainText('Updated 4 minutes ago');
+});
+
+test('a zone gets chosen members and night hours, and the member reads the rule', async ({
+  server,
+  newPhone,
+}) => {
+  const users = await familyWithHome(server, 0);
+  const [parent, teen] = [
+    await newPhone(server, { user: users.parent }),
+    await newPhone(server, { user: users.teen }),
+  ];
+  await Promise.all([parent.openGroup(), teen.openGroup()]);
+  await parent.tap(/^Safe Zones/);
+  await parent.tap(/^Home Destination/);
+  await parent.toggle(/^Only for some/);
+  await parent.page
+    .getByRole('group', { name: 'Applies to' })
+    .getByRole('checkbox', { name: 'Dana' })
+    .click();
+  await parent.toggle(/^Night hours/);
+  await parent.page.getByLabel('Night from').fill('22:30');
+  await picture(parent, 'zone-rules');
+  await parent.tap('Save');
+  await parent.sees(/Applies to Riley/);
+  await teen.tap('Rules about you');
+  await teen.sees('Leaving from 22:30 to 05:00 is urgent');
 });
 
 test('an organizer sets an expected arrival and skips today, and the member sees it', async ({
@@ -85,26 +243,35 @@ test('an organizer sets an expected arrival and skips today, and the member sees
   await parent.tap('Add an expected arrival');
   await parent.page.getByLabel('By', { exact: true }).fill('22:30');
   await parent.choose('Sat', 'checkbox');
-  await parent.toggle(/Skip today/);
+  await parent.tap('Skip other days');
+  await parent.page.getByLabel('Through').fill('2190-02-19');
+  await parent.page.getByLabel('From', { exact: true }).fill('2190-02-15');
+  await parent.tap('Skip');
+  await parent.tap('Skip today');
+  await parent.tap(/^Time zone/);
+  await parent.fill({ 'Nearest large city': 'são pa' });
+  await parent.tap(/^Sao Paulo/);
+  await parent.toggle(/^Drop-off/);
+  await picture(parent, 'expected-form');
   await parent.tap('Save');
   await teen.sees('Riley at Home by 22:30');
-  await teen.sees('Mon, Tue, Wed, Thu, Fri, Sat · America/Chicago');
-  expect((await users.parent.get(users.path)).expectedArrivals).toMatchObject([
-    { skip: { from: expect.any(String) } },
-  ]);
+  await teen.sees(
+    /^Mon, Tue, Wed, Thu, Fri, Sat, Sao Paulo \(America\) time · drop-off\s+Tells Dana\s+Skips: .*Feb 15, 2190 to Feb 19, 2190$/,
+  );
+  expect((await users.parent.get(users.path)).expectedArrivals[0].skips).toHaveLength(2);
 });
 
 test('a type that is switched off is silent, and the test alert shows and is marked read', async ({
   server,
   newPhone,
 }) => {
-  const { parent, teen } = await familyWithHome(server, 3000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   const phone = await newPhone(server, { user: parent });
   await phone.tab('Settings');
   await phone.tap('Notifications');
-  await phone.toggle(/Arrivals/);
+  await phone.toggle(/^Arrivals/);
   await expect.poll(() => parent.get('/account/notifications')).toMatchObject({ arrival: false });
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await phone.tap('Back');
   await phone.tap('Can alerts reach me?');
   await phone.tap('Send a test alert');
@@ -117,7 +284,7 @@ test('a type that is switched off is silent, and the test alert shows and is mar
 });
 
 test('a hidden tab confirms nothing until it is looked at', async ({ server, newPhone }) => {
-  const { parent, teen } = await familyWithHome(server, 3000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   const phone = await newPhone(server, { user: parent });
   const setVisibility = (value) =>
     phone.page.evaluate((visibility) => {
@@ -126,7 +293,7 @@ test('a hidden tab confirms nothing until it is looked at', async ({ server, new
     }, value);
   await phone.sees('Add your first vehicle');
   await setVisibility('hidden');
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await expect(phone.button('Alerts, 1 unread')).toBeVisible();
   expect(await parent.list('/alerts/unconfirmed')).toHaveLength(1);
   await setVisibility('visible');

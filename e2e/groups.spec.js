@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { shiftBy } from '@tracker/shared';
-import { family, familyWithHome, HOME, ping } from '../server/test/support/factories.js';
+import {
+  family,
+  familyWithHome,
+  GATE_M,
+  HOME,
+  parked,
+  ping,
+} from '../server/test/support/factories.js';
 import { runCommand, samplePath } from '../server/test/support/process.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -85,6 +92,7 @@ test('a replayed drive moves the pin live, arrives once at a zone drawn round it
   server,
   newPhone,
 }) => {
+  test.slow();
   const track = process.env.REPLAY_TRACK ?? samplePath('drive.jsonl');
   const fixes = (await readFile(track, 'utf8'))
     .trim()
@@ -126,7 +134,7 @@ test('the map is whole again after the server is killed and restarted', async ({
   server,
   newPhone,
 }) => {
-  const { parent, teen } = await familyWithHome(server, 5000);
+  const { parent, teen } = await familyWithHome(server, GATE_M);
   const phone = await newPhone(server, { user: parent });
   await phone.openGroup();
   await expect(phone.byId('pin-Riley')).toBeVisible();
@@ -135,7 +143,7 @@ test('the map is whole again after the server is killed and restarted', async ({
   await expect(phone.byId('pin-Riley')).toBeVisible();
 
   await server.restart();
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await expect(phone.banner).toContainText('Riley arrived at Home');
   await expect(phone.byId('member-Riley')).toContainText('at Home');
 });

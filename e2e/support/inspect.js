@@ -2,6 +2,13 @@ import AxeBuilder from '@axe-core/playwright';
 
 const SMALLEST_TARGET = 44;
 
+/** With SCREENSHOTS=folder, saves a picture of a moment that the tour does not reach. */
+export async function picture({ page }, name) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.waitForTimeout(400);
+  await page.screenshot({ path: `${process.env.SCREENSHOTS}/moments/${name}.png` });
+}
+
 /** What would keep someone from using the screen: axe's serious findings, small targets, and overflow. */
 export async function accessProblems(page) {
   const { violations } = await new AxeBuilder({ page }).exclude('[aria-hidden=true]').analyze();

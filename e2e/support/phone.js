@@ -6,7 +6,7 @@ const SIZE = { width: 390, height: 844 };
 export async function openPhone(
   browser,
   server,
-  { place, isDark = true, user, path = '/', ...options } = {},
+  { place, isDark = true, user, path = '/', clockError, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: SIZE,
@@ -24,6 +24,7 @@ export async function openPhone(
   const page = await context.newPage();
   const faults = [];
   page.on('pageerror', (error) => faults.push(error.stack));
+  if (clockError != null) await page.clock.install({ time: Date.now() + clockError });
   await page.goto(server.url + path);
 
   // Screens that are not on top stay in the page, hidden from people but not from a search.

@@ -54,10 +54,18 @@ export async function fullTour(phone, look) {
   await visit('join', 'Join with a code');
   await visit('group-map', /^Our family/, async () => {
     await visit('invite', 'Invite');
-    await visit('on-my-way', 'On my way');
+    await visit('on-my-way', 'On my way', () => visit('journey-place', /^Somewhere else/));
+    await visit('my-rules', 'Rules about you');
     await visit('zones', /^Safe Zones/, () => visit('zone-editor', /^School/));
     await visit('expected', /^Expected arrivals/, () =>
-      visit('expected-form', 'Add an expected arrival'),
+      visit('expected-form', 'Add an expected arrival', async () => {
+        await phone.tap(/^Time zone/);
+        await look('time-zone');
+        await phone.tap('Cancel');
+        await phone.tap('Skip other days');
+        await look('skip-days');
+        await phone.tap('Cancel');
+      }),
     );
     await visit('timeline', 'Timeline');
     await visit('members', 'Members');
@@ -78,6 +86,7 @@ export async function fullTour(phone, look) {
   await phone.tab('Settings');
   await look('settings');
   await visit('profile', 'Profile');
+  await visit('sign-ins', /^Phones and sign-ins/);
   await visit('contacts', 'Emergency contacts', () => visit('contact-form', /^Grandma Jo/));
   await visit('notifications', 'Notifications');
   await visit('delivery', 'Can alerts reach me?');

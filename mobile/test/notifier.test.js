@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@tracker/shared';
 import { Platform } from 'react-native';
 import { eventually } from '../../server/test/support/client';
-import { ago, familyWithHome, ping } from '../../server/test/support/factories';
+import { ago, familyWithHome, GATE_M, parked, ping } from '../../server/test/support/factories';
 import { phone } from './fakes/phone';
 import { deliverFixes, kill, launch, launchAs, shownTitles } from './support/app';
 import { useWorld } from './support/world';
@@ -12,13 +12,13 @@ const unconfirmed = (user) => user.list('/alerts/unconfirmed');
 const periodicCheck = () => phone().tasks.get(phone().periodicTask.name)();
 
 async function watching() {
-  const users = await familyWithHome(world, 5000);
+  const users = await familyWithHome(world, GATE_M);
   return { ...users, app: await launchAs(world, users.parent) };
 }
 
 test('an alert on the socket is shown on its channel, and confirmed', async () => {
   const { parent, teen } = await watching();
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await eventually(async () =>
     expect([shownTitles(), await unconfirmed(parent)]).toEqual([[ARRIVED], []]),
   );
@@ -37,7 +37,7 @@ test("with no socket it comes in a ping's reply, in the minute's check, and in t
   const fixHere = () => deliverFixes([{ lat: 41, lng: -75, at: Date.now() }]);
   await deliverFixes([]);
 
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await fixHere();
   expect(shownTitles()).toEqual([ARRIVED]);
 
@@ -48,7 +48,7 @@ test("with no socket it comes in a ping's reply, in the minute's check, and in t
   await fixHere();
   expect(shownTitles()).toHaveLength(2);
 
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   launch({ isActive: false });
   await periodicCheck();
   expect(shownTitles()).toEqual([ARRIVED, 'Riley left Home', ARRIVED]);
@@ -57,7 +57,7 @@ test("with no socket it comes in a ping's reply, in the minute's check, and in t
 test('an alert that was shown but could not be confirmed is not shown again after a restart', async () => {
   const { parent, teen } = await watching();
   const account = await launch({ isActive: false }).currentAccount();
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   const alerts = await unconfirmed(parent);
   world.setSignal(false);
   await expect(
@@ -76,7 +76,9 @@ test('a backlog is one catch-up notification, whether the watcher was online or 
     await world.pass(HOUR);
     await teen.post(
       '/pings',
-      [0, 900, 900, 0, 900, 900].map((northM, i) => ping(northM, { at: ago((30 - i) * MINUTE) })),
+      [0, 900, 900, 0, 900, 900].map((northM, i) =>
+        ping(northM, { at: ago((30 - i) * MINUTE), isParked: northM === 0 }),
+      ),
     );
   };
   await backlog();
@@ -97,7 +99,7 @@ test('what could not be shown is not confirmed, so it can still go by e-mail', a
   const { parent, teen } = await watching();
   phone().notifications.isAllowed = false;
   const app = launch({ isActive: false });
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await periodicCheck();
   expect([shownTitles(), (await unconfirmed(parent)).length]).toEqual([[], 1]);
 

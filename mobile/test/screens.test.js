@@ -118,17 +118,22 @@ test('every screen renders with the native adapters', async () => {
   await visit(press('Join with a code'), 'Continue');
   await press('Family');
   await visit(pressIcon('Invite'), 'Share the invite');
-  await visit(press('On my way'), 'Best guess');
+  await press('On my way');
+  await press('At a time');
+  await visit(press('Somewhere else'), /^Place the destination/);
+  await pressIcon('Back');
+  await visit(press('Rules about you'), 'Arriving at or leaving Home');
   await visit(press('Timeline'), 'Nothing yet');
   await visit(press('Members'), 'Leave group');
   await press('Safe Zones');
   await visit(press(/^Destination · 100 m/), 'Delete zone');
   await pressIcon('Back');
   await press('Expected arrivals');
-  await visit(press('Add an expected arrival'), 'Skip today, or some days');
+  await visit(press('Add an expected arrival'), 'Skip other days');
 
   await press('Settings');
   await visit(press('Profile'), 'Save');
+  await visit(press('Phones and sign-ins'), 'Shares your location');
   await press('Emergency contacts');
   await visit(press('Add a contact'), 'Save');
   await pressIcon('Back');

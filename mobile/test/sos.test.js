@@ -1,6 +1,6 @@
 import { HOUR, toIso } from '@tracker/shared';
 import { eventually } from '../../server/test/support/client';
-import { family, familyWithHome, ping } from '../../server/test/support/factories';
+import { family, familyWithHome, GATE_M, parked } from '../../server/test/support/factories';
 import { phone } from './fakes/phone';
 import { deliverFixes, launch, launchAs } from './support/app';
 import { useWorld } from './support/world';
@@ -89,11 +89,11 @@ test('it passes an upload that hangs, and goes even when the disk is full', asyn
 });
 
 test("a watcher's SOS is urgent, and is not folded into that person's other news", async () => {
-  const { parent, teen } = await familyWithHome(world, 5000);
+  const { parent, teen } = await familyWithHome(world, GATE_M);
   await launchAs(world, parent);
   const app = launch({ isActive: false });
   await teen.post('/sos', {});
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   await (await app.currentAccount()).notifier.check();
   expect(phone().notifications.shown).toMatchObject([
     { title: 'SOS from Riley', interruptionLevel: 'timeSensitive' },

@@ -38,7 +38,7 @@ export * from './rules/invites.js';
 export * from './rules/limits.js';
 export * from './rules/location/cadence.js';
 export * from './rules/location/consent.js';
-export { AGREEING_TIME } from './rules/location/doubt.js';
+export { AGREEING_TIME, newestFixOf } from './rules/location/doubt.js';
 export * from './rules/location/fixes.js';
 export * from './rules/location/tracking.js';
 export * from './rules/location/typedPlace.js';

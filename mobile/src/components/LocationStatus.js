@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTracker } from '../stores/live';
+import { useIsStandingBy, useSharingPhoneName } from '../stores/signIns';
 import Notice from './Notice';
+import SharingPhoneNotice from './SharingPhoneNotice';
 
 const STOPPED = {
   sharing: 'Your location is not being shared',
@@ -27,11 +29,18 @@ function problemWith({ level, isApproximate, needsHttps }, isFailing, purpose) {
   return null;
 }
 
-/** Says so when location is not working for a `purpose`, and how to mend it. */
-export default function LocationStatus({ purpose }) {
+/**
+ * Says so when location is not working for a `purpose`, and how to mend it. That another phone
+ * shares is no fault, so it is said only where it `mattersWhich`.
+ */
+export default function LocationStatus({ purpose, mattersWhich = false }) {
   const navigation = useNavigation();
   const access = useTracker((state) => state.access);
   const isFailing = useTracker((state) => state.isFailing);
+  const [isStandingBy, sharer] = [useIsStandingBy(), useSharingPhoneName()];
+  if (purpose === 'sharing' && isStandingBy)
+    return mattersWhich || !sharer ? <SharingPhoneNotice /> : null;
+
   const [title, cause] = problemWith(access, isFailing, purpose) ?? [];
   if (!title) return null;
   return (

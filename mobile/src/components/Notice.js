@@ -20,7 +20,11 @@ export default function Notice({ tone = 'info', icon = 'information', title, act
           </Grow>
         </Line>
       </View>
-      {action && <Action onPress={action.onPress}>{action.label}</Action>}
+      {action && (
+        <Action busy={action.busy} onPress={action.onPress}>
+          {action.label}
+        </Action>
+      )}
     </Card>
   );
 }

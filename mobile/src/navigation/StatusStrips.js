@@ -13,6 +13,7 @@ import { useUnits } from '../stores/profile';
 import { useSos, useUnsentSos } from '../stores/sos';
 import { space } from '../theme';
 import { lookOfAlert } from '../wording/alerts';
+import SharingPhoneQuestion from './SharingPhoneQuestion';
 
 /** What matters on every screen. It sits above the tabs, where it covers nothing. */
 export default function StatusStrips({ navigation }) {
@@ -23,6 +24,7 @@ export default function StatusStrips({ navigation }) {
     <>
       <SosStrip onPress={() => openIn(navigation, 'Groups', 'Sos')} />
       <AlertBanner navigation={navigation} />
+      <SharingPhoneQuestion />
       <LiveTripStrip onPress={() => openIn(navigation, 'Trips', 'Trips')} />
       {refusedCount > 0 && (
         <Strip

@@ -8,6 +8,7 @@ const CONTACTS = {
   Contacts: () => require('../screens/sos/ContactsScreen').default,
   ContactForm: () => require('../screens/sos/ContactFormScreen').default,
 };
+const SIGN_INS = { SignIns: () => require('../screens/settings/SignInsScreen').default };
 const LOCATION_ACCESS = {
   LocationAccess: () => require('../screens/settings/LocationAccessScreen').default,
 };
@@ -61,12 +62,15 @@ export const TABS = [
       Zones: () => require('../screens/zones/ZonesScreen').default,
       ZoneEditor: () => require('../screens/zones/ZoneEditorScreen').default,
       Timeline: () => require('../screens/zones/TimelineScreen').default,
+      MyRules: () => require('../screens/zones/MyRulesScreen').default,
+      JourneyPlace: () => require('../screens/arrivals/JourneyPlaceScreen').default,
       OnMyWay: () => require('../screens/arrivals/OnMyWayScreen').default,
       ExpectedArrivals: () => require('../screens/arrivals/ExpectedArrivalsScreen').default,
       ExpectedArrivalForm: () => require('../screens/arrivals/ExpectedArrivalFormScreen').default,
       Sos: () => require('../screens/sos/SosScreen').default,
       SosAlert: () => require('../screens/sos/SosAlertScreen').default,
       ...CONTACTS,
+      ...SIGN_INS,
       ...LOCATION_ACCESS,
     }),
   },
@@ -90,6 +94,7 @@ export const TABS = [
       Privacy: () => require('../screens/settings/PrivacyScreen').default,
       StandIn: () => require('../screens/settings/StandInScreen').default,
       ...CONTACTS,
+      ...SIGN_INS,
     }),
   },
 ];

@@ -11,10 +11,10 @@ export const useAccount = () => useContext(AccountContext);
 
 /**
  * Defines a store of which each account gets its own. `cached(state)` picks what is kept on disk,
- * and `start(account, store)` connects it to the services. Gives the store's hook, with `open`,
+ * `upgrade(cache)` converts one of an older `version`, and `start(account, store)` connects it to the services. Gives the store's hook, with `open`,
  * and with `of(account)` for other stores.
  */
-export function accountStore(name, { create, cached, start }) {
+export function accountStore(name, { create, cached, version = 1, upgrade = () => ({}), start }) {
   const stores = new WeakMap();
   const useAccountStore = (selector) => useStore(stores.get(useAccount()), selector);
 
@@ -24,11 +24,11 @@ export function accountStore(name, { create, cached, start }) {
       getItem: account.storage.read,
       setItem: (key, value) => unattended(account.storage.write(key, value)),
     };
-    // A cache of another version is dropped and fetched again. Nothing unsent lives here.
+    // A cache that is not converted is fetched again. Nothing unsent lives here.
     const options = {
       name: `cache:${name}`,
-      version: 1,
-      migrate: () => ({}),
+      version,
+      migrate: upgrade,
       storage,
       partialize: cached,
       skipHydration: true,

@@ -1,10 +1,12 @@
-import { LIMITS, toIso } from '@tracker/shared';
+import { LIMITS, MINUTE, placesToWatch, toIso } from '@tracker/shared';
 import { coalesced, writeWatch } from '../services/concurrency';
 import { accountStore, followedBy, reloadOn, whenChanged } from './accountStore';
 import { waitingOf } from './live';
 
 const pinKey = (groupId, userId) => `${groupId} ${userId}`;
 export const memberOf = (group, userId) => group.members.find((member) => member.userId === userId);
+/** Someone may leave while a form that names them is open. */
+export const stillMembers = (group, userIds) => userIds.filter((id) => memberOf(group, id));
 const mayShow = (member, ping) => member?.sharing === 'on' && ping.at >= member.sharingSince;
 
 /** The group as it will be once the user's own pause or resume has reached the server. */
@@ -24,15 +26,34 @@ function withSharing(group, userId, { groupId, sharing, at }) {
   };
 }
 
+const withSkips = ({ skip, ...arrival }) => ({
+  ...arrival,
+  alertUserIds: [],
+  skips: skip ? [skip] : [],
+});
+
 export const useGroups = accountStore('groups', {
   cached: ({ groups, pins, events }) => ({ groups, pins, events }),
+  version: 2,
+  upgrade: (cache) => ({
+    ...cache,
+    groups:
+      cache.groups &&
+      cache.groups.map((group) => ({
+        ...group,
+        expectedArrivals: group.expectedArrivals.map(withSkips),
+      })),
+  }),
 
-  create({ api, outbox, user }, set, get) {
+  create({ api, outbox, user, clock }, set, get) {
     // A ping can come before the news that its member joined or resumed, so each one's newest is held.
     const heard = new Map();
 
     // Pins live apart from the groups, so that a ping redraws its own pin and nothing else.
     function keep(groups) {
+      // After the server's clock is set back, what it sent before would outrank every new ping.
+      for (const [userId, { at }] of heard)
+        if (Date.parse(at) > clock.now() + MINUTE / 2) heard.delete(userId);
       const pins = {};
       for (const group of groups) {
         for (const member of group.members) {
@@ -91,7 +112,7 @@ export const useGroups = accountStore('groups', {
 
       /** Takes effect on this phone at once, and on the server from this moment whenever it arrives. */
       async setSharing(groupIds, sharing) {
-        const changes = groupIds.map((groupId) => ({ groupId, sharing, at: toIso(Date.now()) }));
+        const changes = groupIds.map((groupId) => ({ groupId, sharing, at: toIso(clock.now()) }));
         for (const change of changes) await outbox.add('sharing', change);
         keep(
           get().groups.map((group) =>
@@ -129,6 +150,7 @@ export const useGroups = accountStore('groups', {
       removeZone: thenLoad(api.zones.remove),
       startJourney: thenLoad(api.journeys.start),
       postponeJourney: thenLoad(api.journeys.postpone),
+      checkIn: thenLoad(api.journeys.checkIn),
       cancelJourney: thenLoad(api.journeys.cancel),
       addExpectedArrival: thenLoad(api.journeys.expect),
       changeExpectedArrival: thenLoad(api.journeys.changeExpected),
@@ -146,7 +168,10 @@ export const useGroups = accountStore('groups', {
       [store],
       ({ groups }) =>
         groups?.some(({ journeys }) =>
-          journeys.some(({ userId, state }) => userId === account.user.id && state === 'asked'),
+          journeys.some(
+            ({ userId, state, leftAt }) =>
+              userId === account.user.id && (state === 'asked' || leftAt),
+          ),
         ),
       (isAsked) => isAsked || account.notifier.dismissKind('check'),
     );
@@ -170,9 +195,20 @@ function sharingNeeds(groups, me) {
   const shared = groups.filter((group) => me(group).sharing === 'on');
   if (shared.length === 0) return null;
   return {
-    zones: shared.flatMap(({ zones }) =>
-      zones.map(({ id, lat, lng, radiusM }) => ({ id, lat, lng, radiusM })),
-    ),
+    zones: shared
+      .flatMap((group) =>
+        placesToWatch(
+          group.zones,
+          group.journeys.filter(({ userId }) => userId === me(group).userId),
+        ),
+      )
+      .map(({ id, lat, lng, radiusM, isDestination }) => ({
+        id,
+        lat,
+        lng,
+        radiusM,
+        isDestination,
+      })),
     since: Math.max(...shared.map((group) => Date.parse(me(group).sharingSince))),
   };
 }

@@ -8,12 +8,14 @@ import { useInbox } from './inbox';
 import { useProfile } from './profile';
 import { useRecords } from './records';
 import { useReminders } from './reminders';
+import { useSignIns } from './signIns';
 import { useSos } from './sos';
 import { useTrips } from './trips';
 
 // One that reads another comes after it.
 const STORES = [
   useProfile,
+  useSignIns,
   useGarage,
   useGroups,
   useTrips,

@@ -1,4 +1,5 @@
 import { coalesced } from '../services/concurrency';
+import { ownTimeZone } from '../wording/time';
 import { accountStore, reloadOn, whenChanged } from './accountStore';
 
 export const useProfile = accountStore('profile', {
@@ -24,7 +25,7 @@ export const useProfile = accountStore('profile', {
       set({ user: fresh, notifications, serverInfo: info });
       if (info.standIn && !get().town) set({ town: await api.standIn.town() });
       // The server words its alerts in this phone's time.
-      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+      const timeZone = ownTimeZone();
       if (timeZone !== fresh.timeZone) await api.account.change({ timeZone });
     }),
     change: async (changes) => set({ user: await api.account.change(changes) }),

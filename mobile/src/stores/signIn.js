@@ -1,5 +1,6 @@
 import { createApi } from '@tracker/shared';
 import { beginSession, endSession } from '../services/account/session';
+import { deviceName } from '../services/platform/host';
 import { unattended } from '../services/unattended';
 
 /** What a server says of itself, once it is known to be one of ours. */
@@ -18,7 +19,10 @@ export const requestCode = ({ serverUrl }, email) =>
   createApi({ serverUrl }).account.requestCode(email);
 
 export async function signInWithCode(server, email, code) {
-  await beginSession({ ...server, ...(await createApi(server).account.checkCode(email, code)) });
+  await beginSession({
+    ...server,
+    ...(await createApi(server).account.checkCode(email, code, deviceName)),
+  });
 }
 
 export async function enterStandIn(server, role) {

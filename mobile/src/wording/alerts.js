@@ -11,10 +11,16 @@ const KINDS = {
   exit: { icon: 'location-exit', tone: 'info' },
   arrived: { icon: 'map-marker-check', tone: 'good' },
   check: { icon: 'clock-alert', tone: 'warning' },
+  unconfirmed: { icon: 'map-marker-question', tone: 'info' },
+  sharingStopped: { icon: 'map-marker-off', tone: 'warning' },
+  lowBattery: { icon: 'battery-alert', tone: 'warning' },
+  lapsed: { icon: 'clock-alert', tone: 'danger' },
   late: { icon: 'clock-alert', tone: 'danger' },
 };
 
-export function lookOfAlert({ kind, severity, isUrgent }) {
+export function lookOfAlert({ kind, severity, isUrgent, isAtNight }) {
   const look = KINDS[kind] ?? { icon: 'bell', tone: 'info' };
-  return severity === 'high' || (isUrgent && kind !== 'check') ? { ...look, tone: 'danger' } : look;
+  return severity === 'high' || isAtNight || (isUrgent && kind !== 'check')
+    ? { ...look, tone: 'danger' }
+    : look;
 }

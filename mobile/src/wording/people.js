@@ -7,6 +7,7 @@ const STALE_AFTER = 20 * MINUTE;
 const LOWERED = {
   whileUsing: 'Location permission is lowered to "While Using"',
   off: 'Location permission is off',
+  signedOut: 'Signed out on the phone that shared',
 };
 
 export const isStale = (pin, now) => now - Date.parse(pin.at) > STALE_AFTER;

@@ -36,3 +36,11 @@ export function formatWeekdays(weekdays) {
 /** The time of day, with its date unless that is today. */
 export const formatRecent = (at) =>
   moment(at).format(moment().isSame(at, 'day') ? 'HH:mm' : 'MMM D, HH:mm');
+
+export const ownTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** "New York (America)" */
+export function formatTimeZone(name) {
+  const parts = name.replace(/_/g, ' ').split('/');
+  return parts.length > 1 ? `${parts.at(-1)} (${parts[0]})` : name;
+}

@@ -8,6 +8,10 @@ export const privacySections = [
     body: 'Only groups that you joined see it, and only from when you agreed. They see your newest position, the last ten minutes of your route, your phone battery, the car you are in, and when you enter or leave their safe zones. They see nothing from a time when you were paused. The server keeps positions for 24 hours (your newest stays) and zone events for 30 days.',
   },
   {
+    title: 'On my way',
+    body: 'The group sees where you are going and by when. Emergency contacts whom you tick are e-mailed your name and e-mail address, the name of the place and how far you are from it, but never a position.',
+  },
+  {
     title: 'Your trips',
     body: 'They are yours alone. No group sees them, even when you drove a shared car.',
   },

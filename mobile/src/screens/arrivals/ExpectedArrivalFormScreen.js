@@ -1,24 +1,41 @@
-import { LATE_AFTER, memberName, newExpectedArrivalSchema, spellSpan } from '@tracker/shared';
+import {
+  distinct,
+  HOLDING_TIME,
+  LATE_AFTER,
+  newExpectedArrivalSchema,
+  spellSpan,
+} from '@tracker/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import Card from '../../components/Card';
 import { ChoiceField } from '../../components/Choices';
 import DatePicker from '../../components/DatePicker';
 import DeleteAction from '../../components/DeleteAction';
-import Field from '../../components/Field';
+import MemberChoice from '../../components/MemberChoice';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
 import SwitchRow from '../../components/SwitchRow';
+import TimeZonePicker from '../../components/TimeZonePicker';
 import withGroup from '../../components/withGroup';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
 import useToday from '../../hooks/useToday';
-import { useGroups } from '../../stores/groups';
+import { stillMembers, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
-import { WEEKDAYS } from '../../wording/time';
+import { ownTimeZone, WEEKDAYS } from '../../wording/time';
+import SkipsField from './SkipsField';
 
 const WEEKDAY_CHOICES = WEEKDAYS.map((label, i) => ({ value: i + 1, label }));
+
+function newArrival(id, { members }, [zone], myId) {
+  const { userId } = members.findLast((member) => member.userId !== myId) ?? members[0];
+  return {
+    ...{ id, userId, zoneId: zone?.id, time: '08:15', weekdays: [1, 2, 3, 4, 5] },
+    ...{ timeZone: ownTimeZone(), isDropOff: false, skips: [] },
+    alertUserIds: distinct([myId, ...(zone?.alertUserIds ?? [])]),
+  };
+}
 
 export default withGroup(function ExpectedArrivalFormScreen({ route, group }) {
   const [arrival] = useState(() =>
@@ -33,84 +50,54 @@ export default withGroup(function ExpectedArrivalFormScreen({ route, group }) {
   const destinations = group.zones.filter(({ isDestination }) => isDestination);
 
   const initial = arrival
-    ? { ...arrival, skip: arrival.skip?.to >= today ? arrival.skip : null }
-    : {
-        ...{
-          id: newId,
-          time: '08:15',
-          weekdays: [1, 2, 3, 4, 5],
-          skip: null,
-          zoneId: destinations[0]?.id,
-        },
-        userId: (group.members.findLast(({ userId }) => userId !== myId) ?? group.members[0])
-          .userId,
-        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      };
-  const form = useEditForm(newExpectedArrivalSchema, initial, (values) =>
-    arrival ? change(group.id, arrival.id, values) : add(group.id, values),
-  );
-  const { time, skip } = useWatch({ control: form.control });
+    ? {
+        ...arrival,
+        alertUserIds: arrival.alertUserIds.length > 0 ? arrival.alertUserIds : [myId],
+        skips: arrival.skips.filter(({ to }) => to >= today),
+      }
+    : newArrival(newId, group, destinations, myId);
+  const form = useEditForm(newExpectedArrivalSchema, initial, (typed) => {
+    const values = { ...typed, alertUserIds: stillMembers(group, typed.alertUserIds) };
+    return arrival ? change(group.id, arrival.id, values) : add(group.id, values);
+  });
+  const { userId, time, timeZone, isDropOff, skips } = useWatch({ control: form.control });
+  const setter = (name) => (value) => form.change(name, value);
 
   return (
     <Screen title="Expected Arrival">
-      <ChoiceField
-        form={form}
-        name="userId"
-        label="Who"
-        options={group.members.map((member) => ({
-          value: member.userId,
-          label: memberName(member),
-        }))}
-      />
+      <MemberChoice form={form} name="userId" label="Who" members={group.members} />
       <ChoiceField
         form={form}
         name="zoneId"
         label="Where"
         options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <DatePicker
-        label="By"
-        mode="time"
-        value={time}
-        onChange={(value) => form.change('time', value)}
-      />
+      <DatePicker label="By" mode="time" value={time} onChange={setter('time')} />
       <ChoiceField form={form} name="weekdays" label="On" options={WEEKDAY_CHOICES} />
-      <Field
+      <MemberChoice
         form={form}
-        name="timeZone"
-        label="Time zone"
-        hint="The time holds when the clocks change."
-        autoCapitalize="none"
-        autoCorrect={false}
+        name="alertUserIds"
+        label="Who is told"
+        members={group.members.filter((member) => member.userId !== userId)}
+      />
+      <SkipsField
+        skips={skips}
+        today={today}
+        error={form.formState.errors.skips?.message}
+        onChange={setter('skips')}
       />
       <Card flush>
         <SwitchRow
-          title="Skip today, or some days"
-          detail="For a day off or a vacation."
-          isOn={Boolean(skip)}
-          onChange={(isOn) => form.change('skip', isOn ? { from: today, to: today } : null)}
+          title="Drop-off"
+          detail={`Any arrival counts. Otherwise they must stay ${spellSpan(HOLDING_TIME)}.`}
+          isOn={isDropOff}
+          onChange={setter('isDropOff')}
         />
       </Card>
-      {skip && (
-        <DatePicker
-          label="Skip from"
-          value={skip.from}
-          onChange={(from) => form.change('skip', { ...skip, from })}
-        />
-      )}
-      {skip && (
-        <DatePicker
-          label="Through"
-          value={skip.to}
-          onChange={(to) => form.change('skip', { ...skip, to })}
-        />
-      )}
-      {form.formState.errors.skip && (
-        <Quiet tone="danger">{form.formState.errors.skip.message}</Quiet>
-      )}
+      <TimeZonePicker value={timeZone} onChange={setter('timeZone')} />
       <Quiet>
-        They can see this, and are asked at the time. After {spellSpan(LATE_AFTER)} more, those who
-        are told of that zone get a late alert.
+        They can see this, and are asked at the time. The late alert follows {spellSpan(LATE_AFTER)}{' '}
+        later.
       </Quiet>
       <Submit form={form} />
       {arrival && (

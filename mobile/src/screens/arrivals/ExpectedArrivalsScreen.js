@@ -5,10 +5,13 @@ import Quiet from '../../components/Quiet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import withGroup from '../../components/withGroup';
+import useToday from '../../hooks/useToday';
 import { memberOf } from '../../stores/groups';
-import { formatMoment, formatWeekdays } from '../../wording/time';
+import { describeExpectedArrival } from '../../wording/groupRules';
+import { formatMoment } from '../../wording/time';
 
 export default withGroup(function ExpectedArrivalsScreen({ navigation, group }) {
+  const today = useToday();
   const isOrganizer = group.role === 'organizer';
   const hasDestination = group.zones.some(({ isDestination }) => isDestination);
   const edit = (arrivalId) =>
@@ -20,16 +23,18 @@ export default withGroup(function ExpectedArrivalsScreen({ navigation, group }) 
         onPress: () => navigation.navigate('ZoneEditor', { groupId: group.id }),
       };
 
-  function row({ id, userId, zoneId, time, weekdays, timeZone, nextAt }) {
+  function row(arrival) {
+    const { id, userId, zoneId, time, nextAt } = arrival;
     const journey = group.journeys.find(
-      ({ expectedArrivalId, state }) => expectedArrivalId === id && state !== 'late',
+      ({ expectedArrivalId, state }) =>
+        expectedArrivalId === id && ['underWay', 'asked'].includes(state),
     );
     return (
       <Row
         key={id}
         icon="calendar-clock"
         title={`${memberName(memberOf(group, userId))} at ${group.zones.find((zone) => zone.id === zoneId)?.name} by ${time}`}
-        detail={`${formatWeekdays(weekdays)} · ${timeZone.replace(/_/g, ' ')}`}
+        detail={describeExpectedArrival(arrival, group, today)}
         onPress={isOrganizer ? () => edit(id) : undefined}
       >
         <Quiet variant="bodySmall">

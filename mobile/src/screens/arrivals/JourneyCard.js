@@ -1,7 +1,9 @@
 import {
+  countOf,
+  destinationOf,
   distanceToZoneM,
-  formatDistance,
   journeyProgress,
+  journeyWatchers,
   memberName,
   MINUTE,
   toIso,
@@ -13,79 +15,101 @@ import Icon from '../../components/Icon';
 import Line, { Grow } from '../../components/Line';
 import { ErrorNotice } from '../../components/Notice';
 import ProgressLine from '../../components/ProgressLine';
+import Quiet from '../../components/Quiet';
 import useAction from '../../hooks/useAction';
+import { useAccount } from '../../stores/accountStore';
 import { memberOf, useGroups, usePin } from '../../stores/groups';
 import { useMyId, useUnits } from '../../stores/profile';
 import { space } from '../../theme';
-import { formatAge, formatClock } from '../../wording/time';
+import { namesOf } from '../../wording/groupRules';
+import { journeyDetail, journeyTitle } from '../../wording/journeys';
 
 const MORE_MINUTES = 15;
 
 const LOOKS = {
-  underWay: { tone: 'info', icon: 'navigation-variant' },
-  asked: { tone: 'warning', icon: 'clock-alert' },
   late: { tone: 'danger', icon: 'clock-alert' },
+  asked: { tone: 'warning', icon: 'clock-alert' },
+  underWay: { tone: 'info', icon: 'navigation-variant' },
+  arrived: { tone: 'good', icon: 'map-marker-check' },
 };
 
+/** The most worrying first. Someone who is both expected at a zone and on their way there shows once. */
+export function journeysToShow({ journeys }) {
+  const rankOf = ({ state }) => Object.keys(LOOKS).indexOf(state);
+  const isTwin = (a, b) => a.userId === b.userId && (a.zoneId ?? a.id) === (b.zoneId ?? b.id);
+  return [...journeys]
+    .sort((a, b) => rankOf(a) - rankOf(b) || a.expectBy.localeCompare(b.expectBy))
+    .filter((journey, i, all) => all.findIndex((other) => isTwin(journey, other)) === i);
+}
+
 export default function JourneyCard({ group, journey, now }) {
-  const postponeJourney = useGroups((state) => state.postponeJourney);
-  const cancelJourney = useGroups((state) => state.cancelJourney);
   const pin = usePin(group.id, journey.userId);
   const units = useUnits();
   const isMine = journey.userId === useMyId();
-  const { run, busy, error } = useAction();
-
-  const zone = group.zones.find(({ id }) => id === journey.zoneId);
-  const { tone, icon } = LOOKS[journey.state];
-  const who = isMine ? 'You are' : `${memberName(memberOf(group, journey.userId))} is`;
-  const status = {
-    underWay: journey.expectedArrivalId ? 'expected at' : 'on the way to',
-    asked: 'due at',
-    late: 'late to',
-  }[journey.state];
-  const remainingM = pin && distanceToZoneM(zone, pin);
-  const addTime = () =>
-    postponeJourney(
-      journey.id,
-      toIso(Math.max(Date.now(), Date.parse(journey.expectBy)) + MORE_MINUTES * MINUTE),
-    );
+  const destination = destinationOf(journey, group.zones);
+  const name = isMine ? null : memberName(memberOf(group, journey.userId));
+  const isWaiting = journey.state !== 'arrived';
+  const { tone, icon } =
+    LOOKS[journey.leftAt && journey.state === 'underWay' ? 'asked' : journey.state];
 
   return (
     <Card tone={tone}>
       <Line gap={space.m}>
         <Icon name={icon} tone={tone} size={26} />
         <Grow>
-          <Text variant="titleMedium">{`${who} ${status} ${zone.name}`}</Text>
+          <Text variant="titleMedium">{journeyTitle(journey, name, destination?.name)}</Text>
           <Text variant="bodyMedium">
-            By {formatClock(journey.expectBy)} ·{' '}
-            {pin
-              ? `${formatDistance(remainingM / 1000, units)} to go, seen ${formatAge(pin.at, now)}`
-              : 'no position'}
+            {journeyDetail(journey, { destination, pin, units, now })}
           </Text>
         </Grow>
       </Line>
-      {pin && journey.startDistanceM > 0 && (
+      {isWaiting && pin && journey.startDistanceM > 0 && !journey.leftAt && (
         <ProgressLine
-          label={`The way to ${zone.name}`}
+          label={`The way to ${destination.name}`}
           tone={tone}
-          progress={journeyProgress(journey, remainingM)}
+          progress={journeyProgress(journey, distanceToZoneM(destination, pin))}
         />
       )}
-      {isMine && (
-        <Line wrap>
-          <Action
-            busy={busy === 'add'}
-            onPress={() => run(addTime, 'add')}
-          >{`Add ${MORE_MINUTES} min`}</Action>
-          <Action
-            busy={busy === 'cancel'}
-            onPress={() => run(() => cancelJourney(journey.id), 'cancel')}
-          >
-            Not going
-          </Action>
-        </Line>
+      {isMine && isWaiting && (
+        <Answers group={group} journey={journey} hasPlace={Boolean(destination)} />
       )}
-      <ErrorNotice error={error} />
     </Card>
+  );
+}
+
+function Answers({ group, journey, hasPlace }) {
+  const { clock } = useAccount();
+  const checkIn = useGroups((state) => state.checkIn);
+  const postponeJourney = useGroups((state) => state.postponeJourney);
+  const cancelJourney = useGroups((state) => state.cancelJourney);
+  const { run, busy, error } = useAction();
+  const { id, state, expectBy, leftAt, contactCount, expectedArrivalId } = journey;
+  const later = () => toIso(Math.max(clock.now(), Date.parse(expectBy)) + MORE_MINUTES * MINUTE);
+  const answer = (label, work, kind) => (
+    <Action kind={kind} busy={busy === label} onPress={() => run(work, label)}>
+      {label}
+    </Action>
+  );
+  const terms =
+    group.expectedArrivals.find((arrival) => arrival.id === expectedArrivalId) ?? journey;
+
+  return (
+    <>
+      <Line wrap>
+        {answer(
+          leftAt ? 'All is well' : hasPlace ? "I'm here" : "I'm OK",
+          () => checkIn(id),
+          leftAt || state !== 'underWay' ? 'main' : 'outlined',
+        )}
+        {answer(`Add ${MORE_MINUTES} min`, () => postponeJourney(id, later()))}
+        {!leftAt &&
+          answer(hasPlace ? 'Not going' : 'Call it off', () => cancelJourney(id), 'plain')}
+      </Line>
+      <Quiet variant="bodySmall">
+        Tells {namesOf(group, journeyWatchers(terms, group))}
+        {contactCount > 0 && `, and e-mails ${countOf(contactCount, 'contact')}`}.
+      </Quiet>
+      <ErrorNotice error={error} />
+    </>
   );
 }

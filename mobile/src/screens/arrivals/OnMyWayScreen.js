@@ -1,8 +1,8 @@
 import {
   distanceToZoneM,
   formatDistance,
+  HOUR,
   LATE_AFTER,
-  MINUTE,
   spellSpan,
   toIso,
 } from '@tracker/shared';
@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import Card from '../../components/Card';
 import Choices from '../../components/Choices';
+import DatePicker from '../../components/DatePicker';
 import Disc from '../../components/Disc';
 import LocationStatus from '../../components/LocationStatus';
 import { ErrorNotice } from '../../components/Notice';
@@ -19,66 +20,111 @@ import Screen from '../../components/Screen';
 import withGroup from '../../components/withGroup';
 import useAction from '../../hooks/useAction';
 import useNewId from '../../hooks/useNewId';
-import useNow from '../../hooks/useNow';
+import useServerNow from '../../hooks/useServerNow';
+import { useAccount } from '../../stores/accountStore';
+import { useContacts } from '../../stores/contacts';
 import { useGroups, usePin } from '../../stores/groups';
-import { useMyId, useUnits } from '../../stores/profile';
-import { formatClock, formatMinutes } from '../../wording/time';
+import { useMyId, useProfile, useUnits } from '../../stores/profile';
+import { describeWayLeft } from '../../wording/journeys';
+import { formatClock, formatMinutes, formatRecent } from '../../wording/time';
+import { dueTime } from './dueTime';
 
+const AT_A_TIME = 'time';
 const TIMES = [
   { value: null, label: 'Best guess' },
+  { value: AT_A_TIME, label: 'At a time' },
   ...[15, 30, 45, 60, 120].map((value) => ({
     value,
     label: formatMinutes(value).replace(' 0 min', ''),
   })),
 ];
-const UNKNOWN_DISTANCE_MINUTES = 30;
-
-// As the crow flies, town driving makes about 30 km/h and the open road 70. Parking takes time too.
-function guessMinutes(distanceKm) {
-  const driving = 2 * Math.min(distanceKm, 15) + (Math.max(0, distanceKm - 15) * 60) / 70;
-  return Math.min(23 * 60, 5 * Math.ceil((driving + 8) / 5));
-}
 
 export default withGroup(function OnMyWayScreen({ navigation, group }) {
+  const { clock } = useAccount();
   const startJourney = useGroups((state) => state.startJourney);
+  const contacts = useContacts((state) => state.contacts)?.filter(({ email }) => email) ?? [];
+  const canMail = useProfile((state) => state.serverInfo.canMail);
   const pin = usePin(group.id, useMyId());
   const units = useUnits();
-  const now = useNow();
+  const now = useServerNow();
   const id = useNewId();
-  const [chosenMinutes, setChosenMinutes] = useState(null);
+  const [choice, setChoice] = useState(null);
+  const [time, setTime] = useState(() => formatClock(Math.ceil(now / HOUR + 0.5) * HOUR));
+  const [contactIds, setContactIds] = useState([]);
   const { run, busy, error } = useAction();
+  const when = choice === AT_A_TIME ? time : choice;
+  const isDisabled = Boolean(busy) || when === '';
 
-  function destination(zone) {
-    const distanceKm = pin && distanceToZoneM(zone, pin) / 1000;
-    const minutes = chosenMinutes ?? (pin ? guessMinutes(distanceKm) : UNKNOWN_DISTANCE_MINUTES);
+  function starter({ key, icon, title, note, distanceKm, terms }) {
     const start = () =>
-      startJourney({ id, zoneId: zone.id, expectBy: toIso(Date.now() + minutes * MINUTE) }).then(
-        navigation.goBack,
-      );
-    const away =
-      pin && (distanceKm === 0 ? 'you are there now' : `${formatDistance(distanceKm, units)} away`);
+      startJourney({
+        ...{ id, contactIds, ...terms },
+        expectBy: toIso(dueTime(when, distanceKm, clock.now())),
+      }).then(navigation.goBack);
+    const due = when !== '' && `By ${formatRecent(dueTime(when, distanceKm, now))}`;
     return (
       <Row
-        key={zone.id}
-        left={<Disc icon="flag-checkered" size={40} />}
-        title={zone.name}
-        detail={[`By ${formatClock(now + minutes * MINUTE)}`, away].filter(Boolean).join(' · ')}
-        right={busy === zone.id ? <ActivityIndicator aria-label="Starting" /> : undefined}
-        disabled={Boolean(busy)}
-        onPress={() => run(start, zone.id)}
+        key={key}
+        left={<Disc icon={icon} size={40} />}
+        title={title}
+        detail={[due, note].filter(Boolean).join(' · ')}
+        right={busy === key ? <ActivityIndicator aria-label="Starting" /> : null}
+        disabled={isDisabled}
+        onPress={() => run(start, key)}
       />
     );
   }
 
+  function destination(zone) {
+    const distanceKm = pin && distanceToZoneM(zone, pin) / 1000;
+    const note =
+      distanceKm > 0
+        ? `${formatDistance(distanceKm, units)} away`
+        : pin && describeWayLeft(zone, pin, units, now);
+    return starter({
+      ...{ key: zone.id, icon: 'flag-checkered', title: zone.name, note, distanceKm },
+      terms: { zoneId: zone.id },
+    });
+  }
+
   return (
     <Screen title="On my way">
-      <LocationStatus purpose="sharing" />
+      <LocationStatus purpose="sharing" mattersWhich />
+      <Choices scrolls label="When" options={TIMES} value={choice} onChange={setChoice} />
+      {choice === AT_A_TIME && (
+        <DatePicker label="By" mode="time" value={time} onChange={setTime} />
+      )}
+      {canMail && contacts.length > 0 && (
+        <Choices
+          label="Also e-mail"
+          options={contacts.map((contact) => ({ value: contact.id, label: contact.name }))}
+          value={contactIds}
+          onChange={setContactIds}
+        />
+      )}
       <ErrorNotice error={error} />
-      <Card flush>{group.zones.filter(({ isDestination }) => isDestination).map(destination)}</Card>
-      <Choices label="How long" options={TIMES} value={chosenMinutes} onChange={setChosenMinutes} />
+      <Card flush>
+        {group.zones.filter(({ isDestination }) => isDestination).map(destination)}
+        {starter({
+          ...{ key: 'checkIn', icon: 'clock-check-outline', title: 'Just check on me' },
+          ...{ note: 'wherever you are', terms: { groupId: group.id } },
+        })}
+        <Row
+          left={<Disc icon="map-marker-plus" size={40} />}
+          title="Somewhere else"
+          detail="Pick it on the map"
+          disabled={isDisabled}
+          onPress={() =>
+            navigation.navigate('JourneyPlace', { groupId: group.id, when, contactIds })
+          }
+        />
+      </Card>
       <Quiet>
-        Your group is told when you arrive. If you are not there in time you are asked first, and
-        they are told {spellSpan(LATE_AFTER)} later, even if your phone has died.
+        Tap one to start. If you are not there in time you are asked first, and your group is told{' '}
+        {spellSpan(LATE_AFTER)} later, even if your phone has died.
+        {!canMail &&
+          contacts.length > 0 &&
+          ' Your server has no mail set up, so it cannot tell your emergency contacts.'}
       </Quiet>
     </Screen>
   );

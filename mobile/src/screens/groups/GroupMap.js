@@ -1,4 +1,4 @@
-import { DAY, distanceM, HOUR, memberName, MINUTE } from '@tracker/shared';
+import { DAY, distanceM, HOUR, memberName, MINUTE, placesToWatch } from '@tracker/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -7,7 +7,7 @@ import Avatar from '../../components/Avatar';
 import IconAction from '../../components/IconAction';
 import { KeepCentered, MapCanvas, MapCircle, MapLine, MapPin } from '../../components/map';
 import { MapLabel, MapToken, ZoneMark } from '../../components/map/MapMarks';
-import useNow from '../../hooks/useNow';
+import useServerNow from '../../hooks/useServerNow';
 import { useGroups, usePin, useTrail } from '../../stores/groups';
 import { radius, space } from '../../theme';
 import { isStale } from '../../wording/people';
@@ -27,10 +27,11 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
   const { colors } = useTheme();
 
   const parkedCars = group.cars.filter(({ isParked }) => isParked);
+  const places = placesToWatch(group.zones, group.journeys);
   const focus =
     readPin(group.id, selected.userId) ??
     parkedCars.find(({ vehicleId }) => vehicleId === selected.vehicleId);
-  const everything = [...placedIds.map((userId) => readPin(group.id, userId)), ...group.zones];
+  const everything = [...placedIds.map((userId) => readPin(group.id, userId)), ...places];
 
   function showEveryone() {
     onSelect({});
@@ -42,10 +43,16 @@ export default function GroupMap({ group, selected, followedId, onSelect }) {
       <MapCanvas
         label="Group map"
         frame={focus ? [focus] : everything}
-        frameKey={[placedIds, selected.userId, selected.vehicleId, reframings].join()}
+        frameKey={[
+          placedIds,
+          selected.userId,
+          selected.vehicleId,
+          places.length,
+          reframings,
+        ].join()}
         style={styles.canvas}
       >
-        {group.zones.map((zone) => (
+        {places.map((zone) => (
           <ZoneMark key={zone.id} zone={zone} />
         ))}
         {parkedCars.map((car) => (
@@ -94,7 +101,7 @@ function MemberPin({ group, member, place, isFollowed, onSelect }) {
   );
   const trail = useTrail(group.id, member.userId);
   const { people } = useTheme();
-  const now = useNow();
+  const now = useServerNow();
   if (!pin) return null;
 
   const color = people[place % people.length];

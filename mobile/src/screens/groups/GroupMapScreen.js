@@ -9,13 +9,14 @@ import { ErrorNotice } from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import withGroup from '../../components/withGroup';
-import useNow from '../../hooks/useNow';
+import useServerNow from '../../hooks/useServerNow';
 import useRefresh from '../../hooks/useRefresh';
+import { useContacts } from '../../stores/contacts';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
 import { space } from '../../theme';
 import { formatAge } from '../../wording/time';
-import JourneyCard from '../arrivals/JourneyCard';
+import JourneyCard, { journeysToShow } from '../arrivals/JourneyCard';
 import SosButton from '../sos/SosButton';
 import GroupMap from './GroupMap';
 import MemberRow from './MemberRow';
@@ -25,7 +26,8 @@ import useFollowing from './useFollowing';
 export default withGroup(function GroupMapScreen({ navigation, route, group }) {
   const { userId, vehicleId } = route.params;
   const myId = useMyId();
-  const now = useNow();
+  const now = useServerNow();
+  const hasContactToMail = useContacts(({ contacts }) => contacts?.some(({ email }) => email));
   const following = useFollowing(group);
   useRefresh(useGroups((state) => state.load));
 
@@ -35,12 +37,13 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
   const isOrganizer = group.role === 'organizer';
   const parkedCars = group.cars.filter(({ isParked }) => isParked);
   const isUnderWay = group.journeys.some(
-    (journey) => journey.userId === myId && !journey.expectedArrivalId,
+    (journey) =>
+      journey.userId === myId && !journey.expectedArrivalId && journey.state !== 'arrived',
   );
-  const canSetOut =
-    !isUnderWay &&
-    group.members.length > 1 &&
-    group.zones.some(({ isDestination }) => isDestination);
+  const canSetOut = !isUnderWay && (group.members.length > 1 || hasContactToMail);
+  const isAsked = group.journeys.some(
+    ({ userId: id, state }) => id === myId && ['asked', 'late'].includes(state),
+  );
 
   return (
     <Screen
@@ -68,11 +71,15 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
         contentContainerStyle={styles.content}
       >
         {memberOf(group, myId).sharing === 'on' && <LocationStatus purpose="sharing" />}
-        {group.journeys.map((journey) => (
+        {journeysToShow(group).map((journey) => (
           <JourneyCard key={journey.id} group={group} journey={journey} now={now} />
         ))}
         {canSetOut && (
-          <Action kind="main" icon="navigation-variant" onPress={open('OnMyWay')}>
+          <Action
+            kind={isAsked ? 'outlined' : 'main'}
+            icon="navigation-variant"
+            onPress={open('OnMyWay')}
+          >
             On my way
           </Action>
         )}
@@ -115,6 +122,7 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
             detail={group.expectedArrivals.length > 0 && `${group.expectedArrivals.length} set`}
             onPress={open('ExpectedArrivals')}
           />
+          <Row icon="shield-account" title="Rules about you" onPress={open('MyRules')} />
           <Row icon="timeline-clock-outline" title="Timeline" onPress={open('Timeline')} />
           <Row icon="account-multiple" title="Members" onPress={open('Members')} />
         </Card>

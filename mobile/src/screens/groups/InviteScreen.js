@@ -8,7 +8,7 @@ import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import withGroup from '../../components/withGroup';
 import useAction from '../../hooks/useAction';
-import useNow from '../../hooks/useNow';
+import useServerNow from '../../hooks/useServerNow';
 import { shareText } from '../../services/platform/share';
 import { useAccount } from '../../stores/accountStore';
 import { showToast } from '../../stores/feedback';
@@ -19,7 +19,7 @@ export default withGroup(function InviteScreen({ group }) {
   const { serverUrl } = useAccount();
   const renewInvite = useGroups((state) => state.renewInvite);
   const { run, busy, error } = useAction();
-  const isValid = Date.parse(group.inviteExpiresAt) > useNow();
+  const isValid = Date.parse(group.inviteExpiresAt) > useServerNow();
 
   async function share() {
     const message = `Join ${group.name} on Family Tracker. Open this link, or paste it into the app:\n${inviteLink(serverUrl, group.inviteCode)}\nCode: ${spellInviteCode(group.inviteCode)}`;

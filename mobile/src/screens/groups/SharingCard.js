@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memberName } from '@tracker/shared';
 import Card from '../../components/Card';
 import { ErrorNotice } from '../../components/Notice';
@@ -8,10 +9,14 @@ import { worksInBackground } from '../../services/platform/host';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useOutbox, waitingOf } from '../../stores/live';
 import { useMyId } from '../../stores/profile';
+import { useIsStandingBy, useSharingPhoneName } from '../../stores/signIns';
+import { sharingPhoneWords } from '../../wording/sharingPhone';
 
 export default function SharingCard({ group, now }) {
   const setSharing = useGroups((state) => state.setSharing);
   const me = memberOf(group, useMyId());
+  const navigation = useNavigation();
+  const [isStandingBy, sharer] = [useIsStandingBy(), useSharingPhoneName()];
   const { run, error } = useAction();
   const isOn = me.sharing === 'on';
   const others = group.members.filter((member) => member !== me).map(memberName);
@@ -25,9 +30,10 @@ export default function SharingCard({ group, now }) {
   const whilePaused = isUntold
     ? 'Paused on this phone. They will see that once it is online.'
     : 'They see "Sharing paused".';
-  const whileOn = worksInBackground
-    ? audience
-    : `${audience} In a browser, only while this page is open.`;
+  const whileOn =
+    worksInBackground || isStandingBy
+      ? audience
+      : `${audience} In a browser, only while this page is open.`;
   return (
     <>
       <Card flush>
@@ -39,6 +45,13 @@ export default function SharingCard({ group, now }) {
           isOn={isOn}
           onChange={(turnOn) => run(() => setSharing([group.id], turnOn ? 'on' : 'paused'))}
         />
+        {isOn && isStandingBy && (
+          <Row
+            icon="cellphone-link"
+            title={sharingPhoneWords(sharer).title}
+            onPress={() => navigation.navigate('SignIns')}
+          />
+        )}
         {followers.length > 0 && (
           <Row
             icon="eye"

@@ -16,7 +16,7 @@ const SHARED = [
   [
     'map-marker-radius',
     'Safe zones',
-    "When you enter, leave or arrive at the group's zones, or are late to one.",
+    "When you enter, leave or arrive at the group's zones, or are late to one. You can read every rule that applies to you.",
   ],
 ];
 

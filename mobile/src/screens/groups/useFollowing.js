@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import useAction from '../../hooks/useAction';
-import useNow from '../../hooks/useNow';
+import useServerNow from '../../hooks/useServerNow';
 import { unattended } from '../../services/unattended';
 import { memberOf, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
@@ -11,7 +11,7 @@ export default function useFollowing(group) {
   const follow = useGroups((state) => state.follow);
   const unfollow = useGroups((state) => state.unfollow);
   const myId = useMyId();
-  const now = useNow();
+  const now = useServerNow();
   const [chosenId, setChosenId] = useState(null);
   const { run, error } = useAction();
 

@@ -11,10 +11,15 @@ import { useProfile } from '../../stores/profile';
 
 const TYPES = {
   sos: { icon: 'alarm-light', title: 'SOS', detail: 'Someone in a group calls for help.' },
+  late: {
+    icon: 'clock-alert',
+    title: 'Late alerts',
+    detail: 'Someone has not arrived, or left a zone at night.',
+  },
   arrival: {
     icon: 'map-marker-check',
     title: 'Arrivals',
-    detail: 'Someone arrived safely, or has not.',
+    detail: 'Someone arrived safely.',
   },
   zone: {
     icon: 'map-marker-radius',
@@ -53,14 +58,17 @@ export default function NotificationsScreen() {
               <SwitchRow
                 key={type}
                 {...row}
-                isOn={notifications[type]}
+                isOn={notifications[type] !== false}
                 onChange={(isOn) => run(() => setNotifications({ [type]: isOn }))}
               />
             ))}
           </Card>
         )}
       </Loadable>
-      <Quiet>A type that is off raises no alert on any of your phones, and no e-mail.</Quiet>
+      <Quiet>
+        A type that is off raises no alert on any of your phones, and no e-mail. You are always
+        asked about your own journeys.
+      </Quiet>
     </Screen>
   );
 }

@@ -17,8 +17,10 @@ import { memberOf, useGroups } from '../../stores/groups';
 import { useOutbox, useTracker } from '../../stores/live';
 import { useProfile } from '../../stores/profile';
 import { signOut } from '../../stores/signIn';
+import { useIsStandingBy, useSharingPhoneName } from '../../stores/signIns';
 import { space } from '../../theme';
 import { countItems } from '../../wording/outbox';
+import { sharingPhoneWords } from '../../wording/sharingPhone';
 import DeleteAccountAction from './DeleteAccountAction';
 
 export default function SettingsScreen({ navigation }) {
@@ -29,6 +31,7 @@ export default function SettingsScreen({ navigation }) {
   const setSharing = useGroups((state) => state.setSharing);
   const unsent = useOutbox((state) => state.items);
   const isOnTrip = useTracker(({ trip }) => isOwnTrip(trip));
+  const [isStandingBy, sharer] = [useIsStandingBy(), useSharingPhoneName()];
   const { run, error } = useAction();
   useRefresh(load);
 
@@ -48,7 +51,7 @@ export default function SettingsScreen({ navigation }) {
     const message =
       losses.length > 0
         ? `You will lose ${losses.join(', and ')}.${unsent.some(({ payload }) => payload.sharing === 'paused') ? ' Your pause is among it, so sharing will be on when you next sign in.' : ''}`
-        : 'This phone will stop sharing your location and getting alerts.';
+        : `This phone will stop ${isStandingBy ? '' : 'sharing your location and '}getting alerts.`;
     if (await confirm({ title: 'Sign out?', message, action: 'Sign out' })) await signOut(account);
   }
 
@@ -67,6 +70,12 @@ export default function SettingsScreen({ navigation }) {
           <Row icon="flask-outline" title="Demo controls" onPress={open('StandIn')} />
         )}
         <Row icon="account" title="Profile" onPress={open('Profile')} />
+        <Row
+          icon="cellphone-link"
+          title="Phones and sign-ins"
+          detail={isStandingBy && sharingPhoneWords(sharer).title}
+          onPress={open('SignIns')}
+        />
         <Row icon="account-alert" title="Emergency contacts" onPress={open('Contacts')} />
         <Row icon="bell" title="Notifications" onPress={open('Notifications')} />
         <Row icon="cellphone-check" title="Can alerts reach me?" onPress={open('AlertDelivery')} />

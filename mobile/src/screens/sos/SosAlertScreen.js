@@ -7,14 +7,14 @@ import { MapToken } from '../../components/map/MapMarks';
 import MapCard from '../../components/MapCard';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import useNow from '../../hooks/useNow';
+import useServerNow from '../../hooks/useServerNow';
 import { useInbox } from '../../stores/inbox';
 import { formatAge } from '../../wording/time';
 
 export default function SosAlertScreen({ navigation, route }) {
   const { alerts, load } = useInbox((state) => state);
   const alert = alerts?.find(({ id }) => id === route.params.id);
-  const now = useNow();
+  const now = useServerNow();
   if (!alert) return <Gone thing="alert" load={load} />;
 
   const { title, body, at, groupId, userId, lat, lng } = alert;

@@ -19,7 +19,7 @@ import { useMyId } from '../../stores/profile';
 import { useTrips } from '../../stores/trips';
 import { formatDay } from '../../wording/time';
 
-export default function PlacePicker({ group, place, radiusM, isMissing, onChange }) {
+export default function PlacePicker({ noun, group, place, radiusM, isMissing, onChange }) {
   const { colors } = useTheme();
   const { tracker } = useAccount();
   const readPin = useGroups((state) => state.readPin);
@@ -45,10 +45,15 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
 
   return (
     <>
-      <MapCard label="Zone map" frame={frame} frameKey={`${jumps} ${radiusM}`} onPress={onChange}>
+      <MapCard
+        label={`Map of the ${noun}`}
+        frame={frame}
+        frameKey={`${jumps} ${radiusM}`}
+        onPress={onChange}
+      >
         {place && <MapCircle place={place} radiusM={radiusM} color={colors.primary} />}
         {place && (
-          <MapPin place={place} label="The middle of the zone" onDrag={onChange}>
+          <MapPin place={place} label={`The middle of the ${noun}`} onDrag={onChange}>
             <View testID="zone-handle" style={styles.handle}>
               <MapToken icon="cursor-move" />
             </View>
@@ -58,7 +63,7 @@ export default function PlacePicker({ group, place, radiusM, isMissing, onChange
       <Quiet tone={isMissing ? 'danger' : 'neutral'}>
         {place
           ? `At ${formatPlace(place)}. Tap the map to move it.`
-          : 'Place the zone: tap the map, or use one of these.'}
+          : `Place the ${noun}: tap the map, or use one of these.`}
       </Quiet>
       <Line wrap>
         <Chip

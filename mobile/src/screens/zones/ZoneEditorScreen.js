@@ -1,10 +1,10 @@
-import { memberName, newZoneSchema } from '@tracker/shared';
+import { newZoneSchema } from '@tracker/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import Card from '../../components/Card';
-import { ChoiceField } from '../../components/Choices';
 import DeleteAction from '../../components/DeleteAction';
 import Field from '../../components/Field';
+import MemberChoice from '../../components/MemberChoice';
 import Quiet from '../../components/Quiet';
 import Screen from '../../components/Screen';
 import Submit from '../../components/Submit';
@@ -12,8 +12,9 @@ import SwitchRow from '../../components/SwitchRow';
 import withGroup from '../../components/withGroup';
 import useEditForm from '../../hooks/useEditForm';
 import useNewId from '../../hooks/useNewId';
-import { memberOf, useGroups } from '../../stores/groups';
+import { stillMembers, useGroups } from '../../stores/groups';
 import { useMyId } from '../../stores/profile';
+import NightHoursField from './NightHoursField';
 import PlacePicker from './PlacePicker';
 import RadiusSlider from './RadiusSlider';
 
@@ -33,16 +34,20 @@ export default withGroup(function ZoneEditorScreen({ route, group }) {
     radiusM: 150,
     isDestination: true,
     alertUserIds: [myId],
+    memberIds: null,
+    night: null,
   };
   const form = useEditForm(newZoneSchema, initial, (typed) => {
-    // Someone may have left while the form was open.
     const values = {
       ...typed,
-      alertUserIds: typed.alertUserIds.filter((id) => memberOf(group, id)),
+      alertUserIds: stillMembers(group, typed.alertUserIds),
+      memberIds: typed.memberIds && stillMembers(group, typed.memberIds),
     };
     return zone ? changeZone(group.id, zone.id, values) : addZone(group.id, values);
   });
-  const { lat, lng, radiusM, isDestination } = useWatch({ control: form.control });
+  const { lat, lng, radiusM, isDestination, memberIds, night } = useWatch({
+    control: form.control,
+  });
 
   function place(chosen) {
     form.change('lng', chosen.lng);
@@ -52,6 +57,7 @@ export default withGroup(function ZoneEditorScreen({ route, group }) {
   return (
     <Screen title={zone ? 'Edit Zone' : 'New Zone'}>
       <PlacePicker
+        noun="zone"
         group={group}
         place={lat === null ? null : { lat, lng }}
         radiusM={radiusM}
@@ -68,14 +74,24 @@ export default withGroup(function ZoneEditorScreen({ route, group }) {
           onChange={(value) => form.change('isDestination', value)}
         />
       </Card>
-      <ChoiceField
-        form={form}
-        name="alertUserIds"
-        label="Who is told"
-        options={group.members.map((member) => ({
-          value: member.userId,
-          label: memberName(member),
-        }))}
+      <MemberChoice form={form} name="alertUserIds" label="Who is told" members={group.members} />
+      <Card flush>
+        <SwitchRow
+          title="Only for some members"
+          detail="Otherwise it applies to everyone who is sharing."
+          isOn={Boolean(memberIds)}
+          onChange={(isOn) =>
+            form.change('memberIds', isOn ? group.members.map(({ userId }) => userId) : null)
+          }
+        />
+      </Card>
+      {memberIds && (
+        <MemberChoice form={form} name="memberIds" label="Applies to" members={group.members} />
+      )}
+      <NightHoursField
+        night={night}
+        error={form.formState.errors.night?.message}
+        onChange={(value) => form.change('night', value)}
       />
       {form.formState.errors.lat && (
         <Quiet tone="danger">Place the zone on the map above first.</Quiet>

@@ -1,4 +1,3 @@
-import { memberName } from '@tracker/shared';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import { ZoneMark } from '../../components/map/MapMarks';
@@ -7,17 +6,21 @@ import Quiet from '../../components/Quiet';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import withGroup from '../../components/withGroup';
-import { memberOf } from '../../stores/groups';
+import { describeNight, namesOf } from '../../wording/groupRules';
 
 export default withGroup(function ZonesScreen({ navigation, group }) {
   const isOrganizer = group.role === 'organizer';
   const edit = (zoneId) => navigation.navigate('ZoneEditor', { groupId: group.id, zoneId });
   const add = isOrganizer && { label: 'Add a zone', onPress: () => edit() };
 
-  function describe({ radiusM, isDestination, alertUserIds }) {
-    const told = alertUserIds.map((userId) => memberName(memberOf(group, userId)));
-    return `${isDestination ? 'Destination' : 'Zone'} · ${radiusM} m · tells ${told.join(', ') || 'nobody'}`;
-  }
+  const describe = ({ radiusM, isDestination, alertUserIds, memberIds, night }) =>
+    [
+      `${isDestination ? 'Destination' : 'Zone'} · ${radiusM} m · tells ${namesOf(group, alertUserIds)}`,
+      memberIds && `Applies to ${namesOf(group, memberIds)}`,
+      night && describeNight(night),
+    ]
+      .filter(Boolean)
+      .join('\n');
 
   return (
     <Screen title="Safe Zones" fab={group.zones.length > 0 && add}>
@@ -47,8 +50,8 @@ export default withGroup(function ZonesScreen({ navigation, group }) {
             ))}
           </Card>
           <Quiet>
-            Each zone applies to everyone in the group who is sharing. Nobody is told about
-            themselves.
+            A zone applies to everyone who is sharing, unless it says otherwise. Nobody is told
+            about themselves.
           </Quiet>
         </>
       )}

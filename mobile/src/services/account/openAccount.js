@@ -14,6 +14,7 @@ import { accountStorage } from '../storage/jsonStorage';
 import { tokenVault } from '../storage/tokenVault';
 import { unattended } from '../unattended';
 import { createConnection } from './connection';
+import { openServerClock } from './serverClock';
 
 const TICK_MS = 5 * SECOND;
 
@@ -30,12 +31,14 @@ export async function openAccount({ serverUrl, user, serverInfo, onRefused }) {
     if (isClosed) throw new Error('Signed out');
     return (token ??= await tokenVault.read());
   };
+  account.clock = await openServerClock(account.storage);
   account.connection = createConnection(account);
   account.api = createApi({
     serverUrl,
     token: account.readToken,
     onRefused,
     onReachable: account.connection.setReachable,
+    onServerTime: account.clock.hear,
   });
   account.notifier = await openNotifier(account);
   account.outbox = await openOutbox(account.storage, outboxSenders(account));

@@ -5,6 +5,8 @@ import {
   isUsableFix,
   measureRoute,
   newCadence,
+  newestFixOf,
+  onOwnClock,
   SECOND,
   trackFix,
   vehicleBeingDriven,
@@ -25,15 +27,18 @@ const newestOf = (...fixes) => fixes.filter(Boolean).sort(byTime).at(-1);
 
 /**
  * Turns fixes into pings and trips. `configure` tells it what the account needs: `sharing` is null
- * or `{zones, since}`, and `hasDevice` keeps it ready for the ignition. Both outlast a restart.
+ * or `{zones, since}`, `isStandingBy` says that another phone shares, and `hasDevice` keeps it ready
+ * for the ignition. All outlast a restart. It works by the phone's clock, and pings by the server's.
  */
 export async function openTracker(account, source) {
-  const { storage, outbox } = account;
+  const { storage, outbox, clock } = account;
   const saved = {
     needs: { sharing: null, hasDevice: false },
     cadence: newCadence(),
     ...(await storage.read('tracker')),
   };
+  // Release 0.2 stored a cadence of another shape. Starting afresh costs one ping.
+  if (!saved.cadence.sent) saved.cadence = newCadence();
   const recorder = await openTripRecorder(account);
   const state = createStore(() => ({
     trip: recorder.trip(),
@@ -49,13 +54,20 @@ export async function openTracker(account, source) {
   let [followedUntil, measuredAt, lastFix, soughtFix, storedText] = [0, 0, null, null, null];
 
   // "While Using" allows trips only.
-  const isSharing = () =>
+  const isInGroups = () =>
     saved.needs.sharing !== null && state.getState().access?.level === 'always';
+  const isSharing = () => isInGroups() && !saved.needs.isStandingBy;
+
+  // One from the future was dated by a server clock that has since been set back.
+  function sharingSince() {
+    const since = saved.needs.sharing.since - clock.offset();
+    return since > Date.now() + FIX_DELAY ? 0 : since;
+  }
 
   function modeNeeded() {
     if (isRecording(recorder.trip()) || (isSharing() && saved.cadence.isMoving)) return 'precise';
-    // The location task is all that keeps a pocketed app trying to send an SOS.
-    const isNeeded = isSharing() || saved.needs.hasDevice || recorder.trip() || outbox.hasUrgent();
+    // The location task is all that keeps a pocketed app hearing alerts, or trying to send an SOS.
+    const isNeeded = isInGroups() || saved.needs.hasDevice || recorder.trip() || outbox.hasUrgent();
     return isNeeded ? 'resting' : 'off';
   }
 
@@ -84,20 +96,25 @@ export async function openTracker(account, source) {
   }
 
   async function ping(fix, car) {
-    if (!isSharing() || !fix || fix.at < saved.needs.sharing.since) return;
+    if (!isSharing() || !fix || fix.at < sharingSince()) return;
     const battery = (await unattended(source.batteryLevel())) ?? null;
-    await outbox.add('ping', { ...fixForApi(fix), battery, ...car });
+    await outbox.add('ping', {
+      ...fixForApi({ ...fix, at: fix.at + clock.offset() }),
+      battery,
+      ...car,
+    });
   }
 
   async function advanceTrip(input) {
     const before = recorder.trip();
     const ended = await recorder.advance(input);
-    if (
-      !isRecording(before) ||
-      (!ended && isRecording(recorder.trip())) ||
-      before.travelledAt == null
-    )
-      return ended;
+    const after = recorder.trip();
+    const hasStopped =
+      ended ||
+      !isRecording(after) ||
+      (input.type === 'ignition' && before?.isEngineOn && !after.isEngineOn);
+    if (!isRecording(before) || before.travelledAt == null || !hasStopped) return ended;
+
     // The drive is over: say where the car now stands, without waiting for the cadence.
     const car = before.vehicleId && { vehicleId: before.vehicleId, isParked: true };
     const isHere = input.type === 'stop' || input.type === 'ignition';
@@ -115,7 +132,7 @@ export async function openTracker(account, source) {
     await advanceTrip({ type: 'fix', at: fix.at, fix });
     const trip = recorder.trip();
     const sharing = isSharing()
-      ? { ...saved.needs.sharing, isFollowed: Date.now() < followedUntil }
+      ? { ...saved.needs.sharing, since: sharingSince(), isFollowed: clock.now() < followedUntil }
       : null;
     const tracking = { cadence: saved.cadence, lastPoint: recorder.points().at(-1) };
     const tracked = trackFix(tracking, fix, {
@@ -123,17 +140,17 @@ export async function openTracker(account, source) {
       tripStartAt: isRecording(trip) ? trip.startAt : null,
     });
     if (tracked.isPoint) recorder.addPoint(fix);
-    if (tracked.isPingDue) await ping(fix, { vehicleId: vehicleBeingDriven(trip, fix.at) });
+    if (tracked.ping) await ping(tracked.ping, { vehicleId: vehicleBeingDriven(trip, fix.at) });
     saved.cadence = tracked.state.cadence;
   }
 
   const takeFixes = (fixes) =>
     change(async () => {
-      // A fix from the future, as after the clock is set back, would silence all that follow it.
       const now = Date.now();
-      if (saved.cadence.pingedAt > now) saved.cadence = newCadence();
-      for (const fix of [...fixes].sort(byTime))
-        await takeFix({ ...fix, at: Math.min(fix.at, now) });
+      // After the clock is set back, the last fix would silence all that follow it.
+      if (newestFixOf(saved.cadence.trust)?.at > now) saved.cadence = newCadence();
+      for (const fix of onOwnClock(fixes, { now, offset: clock.offset() }).sort(byTime))
+        await takeFix(fix);
     });
 
   const now = (input) => change(() => advanceTrip({ ...input, at: Date.now() }));

@@ -1,4 +1,4 @@
-import { countOf, groupBy, worstFirst } from '@tracker/shared';
+import { countOf, groupBy, switchOf, worstFirst } from '@tracker/shared';
 import { planKey } from './plan';
 
 const URGENT_KINDS = ['late', 'check', 'sos'];
@@ -33,12 +33,13 @@ export function toNotices(alerts) {
     const lead = leadOf(covered);
     const others = covered.length - 1;
     const more = others > 0 ? ` Plus ${countOf(others, 'other update')}.` : '';
-    const isUrgent = lead.severity === 'high' || URGENT_KINDS.includes(lead.kind);
+    const isUrgent = lead.severity === 'high' || lead.isAtNight || URGENT_KINDS.includes(lead.kind);
     const notice = {
       id: lead.id,
       tag: lead.type === 'reminder' ? planKey(lead) : lead.id,
       type: lead.type,
       kind: lead.kind,
+      channel: switchOf(lead) ?? 'late',
       title: lead.title,
       body: lead.body + more,
       isUrgent,

@@ -1,4 +1,12 @@
-import { ALERT_QUIET_TIME, alertKey, DAY, LIMITS, MINUTE, toIso } from '@tracker/shared';
+import {
+  ALERT_QUIET_TIME,
+  alertKey,
+  DAY,
+  isSwitchedOn,
+  LIMITS,
+  MINUTE,
+  toIso,
+} from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
 import mitt from 'mitt';
 import pLimit from 'p-limit';
@@ -39,7 +47,7 @@ export async function openNotifier({ api, storage }) {
       !saved.shown[alert.id] &&
       !isRepeat &&
       !plan.covers(alert) &&
-      saved.preferences[alert.type] !== false
+      isSwitchedOn(alert, saved.preferences)
     );
   }
 

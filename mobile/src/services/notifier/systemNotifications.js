@@ -5,7 +5,8 @@ const { AndroidImportance } = Notifications;
 
 const CHANNELS = {
   sos: { name: 'SOS', importance: AndroidImportance.MAX },
-  arrival: { name: 'Arrivals and late alerts', importance: AndroidImportance.HIGH },
+  late: { name: 'Late alerts', importance: AndroidImportance.HIGH },
+  arrival: { name: 'Arrivals', importance: AndroidImportance.HIGH },
   health: { name: 'Vehicle health', importance: AndroidImportance.HIGH },
   zone: { name: 'Entering and leaving zones', importance: AndroidImportance.DEFAULT },
   reminder: { name: 'Reminders', importance: AndroidImportance.DEFAULT },
@@ -48,9 +49,9 @@ export const systemNotifications = {
   },
 
   /** Shows it now, or `at` a time. Gives whether it can be seen. It replaces one with the same `tag`. */
-  async show({ id, tag = id, type, title, body, isUrgent, target, at }) {
+  async show({ id, tag = id, type, channel: wanted = type, title, body, isUrgent, target, at }) {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
-    const channelId = CHANNELS[type] ? type : 'arrival';
+    const channelId = CHANNELS[wanted] ? wanted : 'late';
     if (Platform.OS === 'android') {
       // The user can silence one channel, and the system keeps that choice.
       const channel = await Notifications.setNotificationChannelAsync(

@@ -1,6 +1,10 @@
+import Constants from 'expo-constants';
 import { Linking } from 'react-native';
 
 export const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+/** What to call this sign-in in Settings. The server names a browser itself. */
+export const deviceName = Constants.deviceName;
 
 /** Whether the app can go on working while it is not on screen. */
 export const worksInBackground = true;

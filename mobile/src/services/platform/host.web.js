@@ -1,5 +1,7 @@
 export const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
 
+export const deviceName = undefined;
+
 export const worksInBackground = false;
 
 export const openSystemSettings = null;

@@ -26,8 +26,6 @@ export const newCadence = () => ({
   isPinOnJump: false,
 });
 
-export const lastPingOf = ({ sent }) => newestFixOf(sent.track.trust);
-
 /**
  * Decides whether a fix is worth a ping: on the clock, at once on starting, stopping or crossing a
  * zone's edge, and often while the server needs more to go on. Gives the `ping`, or null.
@@ -44,7 +42,7 @@ export function paceFix(previous, fix, { zones, since = 0, isFollowed = false })
   const speed = isDoubtful ? fix.speed : speedOf(fix, previous.motion, motion);
   const ping = { ...fix, speed, isDoubtful };
 
-  const lastPing = lastPingOf(previous);
+  const lastPing = newestFixOf(previous.sent.track.trust);
   const sent = { ...previous.sent, presence: presenceIn(zones, previous.sent.presence, lastPing) };
   const { events: _events, ...ifSent } = watchPing(sent, zones, ping, fix.at);
   const isDue =

@@ -1,0 +1,53 @@
+import { appliesTo, zoneWatchers } from '@tracker/shared';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Quiet from '../../components/Quiet';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import withGroup from '../../components/withGroup';
+import useToday from '../../hooks/useToday';
+import { useMyId } from '../../stores/profile';
+import { describeExpectedArrival, describeNight, namesOf } from '../../wording/groupRules';
+
+export default withGroup(function MyRulesScreen({ group }) {
+  const myId = useMyId();
+  const today = useToday();
+  const zones = group.zones.filter((zone) => appliesTo(zone, myId));
+  const arrivals = group.expectedArrivals.filter(({ userId }) => userId === myId);
+
+  return (
+    <Screen title="Rules about you">
+      {zones.length + arrivals.length === 0 ? (
+        <EmptyState
+          icon="shield-account"
+          title="None"
+          message="No safe zone or expected arrival of this group applies to you."
+        />
+      ) : (
+        <>
+          <Card flush>
+            {arrivals.map((arrival) => (
+              <Row
+                key={arrival.id}
+                icon="calendar-clock"
+                title={`At ${group.zones.find(({ id }) => id === arrival.zoneId).name} by ${arrival.time}`}
+                detail={describeExpectedArrival(arrival, group, today)}
+              />
+            ))}
+            {zones.map((zone) => (
+              <Row
+                key={zone.id}
+                icon={zone.isDestination ? 'flag-checkered' : 'map-marker-radius'}
+                title={`${zone.isDestination ? 'Arriving at' : 'Entering'} or leaving ${zone.name}`}
+                detail={`Tells ${namesOf(group, zoneWatchers(zone, group, myId))}`}
+              >
+                {zone.night && <Quiet>{describeNight(zone.night)}</Quiet>}
+              </Row>
+            ))}
+          </Card>
+          <Quiet>That is all of them. The whole group can see zone events in its timeline.</Quiet>
+        </>
+      )}
+    </Screen>
+  );
+});
