@@ -140,7 +140,7 @@ test('a second phone is asked whether to share, moves no pin until it does, and 
   await picture(tablet, 'second-phone');
   await tablet.tap('No');
   await Promise.all([parent.openGroup(), tablet.openGroup()]);
-  await tablet.sees('Your location comes from A program');
+  await tablet.sees('Your location comes from "A program"');
   await expect(parent.byId('member-Riley')).not.toContainText('at Home');
 
   await tablet.tab('Settings');

@@ -2,7 +2,7 @@
 export const sharingPhoneWords = (name) =>
   name
     ? {
-        title: `Your location comes from ${name}`,
+        title: `Your location comes from "${name}"`,
         detail: 'Only one phone shares, so that one left at home cannot say that you arrived.',
       }
     : {

@@ -70,10 +70,10 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
         style={styles.details}
         contentContainerStyle={styles.content}
       >
-        {memberOf(group, myId).sharing === 'on' && <LocationStatus purpose="sharing" />}
         {journeysToShow(group).map((journey) => (
           <JourneyCard key={journey.id} group={group} journey={journey} now={now} />
         ))}
+        {memberOf(group, myId).sharing === 'on' && <LocationStatus purpose="sharing" />}
         {canSetOut && (
           <Action
             kind={isAsked ? 'outlined' : 'main'}
