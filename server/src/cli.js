@@ -45,6 +45,12 @@ program
   .action(run('importShops'));
 
 program
+  .command('test-mail')
+  .description("send a test mail, and print the mail server's answer")
+  .argument('<address>', 'who gets it')
+  .action(run('testMail'));
+
+program
   .command('backup')
   .description('write all data to one file, also while the server runs')
   .argument('<file>', 'a file that does not exist yet')

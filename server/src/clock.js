@@ -5,7 +5,7 @@ import { DAY, MINUTE } from '@tracker/shared';
 const SMALLEST_STEP = MINUTE;
 // A machine with no clock battery starts years behind, until the network sets it.
 const UNSET_CLOCK = 7 * DAY;
-const JUMPS_REMEMBERED = 100;
+const JUMPS_REMEMBERED = 30;
 
 const skewNow = () => Date.now() - performance.now();
 
@@ -13,15 +13,16 @@ const skewNow = () => Date.now() - performance.now();
  * Notices when the machine's clock is set back, by comparing it with one that cannot be.
  * `onStepBack({byMs, wrongFrom})` then mends what is stored: the times written from `wrongFrom` on
  * are `byMs` too late. A jump forward counts as time that has passed, as it has after a sleep.
- * `lastRanAt` is the latest time that any server on this database is known to have seen.
+ * `lastRun` is what a server on this database last noted: the time `at`, and its `jumps`.
  */
-export function watchClock(lastRanAt, onStepBack) {
+export function watchClock(lastRun, onStepBack) {
   const serverId = randomUUID();
-  const jumps = [];
+  const jumps = lastRun?.jumps ?? [];
   let startedAt = Date.now();
   let skew = skewNow();
   let mending = null;
-  if (lastRanAt != null && lastRanAt - startedAt < UNSET_CLOCK) skew += lastRanAt - startedAt;
+  let isRunning = false;
+  if (lastRun?.at - startedAt < UNSET_CLOCK) skew += lastRun.at - startedAt;
 
   async function mend(byMs) {
     // If it undoes an earlier jump forward, what was written before that jump is right.
@@ -29,7 +30,7 @@ export function watchClock(lastRanAt, onStepBack) {
     await onStepBack({ serverId, byMs, wrongFrom: undone?.at ?? 0 });
     if (undone) undone.byMs -= byMs;
     skew -= byMs;
-    if (startedAt >= (undone?.at ?? 0)) startedAt -= byMs;
+    if (isRunning && startedAt >= (undone?.at ?? 0)) startedAt -= byMs;
   }
 
   /** Settles once what is stored agrees with the clock. */
@@ -40,11 +41,13 @@ export function watchClock(lastRanAt, onStepBack) {
     if (change >= SMALLEST_STEP) jumps.push({ at: Date.now() - SMALLEST_STEP, byMs: change });
     jumps.splice(0, jumps.length - JUMPS_REMEMBERED);
     skew += change;
+    isRunning = true;
     return undefined;
   }
 
   return {
     settle,
+    jumps,
     /** Makes transactions wait for that, and tells each when the server started. */
     guard: (transact) => async (work) => {
       await settle();

@@ -13,7 +13,8 @@ import { startJobs } from './jobs/index.js';
 import { createMailer } from './mailers/transport.js';
 import { addRoutes } from './routes.js';
 import { createAuthenticator } from './services/accounts/sessions.js';
-import { mendAfterStepBack, readLastRanAt } from './services/clockSteps.js';
+import { mendAfterStepBack, readLastRun } from './services/clockSteps.js';
+import { watchMailHealth } from './services/delivery/mailHealth.js';
 import { createWorker } from './workers/createWorker.js';
 
 const DRAIN_TIME = 10 * SECOND;
@@ -35,9 +36,10 @@ export async function startServer(settings, { print = console.log, logStream, ex
   const hub = createHub();
   const relay = await openRelay(config, hub);
   const transact = createTransactor(inTransactionOf(db), relay);
-  const clock = watchClock(await readLastRanAt(db), (step) =>
+  const clock = watchClock(await readLastRun(db), (step) =>
     transact((tx) => mendAfterStepBack(tx, step)),
   );
+  const mailer = createMailer(config);
   const context = {
     clock,
     config,
@@ -46,7 +48,8 @@ export async function startServer(settings, { print = console.log, logStream, ex
     relay,
     print,
     log: app.log,
-    mailer: createMailer(config),
+    mailer,
+    mailProblemFor: watchMailHealth({ db, mailer }),
     workers: {
       tripRoutes: createWorker(new URL('workers/tripRoutes.js', import.meta.url), app.log),
       vins: createWorker(new URL('workers/vins.js', import.meta.url), app.log),

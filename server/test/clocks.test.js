@@ -22,9 +22,6 @@ async function restartAfter(ms) {
   await server.start();
 }
 
-// So that a step back is not taken for the undoing of an earlier test's skip.
-beforeEach(() => restartAfter(0));
-
 test('every answer carries the time, for the phone to correct its own by', async () => {
   const { headers } = await fetch(`${server.url}/info`);
   expect(Math.abs(headers.get('x-server-time') - Date.now())).toBeLessThan(5 * SECOND);
@@ -69,6 +66,23 @@ describe.each([
       ]).toMatchObject([[], [], [], { sharing: 'on', location: null }]);
       await teen.post('/pings', ping(9000, { at: ago(-aheadBy) }));
       expect((await seenAs(teen)).location).not.toBeNull();
+    },
+  );
+
+  test.each([20, 90])(
+    'a queued ping from a pause that ended %i minutes before stays hidden',
+    async (minutes) => {
+      const { parent, teen, path, seenAs } = await familyWithHome(server, 5000, { name: 'Clinic' });
+      await teen.post('/groups', { name: 'Friends' });
+      const share = (sharing) =>
+        teen.patch(`${path}/members/${teen.id}`, { sharing }).then(() => pass(5 * MINUTE));
+      await share('paused');
+      const queued = parked();
+      await share('on');
+      for (let gone = 5; gone < minutes; gone += 5) await pass(5 * MINUTE);
+      await step(-HOUR);
+      await teen.post('/pings', queued);
+      expect([await parent.list('/alerts'), (await seenAs(teen)).location]).toEqual([[], null]);
     },
   );
 
@@ -119,6 +133,34 @@ describe('when the clock goes two days forward and back', () => {
     await until('08:20');
     await until('08:26');
     expect((await kindsFor(parent)).filter((kind) => kind === 'late')).toHaveLength(2);
+  });
+
+  test('time that was added meanwhile keeps its length, and a journey that was late stays watched', async () => {
+    const [added, late] = [await onMyWay({ expectBy: ago(-2 * HOUR) }), await onMyWay()];
+    await pass(25 * MINUTE);
+    await pass(2 * DAY);
+    await added.teen.patch('/journeys', { expectBy: ago(-15 * MINUTE) });
+    skipTime(-2 * DAY);
+    await server.settle();
+    await pass(26 * MINUTE);
+    await late.teen.post('/pings', parked());
+    expect([await newestAlertOf(added.parent), await newestAlertOf(late.parent)]).toMatchObject([
+      { kind: 'late' },
+      { title: 'All clear: Riley arrived at Home' },
+    ]);
+  });
+
+  test('across two restarts, what was right stays right', async () => {
+    const { parent, teen, seenAs, journey } = await onMyWay();
+    const before = await seenAs(teen);
+    await restartAfter(2 * DAY);
+    await restartAfter(-2 * DAY + 30 * SECOND);
+    await pass(5 * MINUTE);
+    expect([await kindsFor(parent), await teen.list('/journeys'), await seenAs(teen)]).toEqual([
+      [],
+      [journey],
+      before,
+    ]);
   });
 
   test('a late alert that came too early is taken back, and comes again on time', async () => {

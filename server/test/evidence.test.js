@@ -25,7 +25,7 @@ describe('is no arrival, so the late alert still comes', () => {
     if (goesOn) await drive(made.teen, 19_300, 17_500, { speed: 15 });
     await pass(5 * MINUTE);
     await expectOnlyLate(made);
-    expect((await newestAlertOf(made.parent)).body).toMatch(/Last seen 1\d\.\d mi away/);
+    expect((await newestAlertOf(made.parent)).body).toMatch(/Last seen 1\d\.\d mi from Home/);
   });
 
   const lights = [25, 60, 90].flatMap((seconds) =>
@@ -73,6 +73,18 @@ describe('is no arrival, so the late alert still comes', () => {
     await expectOnlyLate(made);
   });
 
+  test.each([
+    ['switched off', (teen) => teen.patch('/account', { locationAccess: 'off' })],
+    ['signed out', (teen) => teen.post('/auth/sign-out')],
+  ])('silence because the phone was %s at a light', async (_, stop) => {
+    const { parent, teen } = await onMyWay({ fromM: 900 });
+    await drive(teen, 900, 0);
+    await stand(teen, 0, 15);
+    await stop(teen);
+    await pass(HOUR);
+    expect(await kindsFor(parent)).toEqual(['sharingStopped', 'late']);
+  });
+
   test('one vague fix inside, from a phone that sits next door', async () => {
     const made = await onMyWay({ fromM: 140 });
     skipTime(MINUTE);
@@ -107,6 +119,10 @@ describe('is an arrival', () => {
 
   test.each([
     ['the ignition going off', (teen) => teen.post('/pings', ping(60, { isParked: true }))],
+    [
+      'the ignition going off in a garage',
+      (teen) => teen.post('/pings', ping(60, { isParked: true, accuracy: 65 })),
+    ],
     ['"I\'m here"', (teen) => teen.post('/journeys/arrived')],
   ])('%s, at once and for good', async (_, settle) => {
     const { parent, teen } = await drivenIn();
@@ -228,6 +244,28 @@ describe('an arrival stays watched', () => {
       expect((await newestAlertOf(parent)).kind).toBe('late');
     },
   );
+
+  test('also across a short pause', async () => {
+    const { parent, teen, path } = await stoppedFor(120);
+    for (const sharing of ['paused', 'on']) {
+      await teen.patch(`${path}/members/${teen.id}`, { sharing });
+      skipTime(10 * SECOND);
+    }
+    await drive(teen, 0, 2000);
+    await pass(HOUR);
+    expect((await newestAlertOf(parent)).kind).toBe('late');
+  });
+
+  test.each([
+    ['one doubted ping from afar', 15 * MINUTE, () => [ping(5000, { isDoubtful: true })]],
+    ['a flight from there', 3 * HOUR, () => [ping(2_000_000), ping(2_000_000)]],
+  ])('but %s, after a silence, does not reopen it', async (_, silence, pings) => {
+    const { teen } = await stoppedFor(120);
+    await pass(silence);
+    await teen.post('/pings', pings());
+    await pass(HOUR);
+    expect(await kindsFor(teen)).toEqual([]);
+  });
 
   test('but pausing on arrival is not held against anyone', async () => {
     const { parent, teen, path } = await stoppedFor(120);

@@ -63,6 +63,17 @@ describe('with the phone last heard inside', () => {
     expect(await kindsFor(parent)).toEqual(['late', 'arrived']);
   });
 
+  test.each([
+    ['the member adds time', (teen) => teen.patch('/journeys', { expectBy: ago(-MINUTE) })],
+    ['location is off', (teen) => teen.patch('/account', { locationAccess: 'off' })],
+  ])('two hours ago is late all the same if %s', async (_, change) => {
+    const { parent, teen } = await expected(0);
+    await until('08:16');
+    await change(teen);
+    await until('08:40');
+    expect((await newestAlertOf(parent)).kind).toBe('late');
+  });
+
   test('all morning says nothing', async () => {
     const { parent, teen } = await expected(0);
     for (let i = 0; i < 12; i++) {

@@ -39,7 +39,9 @@ describe('on my way', () => {
       {
         type: 'arrival',
         kind: 'late',
-        body: expect.stringContaining('Last seen 2.0 mi away, 25 minutes ago. Phone battery 30%.'),
+        body: expect.stringContaining(
+          'Last seen 2.0 mi from Home, 25 minutes ago. Phone battery 30%.',
+        ),
       },
     ]);
     await pass(HOUR);
@@ -169,11 +171,31 @@ describe('an old position proves nothing', () => {
     expect(await kindsFor(parent)).toEqual(['late']);
   });
 
-  test('nor does setting out from there for a run', async () => {
-    const { parent, teen } = await onMyWay({ fromM: 0 });
-    await drive(teen, 0, 900, { speed: 3 });
-    await pass(HOUR);
+  test.each([
+    ['at once', () => {}],
+    ['after a stray fix', (teen) => teen.post('/pings', [ping(800), ping(0)])],
+    ['with a light in the circle', (teen) => drive(teen, 0, 90).then(() => stand(teen, 90, 40))],
+    ['after its phone has rested', (teen) => pass(40 * MINUTE).then(() => stand(teen, 0, 400))],
+  ])('nor does setting out from there on a round trip, %s', async (_, before) => {
+    const { parent, teen, zone } = await familyWithHome(server, 0);
+    await stand(teen, 0, 1800, { everyS: 900 });
+    await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-2 * HOUR) });
+    await before(teen);
+    await drive(teen, 90, 900, { speed: 3 });
+    await pass(3 * HOUR);
     expect(await kindsFor(parent)).toEqual(['exit', 'late']);
+  });
+
+  test.each([
+    ['vague', 550, { accuracy: 480 }],
+    ['doubted', 0, { isDoubtful: true }],
+  ])('nor does one %s ping after hours of silence', async (_, northM, fields) => {
+    const { parent, teen, zone } = await familyWithHome(server, 0);
+    await pass(8 * HOUR);
+    await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-15 * MINUTE) });
+    await teen.post('/pings', ping(northM, fields));
+    await pass(HOUR);
+    expect(await kindsFor(parent)).toEqual(['late']);
   });
 });
 
@@ -192,8 +214,9 @@ describe('every late alert gets an ending', () => {
       'Riley added time',
     ],
     [
-      'a check-in in its place',
-      ({ teen, group }) => teen.post('/journeys', { groupId: group.id, expectBy: ago(-HOUR) }),
+      'setting out for somewhere else',
+      ({ teen, group }) =>
+        teen.post('/journeys', { groupId: group.id, lat: 41, lng: -75, expectBy: ago(-HOUR) }),
       'Riley is not going to Home',
     ],
     [
@@ -206,7 +229,11 @@ describe('every late alert gets an ending', () => {
       ({ parent, path, zone }) => parent.delete(`${path}/zones/${zone.id}`),
       "Riley's journey to Home is no longer watched",
     ],
-    ['leaving the group', (made) => made.teen.delete(memberPath(made)), 'Riley left the group'],
+    [
+      'leaving the group',
+      (made) => made.teen.delete(memberPath(made)),
+      'Riley is no longer in the group',
+    ],
     [
       'the group ending',
       ({ parent, path }) => parent.delete(`${path}/members/${parent.id}`),
@@ -234,6 +261,13 @@ describe('every late alert gets an ending', () => {
     expect(await kindsFor(parent)).toEqual(['late', 'postponed', 'cancelled']);
   });
 
+  test('which a pause that reaches back does not take away', async () => {
+    const { parent, teen, path } = await runningLate();
+    await teen.post('/pings', parked());
+    await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused', at: ago(MINUTE) });
+    expect(await kindsFor(parent)).toEqual(['late', 'arrived']);
+  });
+
   test('also for a watcher who has since been taken off the list', async () => {
     const made = await runningLate();
     const { parent, teen, path, zone } = made;
@@ -255,7 +289,7 @@ describe('switches', () => {
 
   test.each([
     [{ arrival: false }, ['late', 'arrived'], []],
-    [{ late: false }, [], ['arrived']],
+    [{ late: false }, ['arrived'], ['arrived']],
   ])('late alerts are apart from the daily arrival: %j', async (off, ifLate, ifOnTime) => {
     const [late, onTime] = [await onMyWay(), await onMyWay({ fromM: GATE_M })];
     for (const { parent } of [late, onTime]) await parent.put('/account/notifications', off);
@@ -288,6 +322,30 @@ describe('a check-in', () => {
       { kind: 'arrived', title: 'All clear: Riley checked in' },
       { kind: 'late', title: 'Riley has not checked in' },
     ]);
+  });
+
+  test('outlasts a journey that begins and ends before it', async () => {
+    const { parent, teen, start } = await checkIn();
+    await start();
+    await start({ lat: 41, lng: -75 });
+    await teen.post('/journeys/arrived');
+    await pass(HOUR);
+    expect(await kindsFor(parent)).toEqual(['arrived', 'late']);
+  });
+
+  test('is refused if nobody would be told', async () => {
+    const loner = await server.signIn('Dana');
+    const { id: groupId } = await loner.post('/groups', { name: 'Me' });
+    const { body } = await loner.try.post('/journeys', { groupId, expectBy: ago(-HOUR) });
+    expect(body.message).toMatch(/^Nobody would be told/);
+  });
+
+  test('at the same point again, when late, is added time', async () => {
+    const { parent, start } = await checkIn({ lat: 41, lng: -75 });
+    await start();
+    await pass(40 * MINUTE);
+    await start({ expectBy: ago(-HOUR) });
+    expect(await kindsFor(parent)).toEqual(['late', 'postponed']);
   });
 
   test('at a point on the map arrives there, and leaves no zone behind', async () => {
@@ -361,4 +419,20 @@ describe('on the way, the watchers hear once', () => {
       [/has not arrived/, words].map(expect.stringMatching),
     );
   });
+});
+
+test('a low battery in a ping that came late is no news', async () => {
+  const { parent, teen } = await onMyWay();
+  skipTime(2 * MINUTE);
+  await teen.post('/pings', ping(5100, { battery: 0.9 }));
+  await teen.post('/pings', ping(5100, { battery: 0.08, at: ago(MINUTE) }));
+  expect(await kindsFor(parent)).toEqual([]);
+});
+
+test('a late alert names the place where they were last seen', async () => {
+  const { parent, teen, path } = await onMyWay({ fromM: 2031 });
+  await parent.post(`${path}/zones`, { ...HOME, ...shiftBy(HOME, 2300, 0), name: 'School' });
+  await teen.post('/pings', ping(2031));
+  await pass(25 * MINUTE);
+  expect((await newestAlertOf(parent)).body).toContain('Last seen near School, 1.2 mi from Home,');
 });

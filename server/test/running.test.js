@@ -57,7 +57,7 @@ test('everything is still there after a kill, undelivered alerts included', asyn
   expect(await everything()).toEqual(before);
   const listener = await parent.listen();
   await eventually(() =>
-    expect(listener.of('alert').map(({ kind }) => kind)).toEqual(['code', 'arrived']),
+    expect(listener.of('alert').map(({ kind }) => kind)).toEqual(['arrived', 'code']),
   );
 });
 

@@ -102,7 +102,7 @@ test('with SMTP the code is mailed and not printed, and an outage is told', asyn
   expect(await verify('mail@example.com', code)).toBe(200);
   expect(server.printed.join()).not.toContain('mail@example.com');
 
-  smtp.isDown = true;
+  smtp.setFaults({ connect: '421 Down' });
   expect(await client.try.post('/auth/otp/request', { email: 'mail@example.com' })).toMatchObject({
     status: 503,
     body: { message: expect.stringMatching(/could not send/) },

@@ -9,9 +9,9 @@ import { useServer } from './support/server.js';
 import { kindsFor, travellingOn } from './support/travelling.js';
 
 const idOf = (n) => `00000000-0000-4000-8000-00000000000${n}`;
-const [DANA, RILEY, SAM, GROUP, ZONE, ARRIVAL, UNDER_WAY, LATE] = [1, 2, 3, 4, 5, 6, 7, 8].map(
-  idOf,
-);
+const [DANA, RILEY, SAM, GROUP, ZONE, ARRIVAL, UNDER_WAY, LATE, ALERT, SOS] = [
+  1, 2, 3, 4, 5, 6, 7, 8, 9, 0,
+].map(idOf);
 const SKIP = { from: dayFromNow(20), to: dayFromNow(25) };
 
 /** A family in the middle of its day, as release 0.2 stored it. */
@@ -74,7 +74,28 @@ function rowsOfRelease(now) {
       { ...journey, id: UNDER_WAY, userId: RILEY, state: 'underWay', expectBy: now + 10 * MINUTE },
       { ...journey, id: LATE, userId: SAM, state: 'late', expectBy: now - HOUR },
     ],
+    alerts: [
+      {
+        id: ALERT,
+        userId: DANA,
+        type: 'zone',
+        kind: 'exit',
+        title: 'Sam left',
+        body: '',
+        about: '{}',
+        at: now,
+        raisedAt: now,
+        mailDueAt: now + MINUTE,
+        expiresAt,
+      },
+    ],
+    unconfirmedAlerts: [{ sessionId: DANA, alertId: ALERT }],
+    sosCalls: [{ id: SOS, userId: SAM, at: createdAt, outcome: '{}', expiresAt }],
     jobs: [
+      job('sendMail', now + MINUTE, {
+        mail: { to: 'jo@example.com', subject: 'SOS from Sam', text: '' },
+      }),
+      job('mailMissedAlerts', now + MINUTE, { userId: DANA }),
       job('checkJourney', now + 10 * MINUTE, { id: UNDER_WAY, userId: RILEY }),
       job('checkSilentArrival', passing.arrivalDueAt, { userId: DANA }),
     ],
@@ -89,7 +110,7 @@ const server = useServer(async () => {
   await old.destroy();
 });
 
-test("release 0.2's sign-ins, rules and journeys go on from where they were", async () => {
+test("release 0.2's sign-ins, rules, journeys and unsent alerts go on from where they were", async () => {
   const [dana, riley, sam] = [DANA, RILEY, SAM].map((token) =>
     createClient(server, token, 'okhttp/4'),
   );
@@ -99,13 +120,24 @@ test("release 0.2's sign-ins, rules and journeys go on from where they were", as
     journeys: [{ state: 'underWay', startDistanceM: 900 }, { state: 'late' }],
   });
 
+  expect(await dana.list('/alerts/unconfirmed')).toMatchObject([{ id: ALERT }]);
+  expect(await sam.get(`/sos/${SOS}`)).toMatchObject({ state: 'lapsed' });
+
   await travellingOn(server).pass(25 * MINUTE);
+  expect([
+    ...(await server.mailTo('jo@example.com')),
+    ...(await server.mailTo(`${DANA}@example.com`)),
+  ]).toEqual([/Subject: SOS from Sam/, /Subject: Sam left/].map(expect.stringMatching));
   expect(await sam.post('/pings', parked())).toMatchObject({ isSharingPhone: true });
   expect([
     await kindsFor(riley),
     (await kindsFor(sam)).sort(),
     await dana.list('/alerts'),
-  ]).toMatchObject([['check'], ['arrived', 'late'], [{ title: 'All clear: Sam arrived at Home' }]]);
+  ]).toMatchObject([
+    ['check'],
+    ['arrived', 'late'],
+    [{ title: 'All clear: Sam arrived at Home' }, { id: ALERT }],
+  ]);
   expect(await sam.list('/account/sign-ins')).toMatchObject([
     { name: 'Android phone', isSharingPhone: true },
   ]);

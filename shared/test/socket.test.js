@@ -21,12 +21,22 @@ function accept() {
   sockets.at(-1).onopen();
 }
 
-test('it sends heartbeats, and reconnects when the server falls silent', () => {
+test('it answers each heartbeat as it comes, and reconnects when the server falls silent', () => {
   accept();
-  jest.advanceTimersByTime(2 * HEARTBEAT_MS);
+  for (let i = 0; i < 2; i++) sockets[0].onmessage({ data: '{"type":"heartbeat"}' });
   expect(sockets[0].send.mock.calls).toEqual(Array(2).fill(['{"type":"heartbeat"}']));
-  jest.advanceTimersByTime(HEARTBEAT_MS + 1000);
+  jest.advanceTimersByTime(3 * HEARTBEAT_MS + 1000);
   expect([sockets.length, statuses]).toEqual([2, [true, false]]);
+});
+
+test('with no timers, ticks notice the silence and keep to the backoff', () => {
+  accept();
+  const tickAfter = (ms) => {
+    jest.setSystemTime(Date.now() + ms);
+    kept.tick();
+    return sockets.length;
+  };
+  expect([3 * HEARTBEAT_MS, 100, 1000].map(tickAfter)).toEqual([1, 1, 2]);
 });
 
 test('it backs off while refused, unless woken, and stops when closed', () => {

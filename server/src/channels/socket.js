@@ -1,6 +1,6 @@
 import { HEARTBEAT_MS, LIMITS, SECOND, SILENCE_LIMIT_MS } from '@tracker/shared';
 import { tokenOf } from '../http/authentication.js';
-import { unconfirmedAlerts } from '../services/alerts/alerts.js';
+import { unconfirmedAlerts } from '../services/delivery/phonePath.js';
 import { chatChannel } from './chat.js';
 import { sendText } from './hub.js';
 
@@ -12,7 +12,7 @@ export function socketChannel(app, context) {
   app.get('/socket', { websocket: true }, async (socket, request) => {
     if (!relay.isListening()) return socket.close(TRY_AGAIN_LATER);
     const { session } = request;
-    const send = (type, data) => sendText(socket, JSON.stringify({ type, data }));
+    const send = (type, data, marks) => sendText(socket, JSON.stringify({ type, data, ...marks }));
     hub.add(session, socket);
     limitFrames(socket);
     keepAlive(socket, () => send('heartbeat', {}));
@@ -21,7 +21,9 @@ export function socketChannel(app, context) {
     // A sign-out between the handshake and joining the hub would have missed this socket.
     await authenticate(tokenOf(request));
     const alerts = await unconfirmedAlerts(db, [session.id]);
-    alerts(session.id).forEach((alert) => send('alert', alert));
+    alerts(session.id).forEach((alert, i, all) =>
+      send('alert', alert, { hasMore: i < all.length - 1 }),
+    );
   });
 }
 

@@ -1,23 +1,40 @@
-import { contactChangeSchema, newContactSchema, sosSchema } from '@tracker/shared';
+import { contactChangeSchema, newContactSchema, sosChangeSchema, sosSchema } from '@tracker/shared';
 import {
   changeContact,
   createContact,
   listContacts,
   readContact,
   removeContact,
-} from '../services/alerts/contacts.js';
-import { raiseSos } from '../services/alerts/sos.js';
-import { wholeList } from './params.js';
+} from '../services/sos/contacts.js';
+import { endSos } from '../services/sos/ending.js';
+import { answerSos, updateSos } from '../services/sos/following.js';
+import { raiseSos } from '../services/sos/raising.js';
+import { listOpenSos, readSos } from '../services/sos/reading.js';
+import { ids, wholeList } from './params.js';
 import { serveResource } from './resource.js';
 
 export function sosController(app, context) {
-  app.post('/sos', { schema: { body: sosSchema } }, ({ userId, body }) =>
-    context.transact((tx) => raiseSos(tx, userId, body, context)),
+  const { db, transact } = context;
+  const params = ids('id');
+  const onCall =
+    (service) =>
+    ({ session, params: { id }, body }) =>
+      transact((tx) => service(tx, session, id, body));
+
+  app.post('/sos', { schema: { body: sosSchema } }, ({ session, body }) =>
+    transact((tx) => raiseSos(tx, session, body)),
   );
+  app.get('/sos', ({ session }) => wholeList(listOpenSos(db, session)));
+  app.get('/sos/:id', { schema: { params } }, ({ session, params: { id } }) =>
+    readSos(db, session, id),
+  );
+  app.patch('/sos/:id', { schema: { params, body: sosChangeSchema } }, onCall(updateSos));
+  app.post('/sos/:id/answer', { schema: { params } }, onCall(answerSos));
+  app.post('/sos/:id/end', { schema: { params } }, onCall(endSos));
 
   serveResource(app, context, '/contacts', {
     schemas: { create: newContactSchema, change: contactChangeSchema },
-    list: (db, userId) => wholeList(listContacts(db, userId)),
+    list: (reader, userId) => wholeList(listContacts(reader, userId)),
     read: readContact,
     create: createContact,
     change: changeContact,

@@ -12,6 +12,8 @@ const PARENTS = [
   'trips',
   'alerts',
   'shops',
+  'contacts',
+  'sosCalls',
 ];
 // A route can be megabytes.
 const rowsAtATime = (table) => (table === 'tripRoutes' ? 10 : 1000);

@@ -3,6 +3,7 @@ import * as initial from './migrations/001-initial.js';
 import * as upkeepAndSos from './migrations/002-upkeep-and-sos.js';
 import * as speed from './migrations/003-speed.js';
 import * as arrivals from './migrations/004-arrivals.js';
+import * as deliveries from './migrations/005-deliveries.js';
 import { isPostgres } from './queries.js';
 
 const migrations = {
@@ -10,6 +11,7 @@ const migrations = {
   '002-upkeep-and-sos': upkeepAndSos,
   '003-speed': speed,
   '004-arrivals': arrivals,
+  '005-deliveries': deliveries,
 };
 
 /** The last migration that the database has had, if any. */

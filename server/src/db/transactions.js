@@ -12,10 +12,10 @@ export function createTransactor(inTransaction, relay) {
       const outcome = await work({
         db: transaction,
         now: Date.now(),
-        publish: (userIds, type, data) =>
+        publish: (userIds, type, data, marks) =>
           messages.push({
             userIds: [...new Set(userIds)],
-            frame: { type, data: typeof data === 'function' ? { toJSON: data } : data },
+            frame: { type, data: typeof data === 'function' ? { toJSON: data } : data, ...marks },
           }),
         endSessions: (sessionIds) => messages.push({ endedSessionIds: sessionIds }),
       });

@@ -5,30 +5,28 @@ import { checkFlatBattery } from '../services/health/health.js';
 import { reviewReminders } from '../services/upkeep/reminderWatch.js';
 import { checkMember } from '../services/arrivals/memberWatch.js';
 import { noteClock } from '../services/clockSteps.js';
+import { lapseSos } from '../services/sos/ending.js';
 import { cleanUp } from './cleanUp.js';
-import { mailMissedAlerts } from './mailMissedAlerts.js';
+import { startMailRunner } from './mailRunner.js';
 import { startJobRunner } from './runner.js';
-import { sendMail } from './sendMail.js';
 
 const inTransaction = (work) => (context, payload) => context.transact((tx) => work(tx, payload));
 
 export async function startJobs(context) {
   // These set their own next times, so on a full disk the ones from before this start will do.
   await context
-    .transact(({ db, now }) =>
-      scheduleJobs(
-        db,
-        ['cleanUp', 'noteClock'].map((kind) => ({ kind, runAt: now })),
-      ),
-    )
+    .transact(async ({ db, now }) => {
+      await noteClock({ ...context, db });
+      await scheduleJobs(db, [{ kind: 'cleanUp', runAt: now }]);
+    })
     .catch(ignoreOutage);
-  // Mail has a runner of its own, so that a slow mail server holds up no alert.
   const runners = [
-    startJobRunner(context, { mailMissedAlerts, sendMail }),
+    startMailRunner(context),
     startJobRunner(context, {
       cleanUp,
       checkFlatBattery: inTransaction(checkFlatBattery),
       checkMember: inTransaction(checkMember),
+      lapseSos: inTransaction(lapseSos),
       noteClock,
       reviewReminders: inTransaction(reviewReminders),
       startExpectedJourney: inTransaction(startExpectedJourney),

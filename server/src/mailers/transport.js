@@ -1,20 +1,42 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { MINUTE, SECOND } from '@tracker/shared';
 import nodemailer from 'nodemailer';
 
-const TIMEOUT_MS = 10_000;
+// A server that has the message may take ten minutes to say so (RFC 5321, 4.5.3.2.6). Hanging up
+// sooner sends a copy with every retry. Before the greeting, nothing can be doubled.
+const TIMEOUTS = {
+  connectionTimeout: 30 * SECOND,
+  greetingTimeout: 2 * MINUTE,
+  socketTimeout: 10 * MINUTE,
+};
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+/** A password crosses no network in clear: without TLS from the start, STARTTLS is a must. */
+export function withRequiredTls(smtpUrl) {
+  const url = new URL(smtpUrl);
+  if ((url.username || url.password) && !LOOPBACK.test(url.hostname))
+    url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
 
 /** Sends plain-text mail over the operator's SMTP server, or with none, into the outbox folder. */
 export function createMailer({ smtpUrl, mailFrom, dataDir }) {
   if (smtpUrl) {
-    const timeouts = {
-      connectionTimeout: TIMEOUT_MS,
-      greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
+    const smtp = nodemailer.createTransport(
+      { url: withRequiredTls(smtpUrl), ...TIMEOUTS },
+      { from: mailFrom },
+    );
+    const closing = new AbortController();
+    return {
+      isReal: true,
+      send: (mail) => smtp.sendMail({ ...mail, signal: AbortSignal.any([closing.signal]) }),
+      /** Connects and signs in, and sends nothing. */
+      probe: () => smtp.verify(),
+      /** Gives up on whatever is still being sent. */
+      close: () => closing.abort(),
     };
-    const smtp = nodemailer.createTransport({ url: smtpUrl, ...timeouts }, { from: mailFrom });
-    return { isReal: true, send: (mail) => smtp.sendMail(mail) };
   }
 
   const composer = nodemailer.createTransport(
@@ -32,5 +54,6 @@ export function createMailer({ smtpUrl, mailFrom, dataDir }) {
       await writeFile(path.join(dataDir, name), message, { mode: 0o600 });
       await rename(path.join(dataDir, name), path.join(outbox, name));
     },
+    close() {},
   };
 }

@@ -4,12 +4,13 @@ import { inChunks, insertRows, rowCodec } from '../db/queries.js';
 
 const KEPT_FOR = 30 * DAY;
 const { toRow, fromRow } = rowCodec({ json: ['about'] });
+const alerts = (db) => db.selectFrom('alerts').selectAll();
 
-export const insertAlerts = (db, alerts) =>
+export const insertAlerts = (db, raised) =>
   insertRows(
     db,
     'alerts',
-    alerts.map((alert) =>
+    raised.map((alert) =>
       toRow({
         ...alert,
         aboutUserId: alert.about.userId ?? null,
@@ -19,36 +20,35 @@ export const insertAlerts = (db, alerts) =>
     ),
   );
 
-export const insertUnconfirmed = (db, rows) => insertRows(db, 'unconfirmedAlerts', rows);
-
 export const pageAlerts = async (db, userId, paging) =>
-  mapPage(
-    await pageOf(
-      db.selectFrom('alerts').selectAll().where('userId', '=', userId),
-      'raisedAt',
-      paging,
-    ),
-    fromRow,
-  );
+  mapPage(await pageOf(alerts(db).where('userId', '=', userId), 'raisedAt', paging), fromRow);
 
-/** A map from each sign-in to the oldest alerts that it has not confirmed, at most `limit`. */
-export async function findUnconfirmed(db, sessionIds, limit) {
-  const ofSessions = (ids) => db.selectFrom('unconfirmedAlerts').where('sessionId', 'in', ids);
+/** Those whose `column` holds one of these values, oldest first. */
+export const findAlertsBy = async (db, column, values) =>
+  (await inChunks(values, (chunk) => alerts(db).where(column, 'in', chunk)))
+    .map(fromRow)
+    .sort((a, b) => a.raisedAt - b.raisedAt || a.at - b.at);
+
+export const findLastTestAlert = (db, userId) =>
+  db
+    .selectFrom('alerts')
+    .select(['id', 'at'])
+    .where('userId', '=', userId)
+    .where('type', '=', 'test')
+    .orderBy('raisedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+/** A map from each sign-in to its alerts in these `states`: at most `limit`, the most urgent and then the oldest. */
+export async function findUnconfirmed(db, sessionIds, { states, limit }) {
+  const ofSessions = (ids) =>
+    db.selectFrom('deliveries').where('sessionId', 'in', ids).where('state', 'in', states);
   const alertsOf = (ids) =>
     ofSessions(ids)
       .innerJoin('alerts', 'alerts.id', 'alertId')
-      .select([
-        'sessionId',
-        'id',
-        'type',
-        'kind',
-        'title',
-        'body',
-        'about',
-        'at',
-        'raisedAt',
-        'readAt',
-      ])
+      .select(['sessionId', 'alerts.id', 'type', 'kind', 'title', 'body', 'about'])
+      .select(['at', 'raisedAt', 'readAt'])
+      .orderBy('urgency', 'desc')
       .orderBy('raisedAt')
       .orderBy('at');
 
@@ -67,46 +67,14 @@ export async function findUnconfirmed(db, sessionIds, limit) {
   return groupBy(rows.map(fromRow), ({ sessionId }) => sessionId);
 }
 
-export async function confirmAlerts(db, session, ids) {
-  await db
-    .deleteFrom('unconfirmedAlerts')
-    .where('sessionId', '=', session.id)
-    .where('alertId', 'in', ids)
-    .execute();
-  await setMailDue(db, session.userId, ids, null);
-}
-
-/** Takes the user's alerts that are due by mail, so that no other job takes them before `until`. */
-export async function claimAlertsToMail(db, userId, { now, until }) {
-  const rows = await db
-    .updateTable('alerts')
-    .set({ mailDueAt: until })
-    .where('userId', '=', userId)
-    .where('mailDueAt', '<=', now)
-    .returningAll()
-    .execute();
-  return rows.map(fromRow);
-}
-
-export const setMailDue = (db, userId, ids, mailDueAt) =>
-  db
-    .updateTable('alerts')
-    .set({ mailDueAt })
-    .where('userId', '=', userId)
-    .where('id', 'in', ids)
-    .where('mailDueAt', 'is not', null)
-    .execute();
-
 export const markAlertsRead = (db, userId, ids, readAt) =>
   db
     .updateTable('alerts')
-    .set({ readAt, mailDueAt: null })
+    .set({ readAt })
     .where('userId', '=', userId)
     .where('id', 'in', ids)
     .where('readAt', 'is', null)
     .execute();
 
-export const deleteAlertsOfEvents = (db, userIds, zoneEventIds) =>
-  inChunks(zoneEventIds, (chunk) =>
-    db.deleteFrom('alerts').where('userId', 'in', userIds).where('zoneEventId', 'in', chunk),
-  );
+export const deleteAlerts = (db, ids) =>
+  inChunks(ids, (chunk) => db.deleteFrom('alerts').where('id', 'in', chunk));

@@ -12,6 +12,7 @@ export const EXPIRING_TABLES = [
   'zoneEvents',
   'journeys',
   'alerts',
+  'deliveries',
   'sosCalls',
   'sessions',
   'signInCodes',

@@ -4,7 +4,9 @@ import { upsertRows } from '../db/queries.js';
 // Instants outside the rules' own states that a step back would leave in the future.
 const INSTANT_COLUMNS = {
   jobs: ['runAt'],
-  alerts: ['at', 'raisedAt', 'mailDueAt'],
+  alerts: ['at', 'raisedAt'],
+  deliveries: ['runAt', 'createdAt', 'triedAt'],
+  sosCalls: ['at', 'sharingUntil'],
   zoneEvents: ['at', 'after'],
   pings: ['at'],
   attempts: ['expiresAt'],

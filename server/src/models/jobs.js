@@ -60,7 +60,6 @@ export const postponeJob = (db, { key, claim, failures }, runAt) =>
     .where('claim', '=', claim)
     .execute();
 
-/** When the one job of its kind is due, if it is waiting. */
-export const findJobTime = async (db, kind) =>
-  (await db.selectFrom('jobs').select('runAt').where('key', '=', `${kind}:`).executeTakeFirst())
-    ?.runAt;
+/** Of a kind that has only one. */
+export const findJob = async (db, kind) =>
+  fromRow(await db.selectFrom('jobs').selectAll().where('key', '=', `${kind}:`).executeTakeFirst());

@@ -6,14 +6,14 @@ const { toRow, fromRow } = rowCodec({
   json: ['consent', 'lastPing', 'track', 'presence', 'cars', 'followers'],
 });
 
-/** The groups' members, oldest first, each with their name and their phone's location access. */
+/** The groups' members, oldest first, each with their name, their number and their phone's location access. */
 export async function findMembers(db, groupIds) {
   const rows = await inChunks(groupIds, (chunk) =>
     db
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.userId')
       .selectAll('memberships')
-      .select(['users.displayName', 'users.locationAccess'])
+      .select(['users.displayName', 'users.phone', 'users.locationAccess'])
       .where('groupId', 'in', chunk)
       .orderBy('consentAt')
       .orderBy('userId'),

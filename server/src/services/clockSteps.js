@@ -1,7 +1,7 @@
 import { MINUTE } from '@tracker/shared';
 import { noteClockStep, rewindInstants } from '../models/clockSteps.js';
 import { lockAllGroups } from '../models/groups.js';
-import { findJobTime, scheduleJobs } from '../models/jobs.js';
+import { findJob, scheduleJobs } from '../models/jobs.js';
 import { lockAllVehicles, saveReadingResults } from '../models/vehicles.js';
 import { rewindCircle } from './arrivals/rewinding.js';
 import { loadCircles } from './family/groupAccess.js';
@@ -12,14 +12,13 @@ const RECENT = 30 * MINUTE;
 // Instants are epoch milliseconds, and nothing else that the rules keep is nearly so large.
 const SMALLEST_INSTANT = 1e12;
 
-/** The job whose own next time tells a later start what the clock last said. */
-export const noteClock = ({ db }) =>
-  scheduleJobs(db, [{ kind: 'noteClock', runAt: Date.now() + NOTE_INTERVAL }]);
+/** The job that tells a later start what the clock has done. */
+export const noteClock = ({ db, clock: { jumps } }) =>
+  scheduleJobs(db, [
+    { kind: 'noteClock', runAt: Date.now() + NOTE_INTERVAL, payload: { at: Date.now(), jumps } },
+  ]);
 
-export async function readLastRanAt(db) {
-  const runAt = await findJobTime(db, 'noteClock');
-  return runAt && runAt - NOTE_INTERVAL;
-}
+export const readLastRun = async (db) => (await findJob(db, 'noteClock'))?.payload;
 
 /** Brings what is stored into line with a clock that was set back, so that ages and waits stay true. */
 export async function mendAfterStepBack(tx, step) {

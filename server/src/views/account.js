@@ -4,14 +4,27 @@ export const userView = ({
   id,
   email,
   displayName,
+  phone = null,
   units,
   timeZone,
   locationAccess,
   createdAt,
-}) => ({ id, email, displayName, units, timeZone, locationAccess, createdAt: toIso(createdAt) });
+}) => ({
+  id,
+  email,
+  displayName,
+  phone,
+  units,
+  timeZone,
+  locationAccess,
+  createdAt: toIso(createdAt),
+});
 
 export const notificationsView = ({ notifications }) =>
   Object.fromEntries(ALERT_SWITCHES.map((name) => [name, notifications[name] ?? true]));
+
+/** A stored alert or a draft, as the shared rules take one: its `userId` is whom it is about. */
+export const flatAlert = ({ about, userId: _reader, ...alert }) => ({ ...alert, ...about });
 
 export const alertView = ({ id, type, kind, title, body, about, at, raisedAt, readAt }) => ({
   id,

@@ -1,11 +1,23 @@
 import { toIso, ymmeOf } from '@tracker/shared';
 import { spellSlot } from '../localTime.js';
+import { mailView } from './deliveries.js';
 
-export const appointmentView = ({ tokenHash: _secret, userId: _own, ...appointment }, shop) => ({
-  ...appointment,
-  slot: toIso(appointment.slot),
-  shop: shopView(shop),
-});
+const DELIVERIES = { done: 'sent', waiting: 'sending' };
+
+export function appointmentView(
+  { tokenHash: _secret, userId: _own, ...appointment },
+  shop,
+  deliveries,
+) {
+  const mail = mailView(deliveries);
+  return {
+    ...appointment,
+    slot: toIso(appointment.slot),
+    shop: shopView(shop),
+    delivery: DELIVERIES[mail?.state] ?? 'none',
+    mail,
+  };
+}
 
 export const shopView = ({ email, ...shop }) => ({ ...shop, hasEmail: Boolean(email) });
 

@@ -14,6 +14,7 @@ export const pingView = (ping) => ({ ...ping, at: toIso(ping.at) });
 export const memberView = (member, circle) => ({
   userId: member.userId,
   displayName: member.displayName,
+  phone: member.phone,
   role: member.role,
   sharing: isPaused(member.consent) ? 'paused' : 'on',
   consentAt: toIso(member.consentAt),

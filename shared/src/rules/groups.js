@@ -12,3 +12,7 @@ export const followersOf = (member, { members }, now) =>
   members
     .map(({ userId }) => ({ userId, until: member.followers[userId] }))
     .filter(({ until }) => until > now);
+
+/** Whether the phone that shares has said that it no longer can. */
+export const isCutOff = ({ locationAccess }) =>
+  ['whileUsing', 'off', 'signedOut'].includes(locationAccess);

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ALERT_SWITCHES } from '../rules/alerts.js';
 import { LIMITS } from '../rules/limits.js';
-import { email, id, lenient, requiredText, timeZone } from './fields.js';
+import { blankOr, email, id, lenient, phone, requiredText, timeZone } from './fields.js';
 
 export const codeRequestSchema = z.object({ email });
 
@@ -16,7 +16,9 @@ export const codeCheckSchema = z.object({
 
 export const nameSchema = z.object({ displayName: requiredText('Your name', 60) });
 
-export const accountChangeSchema = nameSchema
+export const profileSchema = nameSchema.extend({ phone: blankOr(phone) });
+
+export const accountChangeSchema = profileSchema
   .extend({
     units: z.enum(['mi', 'km'], 'Units are mi or km.'),
     timeZone,
@@ -26,7 +28,10 @@ export const accountChangeSchema = nameSchema
 
 export const notificationsSchema = z.partialRecord(z.enum(ALERT_SWITCHES), z.boolean());
 
-export const alertIdsSchema = z.object({ ids: z.array(id).max(LIMITS.batchItems) });
+const alertIds = z.array(id).max(LIMITS.batchItems);
+
+export const alertIdsSchema = z.object({ ids: alertIds });
+export const alertReceiptSchema = alertIdsSchema.extend({ mutedIds: alertIds.optional() });
 
 const HOME_NETWORK = /^(localhost|\[|[\d.]+(:|\/|$)|[^/]+\.(local|lan)(:|\/|$))/i;
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { isRealPlace } from '../rules/geo.js';
 import { LIMITS } from '../rules/limits.js';
+import { dialable } from '../rules/phoneNumbers.js';
 import { readDecimal, readWholeNumber } from '../rules/typedNumber.js';
 import { toKm } from '../rules/units.js';
 
@@ -73,6 +74,31 @@ export const email = z
   .overwrite((value) => value.replace(/\s/g, '').toLowerCase())
   .max(254, 'That address is too long.')
   .pipe(z.email('Enter an e-mail address like name@example.com.'));
+
+const PHONE_HINT = 'Enter a phone number, like +1 212 555 0100.';
+
+export const phone = z
+  .string(PHONE_HINT)
+  .overwrite((value) =>
+    value
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  )
+  .max(30, PHONE_HINT)
+  .refine(
+    (value) => /^[\d+ ()./\p{Pd}]+$/u.test(value) && /^\+?\d{3,15}$/.test(dialable(value)),
+    PHONE_HINT,
+  );
+
+/** Text that must fit `schema` unless it is blank, which means "none". */
+export const blankOr = (schema) =>
+  z
+    .string()
+    .trim()
+    .transform((value) => value || null)
+    .pipe(schema.nullable())
+    .nullish();
 
 export const odometer = z
   .number('Enter the odometer as a whole number, like 81,234.')

@@ -1,7 +1,8 @@
 export const alertsApi = (http) => ({
   page: (params) => http.get('/alerts', { params }),
-  unconfirmed: () => http.get('/alerts/unconfirmed'),
+  unconfirmed: (params) => http.get('/alerts/unconfirmed', { params }),
+  paths: () => http.get('/alerts/paths'),
   markRead: (ids) => http.post('/alerts/read', { ids }),
   sendTest: () => http.post('/alerts/test', {}),
-  confirm: (ids) => http.post('/alerts/received', { ids }),
+  confirm: (ids, mutedIds) => http.post('/alerts/received', { ids, mutedIds }),
 });

@@ -8,51 +8,64 @@ export const socketUrl = (serverUrl, path) => serverUrl.replace(/^http/, 'ws') +
 
 /**
  * A socket that keeps itself open. `connect()` makes the platform's WebSocket, and
- * `onStatus(isOpen)` hears of each opening and each failure.
+ * `onStatus(isOpen)` hears of each opening and each failure. Android runs no timers between
+ * background tasks, so a heartbeat is answered as it comes, and `tick` does what a timer would.
  */
 export function keepSocketOpen({ connect, onFrame, onStatus }) {
   let socket = null;
   let failures = 0;
-  let heardAt, heartbeatTimer, retryTimer;
+  let heardAt, timer;
+  let retryAt = Infinity;
 
   function open() {
     release();
     socket = connect();
     heardAt = Date.now();
-    heartbeatTimer = setInterval(beat, HEARTBEAT_MS);
+    timer = setInterval(tick, HEARTBEAT_MS);
     socket.onopen = () => {
       failures = 0;
       onStatus(true);
     };
     socket.onmessage = ({ data }) => {
       heardAt = Date.now();
-      onFrame(JSON.parse(data));
+      const frame = JSON.parse(data);
+      if (frame.type === 'heartbeat') send('heartbeat');
+      else onFrame(frame);
     };
     socket.onclose = retry;
     // A close always follows, and that is where the retry starts.
     socket.onerror = () => {};
   }
 
-  const isAlive = () => socket?.readyState === 1 && Date.now() - heardAt < SILENCE_LIMIT_MS;
+  const isSilent = () => Date.now() - heardAt >= SILENCE_LIMIT_MS;
+  const isAlive = () => socket?.readyState === 1 && !isSilent();
 
-  function beat() {
-    if (isAlive()) socket.send(JSON.stringify({ type: 'heartbeat' }));
-    else retry();
+  function tick() {
+    if (socket && isSilent()) retry();
+    else if (Date.now() >= retryAt) open();
   }
 
   function retry() {
     release();
-    retryTimer = setTimeout(open, backoffMs(failures++, LONGEST_RETRY_MS));
+    const wait = backoffMs(failures++, LONGEST_RETRY_MS);
+    retryAt = Date.now() + wait;
+    timer = setTimeout(open, wait);
     onStatus(false);
   }
 
   function release() {
-    clearInterval(heartbeatTimer);
-    clearTimeout(retryTimer);
+    clearInterval(timer);
+    retryAt = Infinity;
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
     socket = null;
+  }
+
+  /** Gives whether the socket was open to take it. */
+  function send(type, data) {
+    if (isAlive()) socket.send(JSON.stringify({ type, data }));
+    return isAlive();
   }
 
   open();
@@ -61,11 +74,9 @@ export function keepSocketOpen({ connect, onFrame, onStatus }) {
     wake() {
       if (!isAlive() && socket?.readyState !== 0) open();
     },
-    /** Gives whether the socket was open to take it. */
-    send(type, data) {
-      if (isAlive()) socket.send(JSON.stringify({ type, data }));
-      return isAlive();
-    },
+    send,
+    tick,
+    isAlive,
     restart: open,
     close: release,
   };

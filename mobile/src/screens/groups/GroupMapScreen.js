@@ -1,4 +1,4 @@
-import { countOf, memberName } from '@tracker/shared';
+import { countOf, destinationOf, memberName } from '@tracker/shared';
 import { ScrollView, StyleSheet } from 'react-native';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
@@ -38,7 +38,7 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
   const parkedCars = group.cars.filter(({ isParked }) => isParked);
   const isUnderWay = group.journeys.some(
     (journey) =>
-      journey.userId === myId && !journey.expectedArrivalId && journey.state !== 'arrived',
+      journey.userId === myId && !journey.expectedArrivalId && destinationOf(journey, group.zones) && journey.state !== 'arrived',
   );
   const canSetOut = !isUnderWay && (group.members.length > 1 || hasContactToMail);
   const isAsked = group.journeys.some(

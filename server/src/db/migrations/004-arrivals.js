@@ -135,7 +135,14 @@ async function convertJourney(db, { scheduledFor, expectBy, startDistanceM, ...j
   const details = {
     ...{ scheduledFor, expectBy, startDistanceM, place: null, isDropOff: false },
     ...{ alertUserIds: null, contactIds: [], worriedIds: [], warnings: [] },
-    ...{ countsFrom: createdAt - MINUTE, isThere: true, arrivedAt: null, leftAt: null },
+    ...{
+      countsFrom: createdAt - MINUTE,
+      isThere: false,
+      beganThere: true,
+      arrivedAt: null,
+      leftAt: null,
+    },
+    timedAt: scheduledFor ? null : createdAt,
     ...{ reopenedAt: null, lateAt: state === 'late' ? expectBy + 10 * MINUTE : null },
   };
   await db

@@ -9,7 +9,7 @@ export async function changeAccount(tx, session, { locationAccess, ...changes })
   if (locationAccess) await reportLocationAccess(tx, session, locationAccess);
   const user = { ...(await lockUser(tx.db, session.userId)), ...changes };
   await saveUser(tx.db, user);
-  if (changes.displayName) await announceToGroupsOf(tx, user.id);
+  if (changes.displayName || changes.phone !== undefined) await announceToGroupsOf(tx, user.id);
   return userView(user);
 }
 

@@ -6,6 +6,7 @@ import { deleteUser, lockUser } from '../../models/users.js';
 import { lockVehiclesOf } from '../../models/vehicles.js';
 import { forgetAttempts } from './attempts.js';
 import { removeBulkOfUser, removeBulkOfVehicle } from '../bulkRemoval.js';
+import { withdrawAlertsAboutUser } from '../alerts/withdrawal.js';
 import { removeMember } from '../family/members.js';
 import { cancelWithShop } from '../upkeep/shopBookings.js';
 import { readOwnVehicles } from '../garage/vehicleAccess.js';
@@ -28,6 +29,7 @@ export async function removeAccount({ db, transact }, userId) {
     for (const groupId of groupIds)
       await removeMember(tx, userId, { groupId, userId }, 'accountDeleted');
 
+    await withdrawAlertsAboutUser(tx, userId);
     tx.endSessions((await findSessionsOf(tx.db, [userId])).map(({ id }) => id));
     await deleteSignInCode(tx.db, user.email);
     await forgetAttempts(tx.db, userId);

@@ -1,9 +1,9 @@
-import { MINUTE } from '@tracker/shared';
+import { isCutOff, MINUTE } from '@tracker/shared';
 import { lockGroupsOf } from '../../models/groups.js';
 import { findSessionsOf, updateSession, updateSessionsOf } from '../../models/sessions.js';
 import { lockUser, saveUser } from '../../models/users.js';
 import { notSignedIn } from '../../refusals.js';
-import { breakWatch, changeWatchesOf, warnWatchers } from '../arrivals/memberWatch.js';
+import { breakWatch, changeWatchesOf, stopWatch } from '../arrivals/memberWatch.js';
 import { announceToGroupsOf } from '../family/groupAccess.js';
 
 // An account's position and location status come from one sign-in. A sign-in's `sharing` is:
@@ -13,7 +13,6 @@ import { announceToGroupsOf } from '../family/groupAccess.js';
 //   no        it gets the role only by being picked
 
 const LOAN_TIME = 2 * MINUTE;
-const STOPPED = ['whileUsing', 'off', 'signedOut'];
 
 export const hasSharingRole = ({ sharing }) => sharing === 'took' || sharing === 'chosen';
 
@@ -117,7 +116,6 @@ export async function giveUpSharing(tx, session) {
 async function showStatus(tx, user, locationAccess) {
   if (user.locationAccess === locationAccess) return;
   await saveUser(tx.db, { ...user, locationAccess });
-  if (STOPPED.includes(locationAccess))
-    await changeWatchesOf(tx, user.id, (watch) => warnWatchers(watch, 'sharingStopped'));
+  if (isCutOff({ locationAccess })) await changeWatchesOf(tx, user.id, stopWatch);
   await announceToGroupsOf(tx, user.id);
 }

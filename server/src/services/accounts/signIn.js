@@ -1,4 +1,6 @@
-import { LIMITS, MINUTE } from '@tracker/shared';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LIMITS, MINUTE, SECOND } from '@tracker/shared';
+import { readFailure } from '../../mailers/failures.js';
 import { signInCodeMail } from '../../mailers/signInCode.js';
 import { signUpClosedMail } from '../../mailers/signUpClosed.js';
 import { deleteSignInCode, saveSignInCode, spendSignInTry } from '../../models/signInCodes.js';
@@ -9,6 +11,9 @@ import { digest, randomText } from '../secrets.js';
 import { startSession } from './sessions.js';
 
 const CODE = { minutes: LIMITS.signInCodeMinutes, mostTries: 5 };
+
+// The app waits 12 s for an answer. A slower mail server is left to finish by itself.
+const MAIL_AWAITED_FOR = 8 * SECOND;
 
 const hashCode = (email, code) => digest(`${email} ${code}`);
 
@@ -34,17 +39,15 @@ export async function sendSignInCode({ db, config, mailer, log, print }, email) 
     codeHash: hashCode(email, code),
     expiresAt: Date.now() + CODE.minutes * MINUTE,
   });
-  try {
-    await mailer.send(
-      isLetIn ? signInCodeMail(email, code, CODE.minutes) : signUpClosedMail(email),
-    );
-  } catch (error) {
-    log.error({ err: error }, 'A sign-in code could not be mailed');
+  const mail = isLetIn ? signInCodeMail(email, code, CODE.minutes) : signUpClosedMail(email);
+  const sending = mailer.send(mail).catch((error) => {
+    log.error(readFailure(error), 'A sign-in code could not be mailed');
     throw new Refusal(
       503,
       'The server could not send the e-mail. Try again, or tell whoever runs it.',
     );
-  }
+  });
+  await Promise.race([sending, sleep(MAIL_AWAITED_FOR, null, { ref: false })]);
   if (!mailer.isReal)
     print(isLetIn ? `Sign-in code for ${email}: ${code}` : `${email} is not in SIGN_UP_EMAILS.`);
   return { sentBy: mailer.isReal ? 'email' : 'terminal' };

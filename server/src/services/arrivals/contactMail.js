@@ -1,31 +1,31 @@
-import { randomUUID } from 'node:crypto';
+import { isUrgent, urgencyOf } from '@tracker/shared';
 import { journeyMail } from '../../mailers/journeyMail.js';
 import { findContactsOf } from '../../models/contacts.js';
-import { scheduleJobs } from '../../models/jobs.js';
 import { findUser } from '../../models/users.js';
+import { flatAlert } from '../../views/account.js';
 import { isWithinLimit } from '../accounts/attempts.js';
+import { queueMails } from '../delivery/mailPath.js';
 
 /** Mails news of a journey to the emergency contacts whom its traveller ticked. */
 export async function mailContacts(tx, { travellerId, contactIds, draft }) {
   if (contactIds.length === 0) return;
   // Lateness and its ending come at most every few minutes. The rest could flood a mailbox.
-  const isNeeded = draft.kind === 'late' || draft.about.isEnding;
-  if (!isNeeded && !(await isWithinLimit(tx.db, 'journeyMail', travellerId))) return;
+  const news = flatAlert(draft);
+  if (!isUrgent(news) && !(await isWithinLimit(tx.db, 'journeyMail', travellerId))) return;
 
   const traveller = await findUser(tx.db, travellerId);
   const contacts = (await findContactsOf(tx.db, travellerId)).filter(
     ({ id, email }) => email && contactIds.includes(id),
   );
-  await scheduleJobs(
-    tx.db,
-    contacts.map(({ email }) => ({
-      kind: 'sendMail',
-      subject: randomUUID(),
-      runAt: tx.now,
-      payload: {
-        userId: draft.about.userId,
-        mail: journeyMail(email, draft.wordFor(traveller), draft.about.userId && traveller),
-      },
+  // News of a deleted account must outlive it, and so is tied to nothing of it.
+  const sender = news.userId ? traveller : null;
+  await queueMails(
+    tx,
+    sender?.id ?? null,
+    contacts.map(({ id, email }) => ({
+      contactId: sender ? id : null,
+      urgency: urgencyOf(news),
+      mail: journeyMail(email, draft.wordFor(traveller), sender),
     })),
   );
 }

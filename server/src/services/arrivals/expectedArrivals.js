@@ -154,12 +154,12 @@ export async function startExpectedJourney(tx, { id, groupId, userId }) {
 function beginDay(tx, watch, { id, zoneId, alertUserIds, isDropOff }, expectBy) {
   const terms = {
     ...{ id: randomUUID(), expectedArrivalId: id, zoneId, alertUserIds, isDropOff },
-    ...{ expectBy, scheduledFor: expectBy },
+    ...{ expectBy, scheduledFor: expectBy, timedAt: null },
     // One that starts late, after an outage, still counts from its own time.
     createdAt: expectBy - EXPECTED_JOURNEY_TIME,
   };
   const journey = beginJourney(watch, terms, tx.now);
   const ownWord = twinsOf(watch, journey).find((twin) => isWaiting(twin) && !twin.scheduledFor);
-  if (ownWord?.expectBy > expectBy) postpone(watch, journey, ownWord.expectBy);
+  if (ownWord?.expectBy > expectBy) postpone(watch, journey, ownWord);
   return closeWatches(tx, [watch]);
 }

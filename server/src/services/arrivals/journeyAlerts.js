@@ -8,7 +8,7 @@ const NEWS = {
   check: { to: 'traveller', covers: ({ state }) => state === 'asked' || state === 'late' },
   leftEarly: { kind: 'check', to: 'traveller' },
   late: { covers: ({ state }) => state === 'late' },
-  unconfirmed: { isQuiet: true, covers: isWaiting },
+  unconfirmed: { covers: isWaiting },
   sharingStopped: {},
   lowBattery: {},
   checkedIn: { kind: 'arrived', isEnding: true },
@@ -35,8 +35,12 @@ export function journeyTidings(scene, news) {
   const said = new Set();
   const isFirstTime = (...parts) => !said.has(parts.join()) && said.add(parts.join());
 
-  return news.map(({ kind: name, journey, twins }) => {
-    const { kind = name, to, covers, isQuiet, isEnding, isNameless } = NEWS[name];
+  // Of twins only the first is heard, and that must be one whose worry it ends.
+  const worriedFirst = [...news].sort(
+    (a, b) => (b.journey.lateAt != null) - (a.journey.lateAt != null),
+  );
+  return worriedFirst.map(({ kind: name, journey, twins }) => {
+    const { kind = name, to, covers, isEnding, isNameless } = NEWS[name];
     const recipientsOf = (each) => [
       ...(to === 'traveller' ? [] : audienceOf(each, circle)),
       ...(to ? [member.userId] : []),
@@ -63,7 +67,6 @@ export function journeyTidings(scene, news) {
           ...(!isNameless && { userId: member.userId }),
           ...(endsWorry && { isEnding: true }),
         },
-        isUrgent: to !== 'traveller' && !isQuiet,
         wordFor: (reader) => wordJourneyNews(name, { ...scene, journey, reader }),
       },
     };

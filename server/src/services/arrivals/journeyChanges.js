@@ -25,7 +25,7 @@ const BLANK = {
 export function beginJourney(watch, terms, now) {
   const { circle, member } = watch;
   const { groupId, userId } = member;
-  const journey = { ...BLANK, groupId, userId, createdAt: now, ...terms };
+  const journey = { ...BLANK, groupId, userId, createdAt: now, timedAt: now, ...terms };
   const destination = destinationOf(journey, circle.zones);
   const known = member.lastPing && member.track.trust.trusted;
   if (destination) {
@@ -44,15 +44,15 @@ export function beginJourney(watch, terms, now) {
 // Watchers who were told to worry, or who set the time themselves, must hear of any change.
 const isAwaited = ({ lateAt, expectedArrivalId }) => lateAt != null || expectedArrivalId != null;
 
-export function postpone(watch, journey, expectBy) {
-  const changed = { ...journey, state: 'underWay', expectBy, reopenedAt: null };
+export function postpone(watch, journey, { expectBy, timedAt }) {
+  const changed = { ...journey, state: 'underWay', expectBy, timedAt, reopenedAt: null };
   changeJourney(watch, changed, isAwaited(journey) && 'postponed');
 }
 
 /** Time that is added for a place holds for every journey there. */
 export function postponeTwins(watch, journey) {
   for (const twin of twinsOf(watch, journey).filter(isWaiting))
-    if (twin.expectBy < journey.expectBy) postpone(watch, twin, journey.expectBy);
+    if (twin.expectBy < journey.expectBy) postpone(watch, twin, journey);
 }
 
 export function callOff(watch, journey) {

@@ -1,13 +1,13 @@
 import {
+  appliesTo,
+  describePlace,
   destinationOf,
   distanceToZoneM,
-  formatDistance,
   formatPhoneBattery,
   isPaused,
   LAPSES_AFTER,
   LATE_AFTER,
   memberName,
-  sideOfZone,
   spellSpan,
 } from '@tracker/shared';
 import moment from 'moment';
@@ -75,7 +75,7 @@ const WORDS = {
     body: 'The group has ended, because its last organizer left.',
   }),
   leftGroup: ({ name, place }) => ({
-    title: `${name} left the group`,
+    title: `${name} is no longer in the group`,
     body: `You will not hear whether they ${place ? `reach ${place}` : 'check in'}.`,
   }),
   accountDeleted: ({ due }) => ({
@@ -104,17 +104,14 @@ function ownWord({ place, journey }) {
   return journey.leftAt ? 'says that all is well' : `says they are at ${place}`;
 }
 
-// An alert outlives a pause or a removal, so it gives a distance and leaves the position to the map.
+// An alert outlives a pause or a removal, so it names a place and leaves the position to the map.
 function lastSeen({ member, known, heard, destination, circle, reader, isLastHeardThere }) {
   if (isPaused(member.consent)) return 'Sharing is paused, so there is no position.';
   if (!known) return 'Their phone has not reported a position.';
   if (isLastHeardThere) return `Their phone was last heard there ${heard}.`;
-  if (destination) {
-    const distance = formatDistance(distanceToZoneM(destination, known) / 1000, reader.units);
-    return `Last seen ${distance} away, ${heard}.`;
-  }
-  const zone = circle.zones.find((candidate) => sideOfZone(candidate, known) === 'inside');
-  return `Their phone was last heard ${zone ? `at ${zone.name} ` : ''}${heard}.`;
+  const zones = circle.zones.filter((zone) => appliesTo(zone, member.userId));
+  const place = describePlace(known, zones, reader.units, destination);
+  return place ? `Last seen ${place}, ${heard}.` : `Their phone was last heard ${heard}.`;
 }
 
 function whereabouts(facts) {
@@ -145,6 +142,9 @@ export function wordJourneyNews(news, scene) {
     name: memberName(member),
     heard: known && moment(known.at).from(now),
     isLastHeardThere: Boolean(known && destination && distanceToZoneM(destination, known) === 0),
-    stillWatched: `They are ${expected}, and you will still hear if they are late.`,
+    stillWatched:
+      journey.state === 'late'
+        ? `They were ${expected}.`
+        : `They are ${expected}, and you will still hear if they are late.`,
   });
 }

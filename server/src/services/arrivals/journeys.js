@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import {
   applyOwnWord,
   destinationOf,
+  distanceM,
   isOpenJourney,
   isPaused,
   isWaiting,
   LONGEST_JOURNEY,
+  POINT_RADIUS_M,
   spellSpan,
 } from '@tracker/shared';
 import { findContactsOf } from '../../models/contacts.js';
@@ -19,6 +21,8 @@ import { beginJourney, callOff, postpone, postponeTwins } from './journeyChanges
 import { changeJourney, closeWatches, stepPresence, twinsOf, watchOf } from './memberWatch.js';
 
 const UNNAMED_PLACE = 'the place on the map';
+
+const hasPlace = ({ zoneId, place }) => Boolean(zoneId || place);
 
 const findOpenJourneysOf = async (db, userId) =>
   (await findWatchedJourneysOf(db, [userId])).filter(isOpenJourney);
@@ -54,7 +58,7 @@ async function lockDestination({ db }, userId, { zoneId, groupId, lat, lng, plac
   return { circle, zoneId, place: null };
 }
 
-/** "On my way". It replaces the one that the user had started before, if that is still open. */
+/** "On my way". It replaces the user's earlier journey, and a check-in replaces their earlier check-in. */
 export async function startJourney(tx, userId, { id = randomUUID(), expectBy, ...given }) {
   await lockGroupsOf(tx.db, [userId]);
   const existing = repeatOf(await findJourney(tx.db, id), { userId });
@@ -62,7 +66,11 @@ export async function startJourney(tx, userId, { id = randomUUID(), expectBy, ..
 
   const { contactIds = [] } = given;
   const { circle, zoneId, place } = await lockDestination(tx, userId, given);
-  if ((zoneId || place) && isPaused(circle.me.consent))
+  if (!zoneId && circle.members.length + contactIds.length === 1)
+    throw invalid(
+      'Nobody would be told. Invite someone to the group, or pick a contact to e-mail.',
+    );
+  if (hasPlace({ zoneId, place }) && isPaused(circle.me.consent))
     throw invalid('Resume sharing with this group first, or nobody will see you arrive.');
   checkTime(expectBy, tx.now);
   await checkContacts(tx.db, userId, contactIds);
@@ -71,22 +79,24 @@ export async function startJourney(tx, userId, { id = randomUUID(), expectBy, ..
   const terms = { id, zoneId, place, expectBy, contactIds };
   const journey = beginJourney(watch, terms, tx.now);
   for (const earlier of await findWatchedJourneysOf(tx.db, [userId]))
-    if (!earlier.expectedArrivalId) await replace(tx, watch, earlier, journey);
+    if (!earlier.expectedArrivalId && hasPlace(earlier) === hasPlace(journey))
+      await replace(tx, watch, earlier, journey);
   postponeTwins(watch, journey);
   return closeWith(tx, watch, id);
 }
 
 async function replace(tx, watch, earlier, journey) {
   if (earlier.groupId !== journey.groupId) return actOn(tx, earlier, callOff);
-  const isRenewal =
-    isWaiting(earlier) && earlier.zoneId === journey.zoneId && !earlier.place && !journey.place;
-  if (!isRenewal) return callOff(watch, earlier);
+  const isSamePlace =
+    earlier.zoneId === journey.zoneId &&
+    (!journey.place || distanceM(earlier.place, journey.place) <= POINT_RADIUS_M);
+  if (!isWaiting(earlier) || !isSamePlace) return callOff(watch, earlier);
 
   // To its watchers it is the same journey with more time, and a worry about it still needs an end.
   const { lateAt, worriedIds } = earlier;
-  const contactIds = [...journey.contactIds, ...earlier.contactIds];
+  const contactIds = [...journey.contactIds, ...(lateAt ? earlier.contactIds : [])];
   changeJourney(watch, { ...earlier, state: 'cancelled' });
-  return postpone(watch, { ...journey, lateAt, worriedIds, contactIds }, journey.expectBy);
+  return postpone(watch, { ...journey, lateAt, worriedIds, contactIds }, journey);
 }
 
 async function closeWith(tx, watch, id) {
@@ -119,8 +129,9 @@ export async function postponeJourney(tx, userId, id, { expectBy }) {
   checkTime(expectBy, tx.now);
   if (!isWaiting(journey)) throw invalid('That journey is already over.');
   return actOn(tx, journey, (watch) => {
-    postpone(watch, journey, expectBy);
-    postponeTwins(watch, { ...journey, expectBy });
+    const later = { ...journey, expectBy, timedAt: tx.now };
+    postpone(watch, journey, later);
+    postponeTwins(watch, later);
   });
 }
 

@@ -4,6 +4,7 @@ import {
   batteryPercent,
   destinationOf,
   followJourney,
+  isCutOff,
   isWaiting,
   LOW_BATTERY_PERCENT,
   placesToWatch,
@@ -38,6 +39,7 @@ const placesOf = ({ circle, journeys }) => placesToWatch(circle.zones, journeys.
 export const whereaboutsOf = ({ circle, member }, journey) => ({
   presence: member.presence[destinationOf(journey, circle.zones)?.id],
   sharingSince: sharingSince(member.consent),
+  isCutOff: isCutOff(member),
 });
 
 /** The member's other journeys to the same zone, as when they are expected there and said so too. */
@@ -99,13 +101,17 @@ export function followPings(watch, pings, now) {
     Object.assign(member, { track, presence });
     advance(watch, events, followAt(ping.at));
   }
-  const { battery } = pings.at(-1);
-  if (battery != null && batteryPercent(battery) <= LOW_BATTERY_PERCENT)
+  const { battery, at } = pings.at(-1);
+  if (
+    at === member.lastPing?.at &&
+    battery != null &&
+    batteryPercent(battery) <= LOW_BATTERY_PERCENT
+  )
     warnWatchers(watch, 'lowBattery');
 }
 
 /** Says, once for each journey that is under way, why its watchers may hear no more from the phone. */
-export function warnWatchers(watch, kind) {
+function warnWatchers(watch, kind) {
   for (const journey of watch.journeys.filter(isWaiting)) {
     const { warnings, isThere, scheduledFor } = journey;
     if (!warnings.includes(kind) && !(isThere && scheduledFor))
@@ -118,6 +124,12 @@ export function breakWatch({ member }) {
   member.track = trackAfterBreak(member.lastSeenAt);
   for (const [id, presence] of Object.entries(member.presence))
     member.presence[id] = presenceAfterBreak(presence);
+}
+
+/** Sharing has stopped, so the silence that follows says nothing of where the member is. */
+export function stopWatch(watch) {
+  breakWatch(watch);
+  warnWatchers(watch, 'sharingStopped');
 }
 
 /** Lets time pass for a watch, and gives when to look again. */

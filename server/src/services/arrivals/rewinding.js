@@ -1,4 +1,4 @@
-import { EXPECTED_JOURNEY_TIME, isWaiting } from '@tracker/shared';
+import { EXPECTED_JOURNEY_TIME, isWaiting, LAPSES_AFTER, rewindConsent } from '@tracker/shared';
 import { findExpectedArrivals } from '../../models/expectedArrivals.js';
 import { findJourneysIn } from '../../models/journeys.js';
 import { announceGroupChange } from '../family/groupAccess.js';
@@ -9,7 +9,10 @@ import { changeJourney, closeWatches, watchOf } from './memberWatch.js';
 export async function rewindCircle(tx, before, rewind) {
   const circle = {
     ...before,
-    members: before.members.map(rewind),
+    members: before.members.map((member) => ({
+      ...rewind(member),
+      consent: rewindConsent(member.consent, rewind, tx.now),
+    })),
     journeys: await findJourneysIn(tx.db, before.group.id),
   };
   const watches = circle.members.map((member) => watchOf(circle, member));
@@ -22,20 +25,23 @@ export async function rewindCircle(tx, before, rewind) {
 }
 
 function rewindJourney(watch, journey, rewind, now) {
-  const { scheduledFor, createdAt, countsFrom, lateAt } = journey;
+  const { scheduledFor, createdAt, countsFrom, timedAt, state } = journey;
   const moved = rewind(journey);
-  // "On my way" keeps the time that it had left. An expected arrival goes by the clock on the wall.
-  const expectBy = journey.expectBy + (scheduledFor ? 0 : moved.createdAt - createdAt);
+  // A time that the traveller set keeps what was left of it. A schedule goes by the clock on the wall.
+  const expectBy = journey.expectBy + (timedAt ? moved.timedAt - timedAt : 0);
   const rewound = {
     ...moved,
     expectBy,
     ...(scheduledFor && { scheduledFor, createdAt, countsFrom }),
   };
-  const wasTooEarly = isWaiting(journey) && journey.state !== 'underWay' && expectBy > now;
-  const news = isWaiting(journey) && lateAt != null && 'tooEarly';
+  const wasJudged = ['asked', 'late', 'lapsed', 'unconfirmed'].includes(state);
+  const news = (isWaiting(journey) || state === 'lapsed') && moved.lateAt != null && 'tooEarly';
 
   if (scheduledFor - EXPECTED_JOURNEY_TIME > now)
     changeJourney(watch, { ...rewound, state: 'withdrawn' }, news);
-  else if (wasTooEarly) changeJourney(watch, { ...rewound, state: 'underWay' }, news);
+  else if (wasJudged && expectBy > now)
+    changeJourney(watch, { ...rewound, state: 'underWay' }, news);
+  else if (state === 'lapsed' && now < moved.lateAt + LAPSES_AFTER)
+    changeJourney(watch, { ...rewound, state: 'late' });
   else changeJourney(watch, rewound);
 }

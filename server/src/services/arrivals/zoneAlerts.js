@@ -65,7 +65,6 @@ function toTiding({ member, now }, items) {
         ...(isEnding && { isEnding }),
         ...(isNightExit && { isAtNight: true }),
       },
-      isUrgent: event.kind === 'arrived' || isNightExit,
       wordFor(reader) {
         const { title, body } = wordCrossing(items, memberName(member), reader, now);
         return {

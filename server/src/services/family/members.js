@@ -1,5 +1,4 @@
 import { changeSharing, isBeingDriven, otherOrganizer } from '@tracker/shared';
-import { deleteAlertsOfEvents } from '../../models/alerts.js';
 import { deleteGroup, findGroupsOf, updateGroup } from '../../models/groups.js';
 import { deleteMember, saveMembers } from '../../models/memberships.js';
 import { deletePingsOf } from '../../models/pings.js';
@@ -15,9 +14,10 @@ import {
   requireOrganizer,
 } from './groupAccess.js';
 import { newInvite } from './groups.js';
+import { withdrawAfterLeaving, withdrawAlertsOfEvents } from '../alerts/withdrawal.js';
 import { handOverRules } from '../arrivals/handingOver.js';
 import { abandonJourneys } from '../arrivals/journeyChanges.js';
-import { breakWatch, closeWatches, warnWatchers, watchOf } from '../arrivals/memberWatch.js';
+import { closeWatches, stopWatch, watchOf } from '../arrivals/memberWatch.js';
 
 export async function changeMember(tx, callerId, { groupId, userId }, { sharing, at, role }) {
   const circle = await lockCircle(tx.db, groupId, callerId);
@@ -50,14 +50,13 @@ async function setSharing(tx, circle, sharing, at) {
   Object.assign(member, { cars: Object.fromEntries(parked), lastPing: null, followers: {} });
   member.lastSeenAt &&= Math.min(member.lastSeenAt, at);
   const watch = watchOf(circle, member);
-  breakWatch(watch);
-  warnWatchers(watch, 'sharingStopped');
+  stopWatch(watch);
   await closeWatches(tx, [watch]);
   // A pause made offline reaches back, over whatever another phone of theirs sent meanwhile.
   const events = await deleteZoneEventsSince(tx.db, member, at);
-  await deleteAlertsOfEvents(
-    tx.db,
-    memberIds(circle),
+  await withdrawAlertsOfEvents(
+    tx,
+    member.userId,
     events.map(({ id }) => id),
   );
 }
@@ -89,6 +88,12 @@ export async function removeMember(tx, callerId, { groupId, userId }, farewell =
   } else {
     await deleteGroup(tx.db, groupId);
   }
+  await withdrawAfterLeaving(tx, {
+    groupId,
+    memberIds: memberIds(circle),
+    leaverIds: heir ? [userId] : memberIds(circle),
+    chose: (id) => !heir || (id === userId && id === callerId),
+  });
   if ((await findGroupsOf(tx.db, userId)).length === 0) await deletePingsOf(tx.db, userId);
   announceGroupChange(tx, circle);
 }

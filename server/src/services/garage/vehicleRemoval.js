@@ -3,6 +3,7 @@ import { findMembers, saveMembers } from '../../models/memberships.js';
 import { deleteTrips } from '../../models/trips.js';
 import { lockUser } from '../../models/users.js';
 import { deleteVehicle } from '../../models/vehicles.js';
+import { withdrawAlertsAboutVehicle } from '../alerts/withdrawal.js';
 import { cancelAppointmentsOf } from '../upkeep/appointments.js';
 import { removeBulkOfVehicle } from '../bulkRemoval.js';
 import { announceVehicleChange, lockOwnVehicle } from './vehicleAccess.js';
@@ -22,6 +23,7 @@ export async function eraseVehicle(tx, userId, id) {
   await cancelAppointmentsOf(tx, vehicle);
   // Other drivers' trips are theirs, and stay.
   await deleteTrips(tx.db, { userId, vehicleId: id });
+  await withdrawAlertsAboutVehicle(tx, id);
   await deleteVehicle(tx.db, id);
   await saveMembers(
     tx.db,

@@ -9,9 +9,15 @@ import {
 } from '../../models/vehicles.js';
 import { invalid, repeatOf } from '../../refusals.js';
 import { vehicleView } from '../../views/vehicles.js';
+import { withdrawAlertsAboutVehicle } from '../alerts/withdrawal.js';
 import { lockCircle } from '../family/groupAccess.js';
 import { reviewReminders } from '../upkeep/reminderWatch.js';
-import { announceVehicleChange, lockOwnVehicle, readOwnVehicles } from './vehicleAccess.js';
+import {
+  announceVehicleChange,
+  loadHouseholds,
+  lockOwnVehicle,
+  readOwnVehicles,
+} from './vehicleAccess.js';
 
 const NO_DEVICE = {
   deviceId: null,
@@ -55,6 +61,8 @@ export async function changeVehicle(tx, userId, id, { odometer, ...changes }) {
     before,
   );
   if (isCorrected) await reviewReminders(tx, { vehicleId: id });
+  if (changed.groupId !== before.groupId)
+    await withdrawAlertsAboutVehicle(tx, id, (await loadHouseholds(tx.db, [changed]))(changed));
   return changed;
 }
 

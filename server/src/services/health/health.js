@@ -75,7 +75,6 @@ function alertDrafts(vehicle, driverId, event, knowledge) {
     kind,
     at,
     about: { vehicleId: vehicle.id, code, severity },
-    isUrgent: severity === 'high',
     wordFor: () => words,
   }));
 }

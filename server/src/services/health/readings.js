@@ -17,7 +17,7 @@ import { findStoredReadingIds, insertReadings } from '../../models/readings.js';
 import { lockVehiclesOf } from '../../models/vehicles.js';
 import { Refusal } from '../../refusals.js';
 import { readingView, vehicleView } from '../../views/vehicles.js';
-import { unconfirmedAlerts } from '../alerts/alerts.js';
+import { unconfirmedAlerts } from '../delivery/phonePath.js';
 import { storeHealth } from './health.js';
 import { matchToVehicles } from './deviceMatching.js';
 import { reviewAfterMoves } from '../upkeep/reminderWatch.js';

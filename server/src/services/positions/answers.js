@@ -1,5 +1,5 @@
 import { followersOf, isUndecided, toIso } from '@tracker/shared';
-import { unconfirmedAlerts } from '../alerts/alerts.js';
+import { unconfirmedAlerts } from '../delivery/phonePath.js';
 
 /** What each sender learns in return. For a phone with no socket, it is all that it learns. */
 export async function answerSenders({ tx, requests, admitted, watchesOf }) {

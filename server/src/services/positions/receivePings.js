@@ -1,4 +1,4 @@
-import { byTime, coversTime, distinct, groupBy, isPaused } from '@tracker/shared';
+import { byTime, coversPing, distinct, groupBy } from '@tracker/shared';
 import { findWatchedJourneysOf } from '../../models/journeys.js';
 import { lockMembershipsOf } from '../../models/memberships.js';
 import { insertNewPings } from '../../models/pings.js';
@@ -48,14 +48,10 @@ async function lockWatches(pass) {
   pass.watchesOf = (userId) => byUser.get(userId) ?? [];
 }
 
-// Clocks can be wrong, so a group that is paused now gets nothing, whatever a ping's date.
-const maySee = ({ consent }, { at, sentAt }) =>
-  !isPaused(consent) && coversTime(consent, at) && coversTime(consent, sentAt);
-
 // A ping that nobody may see is not kept.
 async function storeNewPings(pass) {
   const wanted = pass.pings.filter((ping) =>
-    pass.watchesOf(ping.userId).some(({ member }) => maySee(member, ping)),
+    pass.watchesOf(ping.userId).some(({ member }) => coversPing(member.consent, ping)),
   );
   pass.pings = await insertNewPings(pass.tx.db, wanted, pass.tx.now);
 }
@@ -66,7 +62,10 @@ function shareOut(pass) {
     .flatMap(([userId, own]) =>
       pass
         .watchesOf(userId)
-        .map((watch) => ({ watch, pings: own.filter((ping) => maySee(watch.member, ping)) })),
+        .map((watch) => ({
+          watch,
+          pings: own.filter((ping) => coversPing(watch.member.consent, ping)),
+        })),
     )
     .filter(({ pings }) => pings.length > 0);
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { byId, DAY, distinct } from '@tracker/shared';
-import { mapPage } from '../../db/paging.js';
 import { spellSlot } from '../../localTime.js';
 import {
   deleteAppointment,
@@ -10,6 +9,7 @@ import {
   pageAppointments,
   updateAppointment,
 } from '../../models/appointments.js';
+import { findOutcomes } from '../../models/deliveries.js';
 import { findIssues } from '../../models/issues.js';
 import { findShops } from '../../models/shops.js';
 import { lockUser } from '../../models/users.js';
@@ -21,12 +21,21 @@ import { lockUsableVehicle } from '../garage/vehicleAccess.js';
 
 const FURTHEST_AHEAD = 366 * DAY;
 
-export async function listAppointments(db, userId, filter) {
-  const page = await pageAppointments(db, userId, filter);
-  const shops = byId(await findShops(db, distinct(page.items.map(({ shopId }) => shopId))));
-  return mapPage(page, (appointment) =>
-    appointmentView(appointment, shops.get(appointment.shopId)),
+async function viewAppointments(db, appointments) {
+  const shops = byId(await findShops(db, distinct(appointments.map(({ shopId }) => shopId))));
+  const outcomesOf = await findOutcomes(
+    db,
+    'appointmentId',
+    appointments.map(({ id }) => id),
   );
+  return appointments.map((appointment) =>
+    appointmentView(appointment, shops.get(appointment.shopId), outcomesOf(appointment.id)),
+  );
+}
+
+export async function listAppointments(db, userId, filter) {
+  const { items, next } = await pageAppointments(db, userId, filter);
+  return { items: await viewAppointments(db, items), next };
 }
 
 async function ownAppointment(db, userId, id) {
@@ -36,8 +45,7 @@ async function ownAppointment(db, userId, id) {
 }
 
 export async function readAppointment(db, userId, id) {
-  const appointment = await ownAppointment(db, userId, id);
-  return appointmentView(appointment, (await findShops(db, [appointment.shopId]))[0]);
+  return (await viewAppointments(db, [await ownAppointment(db, userId, id)]))[0];
 }
 
 function checkSlot(slot, now) {
@@ -61,7 +69,6 @@ export async function createAppointment(tx, userId, { id = randomUUID(), ...give
       userId,
       issueIds,
       state: 'requested',
-      delivery: 'none',
     });
     await requestFromShop(tx, await findAppointment(tx.db, id), context);
     announceAppointments(tx, userId);

@@ -1,14 +1,15 @@
-import { guidanceFor, isStillToHappen, isTroubleCode, vehicleName } from '@tracker/shared';
+import { guidanceFor, isStillToHappen, isTroubleCode, URGENCY, vehicleName } from '@tracker/shared';
 import { spellSlot } from '../../localTime.js';
 import { bookingCancelledMail, bookingRequestMail } from '../../mailers/shopMail.js';
 import { findAppointmentByToken, updateAppointment } from '../../models/appointments.js';
+import { deleteDeliveriesOf } from '../../models/deliveries.js';
 import { findIssues } from '../../models/issues.js';
-import { scheduleJobs } from '../../models/jobs.js';
 import { findShops } from '../../models/shops.js';
 import { findUser, lockUser } from '../../models/users.js';
 import { findVehicles } from '../../models/vehicles.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { limitAttempts } from '../accounts/attempts.js';
+import { queueMails } from '../delivery/mailPath.js';
 import { digest, newToken } from '../secrets.js';
 
 // The shop's side of an appointment: its mail, and the page that the mail links to.
@@ -32,39 +33,27 @@ async function loadBooking(db, appointment) {
 }
 
 // A mail that is still waiting is replaced by the next about the same appointment.
-const queueMail = ({ db, now }, { id }, payload) =>
-  scheduleJobs(db, [{ kind: 'sendMail', subject: id, runAt: now, payload }]);
+async function queueMail(tx, { id }, senderId, mail) {
+  await deleteDeliveriesOf(tx.db, id);
+  await queueMails(tx, senderId, [{ appointmentId: id, urgency: URGENCY.routine, mail }]);
+}
 
-export async function requestFromShop(tx, appointment, { config, mailer }) {
+export async function requestFromShop(tx, appointment, { config }) {
   const booking = await loadBooking(tx.db, appointment);
   if (!booking.shop.email) return;
   await limitAttempts(tx.db, 'shopMail', appointment.userId);
 
   const token = newToken();
-  const tokenHash = digest(token);
-  await updateAppointment(tx.db, appointment.id, {
-    tokenHash,
-    delivery: mailer.isReal ? 'sending' : 'none',
-  });
-  await queueMail(tx, appointment, {
-    mail: bookingRequestMail(booking, `${config.publicUrl}/booking/${token}`),
-    booking: tokenHash,
-    userId: appointment.userId,
-  });
+  await updateAppointment(tx.db, appointment.id, { tokenHash: digest(token) });
+  const mail = bookingRequestMail(booking, `${config.publicUrl}/booking/${token}`);
+  await queueMail(tx, appointment, appointment.userId, mail);
 }
 
 /** This mail outlives the appointment, and the account too. */
 export async function cancelWithShop(tx, appointment) {
   if (!appointment.tokenHash || !isStillToHappen(appointment, tx.now)) return;
   const booking = await loadBooking(tx.db, appointment);
-  if (booking.shop.email) await queueMail(tx, appointment, { mail: bookingCancelledMail(booking) });
-}
-
-export async function noteDelivery(tx, tokenHash, isSent) {
-  const appointment = await findAppointmentByToken(tx.db, tokenHash);
-  if (!appointment) return;
-  await updateAppointment(tx.db, appointment.id, { delivery: isSent ? 'sent' : 'none' });
-  announceAppointments(tx, appointment.userId);
+  if (booking.shop.email) await queueMail(tx, appointment, null, bookingCancelledMail(booking));
 }
 
 export async function readBooking(db, token) {

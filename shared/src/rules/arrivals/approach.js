@@ -22,7 +22,9 @@ export function approachAfterPing(entering, sighting, receivedAt) {
   const { at, after, isMarked, isJump, isVague, isParked } = sighting;
   const first = entering ?? { at, after };
   const isBelieved =
-    first.isBelieved || !(isMarked || isJump || isVague) || at - first.at >= AGREEING_TIME;
+    first.isBelieved ||
+    !(isMarked || isJump || (isVague && !isParked)) ||
+    at - first.at >= AGREEING_TIME;
   // Ground covered since the ping before says nothing of the speed now.
   const isRolling = sighting.speed >= TRAVELLING_FROM_MPS && !isParked;
   const slowed = (!sighting.isTravelling && first.slowed) || { at, after };

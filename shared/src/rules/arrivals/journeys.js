@@ -37,7 +37,7 @@ export const isWaiting = ({ state }) => WAITING_STATES.includes(state);
 export const isOpenJourney = ({ state }) => OPEN_JOURNEY_STATES.includes(state);
 
 // `whereabouts` is the traveller's `presence` in the destination, if the journey has one, and
-// `sharingSince`, which is null during a pause.
+// `sharingSince`, which is null during a pause, and `isCutOff` if their phone cannot share.
 
 const isHeardInside = ({ presence, sharingSince }, since) =>
   isStaying(presence) && presence.stay.heardAt >= Math.max(since, sharingSince ?? Infinity);
@@ -50,6 +50,7 @@ const isKnownThere = (whereabouts, at) =>
 /** What the rules remember of a journey that begins now. */
 export function newProgress({ createdAt, expectBy, isDropOff }, whereabouts, now) {
   const lastArrivalAt = whereabouts.presence?.stay?.arrivedAt ?? 0;
+  const isThere = isKnownThere(whereabouts, now);
   return {
     state: 'underWay',
     // An arrival from this time on is this journey's.
@@ -57,7 +58,8 @@ export function newProgress({ createdAt, expectBy, isDropOff }, whereabouts, now
       ? expectBy - ARRIVAL_COUNTS_FOR
       : Math.max(createdAt - CLOCK_SLACK, lastArrivalAt + 1),
     // There already. That is judged at the time, since they may yet go out.
-    isThere: isKnownThere(whereabouts, now),
+    isThere,
+    beganThere: isThere,
     arrivedAt: null,
     leftAt: null,
     reopenedAt: null,
@@ -83,23 +85,24 @@ function noticeArrival({ journey, news, whereabouts, at }) {
     news.push('arrived');
     return;
   }
-  const wasThere = journey.isThere;
   journey.isThere = isKnownThere(whereabouts, Math.min(at, journey.expectBy));
   if (!journey.isThere) return;
 
   if (!journey.leftAt) journey.arrivedAt = stay.arrivedAt;
-  const isNews = journey.lateAt != null || !(wasThere || journey.scheduledFor || journey.leftAt);
-  if (isNews) news.push('found');
-  if (isNews || journey.leftAt || at >= journey.expectBy)
-    Object.assign(journey, { state: 'holding', arrivedAt: stay.since, leftAt: null });
+  // Until the time, they may be about to set out from there. Only someone who was missed is news.
+  const isWorrying = journey.lateAt != null;
+  if (!isWorrying && !journey.leftAt && at < journey.expectBy) return;
+  if (isWorrying || !(journey.beganThere || journey.scheduledFor || journey.leftAt))
+    news.push('found');
+  Object.assign(journey, { state: 'holding', arrivedAt: stay.since, leftAt: null });
 }
 
 function judgeArrival({ journey, whereabouts: { presence, sharingSince }, at }) {
   const { arrivedAt, isDropOff } = journey;
   const stay = presence?.stay;
-  // With the zone redrawn or sharing paused, nothing more can be learned of this arrival.
-  const isUnwatchable = !stay || sharingSince == null;
   const isTimeUp = at >= arrivedAt + HOLDING_TIME;
+  // With the zone redrawn, or the rest of the time spent paused, no more can be learned of it.
+  const isUnwatchable = !stay || (isTimeUp && sharingSince == null);
   if (isUnwatchable || isDropOff || stay.isParked || stay.until - arrivedAt >= HOLDING_TIME) {
     journey.state = 'arrived';
   } else if (presence.side !== 'inside' || (isTimeUp && !isStaying(presence))) {
@@ -136,7 +139,9 @@ export function reviewJourney(before, whereabouts, { now, serverStartedAt }) {
     if (now < lateAt) return until(now < journey.expectBy ? journey.expectBy : lateAt);
     // Phones at rest fall silent for hours, and this one was not said to be on its way.
     const mayBeResting =
-      journey.scheduledFor && isHeardInside(whereabouts, journey.expectBy - RESTING_PHONE_SILENCE);
+      journey.scheduledFor === journey.expectBy &&
+      !whereabouts.isCutOff &&
+      isHeardInside(whereabouts, journey.expectBy - RESTING_PHONE_SILENCE);
     if (mayBeResting) become('unconfirmed', 'unconfirmed');
     else become('late', 'late', { lateAt: now });
   }

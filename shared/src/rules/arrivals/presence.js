@@ -1,7 +1,8 @@
 import { distanceM } from '../geo.js';
 import { AGREEING_TIME } from '../location/doubt.js';
+import { WORST_ACCURACY_M } from '../location/fixes.js';
 import { approachAfterPing, stopOf, wasSilentStay } from './approach.js';
-import { newStay, stayAfterMoving, stayAfterPing } from './stays.js';
+import { FRESH_FOR, newStay, stayAfterMoving, stayAfterPing } from './stays.js';
 
 // A `presence` is where one member stands with one zone. Its `side` is `unknown`, `outside` or
 // `inside`, and changes only on evidence. Until then the change waits as `entering` or `leaving`.
@@ -80,7 +81,12 @@ function whenOutside(presence, zone, sighting) {
 }
 
 function whenStillInside({ stay }, side, sighting) {
-  const isWord = side === 'inside' || sighting.accuracy <= ROUGHEST_WORD_M;
+  const { at, accuracy, isJump, isMarked } = sighting;
+  const mayBeStray = isJump || (isMarked && accuracy <= WORST_ACCURACY_M);
+  // A rough or doubtful ping can carry recent word on, but it cannot stand in for none.
+  const isWord =
+    (side === 'inside' && !mayBeStray) ||
+    (accuracy <= ROUGHEST_WORD_M && at - stay?.heardAt <= FRESH_FOR);
   return quietly({
     side: 'inside',
     ...(stay && { stay: isWord ? stayAfterPing(stay, sighting) : stay }),
@@ -126,6 +132,8 @@ function arriveAsLastHeard({ entering: { halted, heardAt } }, certainty) {
   };
 }
 
-/** Whether the member is inside, with nothing since to say that they are going. */
+/** Whether the member is inside, with nothing believable since to say that they are going. */
 export const isStaying = (presence) =>
-  presence?.side === 'inside' && !presence.leaving && presence.stay?.isDrivingOff === false;
+  presence?.side === 'inside' &&
+  !presence.leaving?.isClear &&
+  presence.stay?.isDrivingOff === false;

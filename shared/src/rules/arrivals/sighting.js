@@ -8,7 +8,7 @@ import {
   spotRadiusM,
   TRAVELLING_FROM_MPS,
 } from '../location/motion.js';
-import { MINUTE, SECOND } from '../time.js';
+import { HOUR, MINUTE, SECOND } from '../time.js';
 import { batteryPercent } from '../units.js';
 import { LONGEST_ROAD_HALT } from './approach.js';
 
@@ -68,12 +68,19 @@ export function sightPing(track, ping) {
     previousAt: before?.at ?? null,
     // After a gap, all that is known is that something happened between two pings.
     after: ping.at - (track.heardAt ?? ping.at) > GAP ? track.heardAt : null,
-    // The latest that the phone can have left the place of the ping before.
-    stoodUntil: before && ping.at - (distanceM(before, ping) * SECOND) / SLOW_DRIVE_MPS,
+    stoodUntil: before && latestDeparture(before, ping),
     // How long this sender must be quiet before that means anything.
     silence: Math.max(SHORTEST_SILENCE, 1.5 * Math.max(0, ...gaps)),
   };
   return { track: { heardAt: ping.at, trust, motion, gaps, walk, onRoadAt, legFrom }, sighting };
+}
+
+/** About when the phone left the place of one ping, if it then drove straight to that of the next. */
+function latestDeparture(before, ping) {
+  const gap = ping.at - before.at;
+  const driving = (distanceM(before, ping) * SECOND) / SLOW_DRIVE_MPS;
+  // In a long silence it may have gone by train or by air.
+  return ping.at - (gap > HOUR ? Math.min(driving, gap / 2) : driving);
 }
 
 function mayBeOnWheels(before, ping) {

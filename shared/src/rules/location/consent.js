@@ -16,6 +16,28 @@ export const sharingSince = (consent) =>
 export const coversTime = ({ from, pauses }, at) =>
   at >= from && !pauses.some((pause) => at >= pause.from && (pause.to === null || at < pause.to));
 
+/**
+ * After the server's clock was set back to `now`, by `move`. A ping that is still on its way may be
+ * dated by either clock, so each pause grows to cover both. What would lie in the future is kept
+ * apart, for pings that claim such a time.
+ */
+export const rewindConsent = ({ from, pauses }, move, now) => ({
+  from: Math.min(from, now),
+  pauses: pauses.map((pause) => ({
+    from: move(pause.from),
+    to: pause.to && Math.min(pause.to, now),
+  })),
+  pausesAhead: pauses.filter(({ to }) => to > now),
+});
+
+/** Whether a ping may be shown. `sentAt` is the time that it came with, and `at` the one it was given. */
+export function coversPing(consent, { at, sentAt }) {
+  const wasAhead =
+    sentAt > at && !coversTime({ from: 0, pauses: consent.pausesAhead ?? [] }, sentAt);
+  // Clocks can be wrong, so a group that is paused now gets nothing, whatever a ping's date.
+  return !isPaused(consent) && coversTime(consent, at) && coversTime(consent, sentAt) && !wasAhead;
+}
+
 /** Pauses or resumes from `at`, which is in the past when the phone was offline. */
 export function changeSharing(consent, sharing, at) {
   const isRepeat =

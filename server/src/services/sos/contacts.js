@@ -7,18 +7,31 @@ import {
   insertContact,
   updateContact,
 } from '../../models/contacts.js';
+import { deleteDeliveriesTo, findOutcomes } from '../../models/deliveries.js';
 import { lockUser } from '../../models/users.js';
 import { invalid, notFound, repeatOf } from '../../refusals.js';
+import { mailView } from '../../views/deliveries.js';
 
-const contactView = ({ createdAt: _order, ...contact }) => contact;
+/** Each with `lastMail`: what became of the newest mail to them. */
+async function viewContacts(db, contacts) {
+  const outcomesOf = await findOutcomes(
+    db,
+    'contactId',
+    contacts.map(({ id }) => id),
+  );
+  return contacts.map(({ createdAt: _order, ...contact }) => ({
+    ...contact,
+    lastMail: mailView(outcomesOf(contact.id)),
+  }));
+}
 
 export const listContacts = async (db, userId) =>
-  (await findContactsOf(db, userId)).map(contactView);
+  viewContacts(db, await findContactsOf(db, userId));
 
 export async function readContact(db, userId, id) {
   const contact = await findContact(db, id);
   if (contact?.userId !== userId) throw notFound('contact');
-  return contactView(contact);
+  return (await viewContacts(db, [contact]))[0];
 }
 
 // Every phone of theirs keeps the list, to text it with no signal.
@@ -37,8 +50,9 @@ export async function createContact(tx, userId, { id = randomUUID(), ...given })
 }
 
 export async function changeContact(tx, userId, id, changes) {
-  await readContact(tx.db, userId, id);
+  const { email } = await readContact(tx.db, userId, id);
   await updateContact(tx.db, id, changes);
+  if (changes.email !== undefined && changes.email !== email) await deleteDeliveriesTo(tx.db, id);
   announce(tx, userId);
   return readContact(tx.db, userId, id);
 }

@@ -1,0 +1,55 @@
+import { groupBy, isUrgent } from '@tracker/shared';
+import { deleteAlerts, findAlertsBy } from '../../models/alerts.js';
+import { findVehiclesOf } from '../../models/vehicles.js';
+import { flatAlert } from '../../views/account.js';
+
+/** Deletes alerts with their deliveries, and takes them off the apps that are open. */
+async function withdraw(tx, alerts) {
+  await deleteAlerts(
+    tx.db,
+    alerts.map(({ id }) => id),
+  );
+  for (const [userId, own] of groupBy(alerts, (alert) => alert.userId))
+    tx.publish([userId], 'alerts.withdrawn', { ids: own.map(({ id }) => id) });
+}
+
+export const withdrawAlertsAboutUser = async (tx, userId) =>
+  withdraw(tx, await findAlertsBy(tx.db, 'aboutUserId', [userId]));
+
+/** All of them, or those of everyone but `keeperIds`, who can still see the vehicle. */
+export async function withdrawAlertsAboutVehicle(tx, vehicleId, keeperIds = []) {
+  const alerts = await findAlertsBy(tx.db, 'aboutVehicleId', [vehicleId]);
+  await withdraw(
+    tx,
+    alerts.filter(({ userId }) => !keeperIds.includes(userId)),
+  );
+}
+
+/** An all-clear stays, or its late alert would be left with no ending. */
+export async function withdrawAlertsOfEvents(tx, userId, zoneEventIds) {
+  const ids = new Set(zoneEventIds);
+  const alerts = ids.size > 0 ? await findAlertsBy(tx.db, 'aboutUserId', [userId]) : [];
+  await withdraw(
+    tx,
+    alerts.filter(({ zoneEventId, about }) => ids.has(zoneEventId) && !about.isEnding),
+  );
+}
+
+/**
+ * After `leaverIds` have left a group: what they were told of it goes, and so does what the rest
+ * were told of them. Someone who `chose` to go cannot take an alarm with them.
+ */
+export async function withdrawAfterLeaving(tx, { groupId, memberIds, leaverIds, chose }) {
+  for (const memberId of memberIds) {
+    const vehicleIds = (await findVehiclesOf(tx.db, memberId)).map(({ id }) => id);
+    function isOutOfSight(alert) {
+      const { vehicleId, groupId: ofGroup, userId } = alert.about;
+      if (vehicleId) return !vehicleIds.includes(vehicleId);
+      const isParted =
+        ofGroup === groupId && [memberId, userId].some((id) => leaverIds.includes(id));
+      const isFarewell = alert.raisedAt === tx.now;
+      return isParted && !isFarewell && !(chose(userId) && isUrgent(flatAlert(alert)));
+    }
+    await withdraw(tx, (await findAlertsBy(tx.db, 'userId', [memberId])).filter(isOutOfSight));
+  }
+}

@@ -1,0 +1,24 @@
+import { distanceToZoneM } from '../rules/arrivals/presence.js';
+import { formatDistance } from '../rules/units.js';
+
+const NEAR_M = 400;
+
+/**
+ * A position by the zones round it: "near School, 1.2 mi from Home". The second is `landmark` if
+ * one is given, and otherwise the next nearest. Null with no zones.
+ */
+export function describePlace(position, zones, units, landmark) {
+  const measure = (zone) => ({ name: zone.name, metres: distanceToZoneM(zone, position) });
+  const away = ({ name, metres }) => `${formatDistance(metres / 1000, units)} from ${name}`;
+  const [nearest, ...others] = [...zones, ...(landmark ? [landmark] : [])]
+    .map(measure)
+    .sort((a, b) => a.metres - b.metres);
+  if (!nearest) return null;
+
+  const closeness = nearest.metres === 0 ? 'at' : nearest.metres <= NEAR_M && 'near';
+  if (!closeness) return away(landmark ? measure(landmark) : nearest);
+  const second = landmark ? measure(landmark) : others.find(({ metres }) => metres > NEAR_M);
+  if (second?.name === nearest.name)
+    return nearest.metres === 0 ? `at ${second.name}` : away(second);
+  return [`${closeness} ${nearest.name}`, second && away(second)].filter(Boolean).join(', ');
+}
