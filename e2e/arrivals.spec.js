@@ -10,7 +10,7 @@ import {
 } from '../server/test/support/factories.js';
 import { kindsFor } from '../server/test/support/travelling.js';
 import { expect, test } from './support/fixtures.js';
-import { picture } from './support/inspect.js';
+import { accessProblems, picture } from './support/inspect.js';
 
 test('check 10: two pings outside a zone give the organizer one exit alert', async ({
   server,
@@ -77,6 +77,14 @@ test('on my way, in two taps: progress, the check, the late alert and the all-cl
 
   await picture(parent, 'late');
   await picture(teen, 'own-late');
+  await users.teen.patch('/account', { phone: '212 555 0142' });
+  await parent.tap(/^Riley has not arrived/);
+  await expect(parent.page.getByRole('group', { name: 'Where Riley is' })).toBeVisible();
+  for (const name of ['Call', 'Text', 'Open in maps'])
+    await expect(parent.button(name)).toBeInViewport();
+  await picture(parent, 'missing-member');
+  expect(await accessProblems(parent.page)).toEqual([]);
+  await parent.tap('Group Map');
 
   await teen.tap("I'm here");
   await expect(parent.banner).toContainText('All clear: Riley says they are at Home');

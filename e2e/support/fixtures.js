@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { createClient, signIn } from '../../server/test/support/client.js';
 import { emptyStorage } from '../../server/test/support/database.js';
 import { spawnServer } from '../../server/test/support/process.js';
+import { startSmtp } from '../../server/test/support/smtp.js';
 import { openPhone } from './phone.js';
 
 const serverFixture =
@@ -12,10 +13,10 @@ const serverFixture =
     const server = { settings, ...(await spawnServer(settings, args)) };
     server.signIn = (name, email) => signIn(server, name, email);
     server.api = createClient(server);
-    server.restart = async () =>
+    server.restart = async (moreSettings) =>
       Object.assign(
         server,
-        await spawnServer({ ...settings, PORT: new URL(server.url).port }, args),
+        await spawnServer({ ...settings, ...moreSettings, PORT: new URL(server.url).port }, args),
       );
     await use(server);
     await server.stop();
@@ -26,6 +27,17 @@ export const test = base.extend({
   server: serverFixture(['serve']),
   standIn: serverFixture(['demo', '--idle']),
   demo: serverFixture(['demo']),
+
+  /** Gives the server a real mail server. Sign everyone in first, since their codes then go by mail. */
+  async startMail({ server }, use) {
+    const smtp = await startSmtp();
+    await use(async () => {
+      await server.stop();
+      await server.restart(smtp.settings);
+      return smtp;
+    });
+    await smtp.close();
+  },
 
   /** Opens phones, and fails the test if any of them met an error. */
   async newPhone({ browser }, use) {

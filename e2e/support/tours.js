@@ -74,7 +74,7 @@ export async function fullTour(phone, look) {
   await look('sos-question');
   await phone.tap('Start SOS');
   await look('sos-countdown');
-  await phone.sees('Your groups');
+  await phone.sees('Your position');
   await look('sos-report');
 
   await phone.tab('Ask');

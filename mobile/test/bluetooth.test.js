@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, SECOND } from '@tracker/shared';
 import { Platform } from 'react-native';
 import { eventually } from '../../server/test/support/client';
@@ -213,7 +214,7 @@ test('a suspended app leaves a connection pending after each drop, with no timer
   app.setActive(false);
   for (let drop = 0; drop < 2; drop++) {
     device.setInRange(false);
-    await new Promise((resolve) => setTimeout(resolve, 200));
+    await sleep(200);
     expect(device.waiting).not.toBeNull();
     device.setInRange(true);
     await linked(device);

@@ -1,15 +1,32 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE } from '@tracker/shared';
 import { Platform } from 'react-native';
 import { eventually } from '../../server/test/support/client';
-import { ago, familyWithHome, GATE_M, parked, ping } from '../../server/test/support/factories';
+import {
+  ago,
+  familyWithHome,
+  GATE_M,
+  HOME,
+  pairedCar,
+  parked,
+  ping,
+  record,
+} from '../../server/test/support/factories';
 import { phone } from './fakes/phone';
-import { deliverFixes, kill, launch, launchAs, shownTitles } from './support/app';
+import {
+  deliverFixes,
+  kill,
+  launch,
+  launchAs,
+  periodicCheck,
+  shownTitles,
+  standingTitles,
+} from './support/app';
 import { useWorld } from './support/world';
 
 const world = useWorld();
 const ARRIVED = 'Riley arrived at Home';
 const unconfirmed = (user) => user.list('/alerts/unconfirmed');
-const periodicCheck = () => phone().tasks.get(phone().periodicTask.name)();
 
 async function watching() {
   const users = await familyWithHome(world, GATE_M);
@@ -34,6 +51,7 @@ test('an alert on the socket is shown on its channel, and confirmed', async () =
 test("with no socket it comes in a ping's reply, in the minute's check, and in the periodic check", async () => {
   const { teen } = await watching();
   launch({ isActive: false });
+  world.setFault({ request: /^GET \/socket/, status: 500 });
   const fixHere = () => deliverFixes([{ lat: 41, lng: -75, at: Date.now() }]);
   await deliverFixes([]);
 
@@ -87,7 +105,7 @@ test('a backlog is one catch-up notification, whether the watcher was online or 
       { title: 'Riley left Home', body: expect.stringMatching(/came late.*Plus 3 other updates/) },
     ]),
   );
-  await new Promise((resolve) => setTimeout(resolve, 200));
+  await sleep(200);
 
   kill();
   await backlog();
@@ -120,6 +138,97 @@ test("a type that is turned off is not shown, even when it is the phone's own al
     { type: 'trip', title: 'Trip', body: '' },
   );
   expect(shownTitles()).toEqual(['Trip']);
+});
+
+test('in a pocket, with no screen and no check, an alert shows from its frame', async () => {
+  const { teen } = await watching();
+  const app = launch({ isActive: false });
+  await deliverFixes([]);
+  await eventually(() => expect(app.account().connection.isOpen()).toBe(true));
+  world.setFault({ request: /^GET \/alerts/, status: 500 });
+  await teen.post('/sos', {});
+  await eventually(() => expect(shownTitles()).toEqual(['SOS from Riley']));
+});
+
+test('a socket that drops in a pocket comes back with the next fix, and brings what it missed', async () => {
+  const { teen } = await watching();
+  const { connection } = await launch({ isActive: false }).currentAccount();
+  await deliverFixes([]);
+  await eventually(() => expect(connection.isOpen()).toBe(true));
+  world.setSignal(false);
+  await eventually(() => expect(connection.isOpen()).toBe(false));
+  await teen.post('/pings', parked());
+  world.setSignal(true);
+  world.setFault({ request: /^GET \/alerts/, status: 500 });
+  await world.pass(30_000);
+  await deliverFixes([]);
+  await eventually(() => expect(shownTitles()).toEqual([ARRIVED]));
+});
+
+test('a parent who has paused can stay reachable, on rough fixes and sending none', async () => {
+  const { parent, teen, path, app } = await watching();
+  await parent.patch(`${path}/members/${parent.id}`, { sharing: 'paused' });
+  await eventually(() => expect(phone().location.task).toBeNull());
+  await app.account().tracker.configure({ staysReachable: true });
+  expect(phone().location.task.options.accuracy).toBe(3);
+
+  const { outbox } = await launch({ isActive: false }).currentAccount();
+  world.setFault({ request: /^POST \/pings/, status: 500 });
+  await deliverFixes([{ lat: 41, lng: -75, at: Date.now() }]);
+  await teen.post('/sos', {});
+  await eventually(() => expect(shownTitles()).toEqual(['SOS from Riley']));
+  expect(outbox.state.getState().items).toEqual([]);
+});
+
+test('an SOS and a fault show from behind 60 zone alerts, muted or not', async () => {
+  const { parent, teen, path, zone } = await watching();
+  const car = await pairedCar(parent);
+  await parent.patch(`${path}/zones/${zone.id}`, { isDestination: false });
+  phone().notifications.channels.set('zone', { importance: 2 });
+  launch({ isActive: false });
+  await teen.post(
+    '/pings',
+    Array.from({ length: 30 }, () => [parked(), ping(900), ping(900)]).flat(),
+  );
+  await parent.post(car.readings, record({ dtc: ['P0456'] }));
+  await teen.post('/sos', {});
+  await periodicCheck();
+  expect(shownTitles().filter((title) => !title.includes('Home'))).toEqual([
+    'SOS from Riley',
+    expect.stringMatching(/^Camry/),
+  ]);
+  expect([await unconfirmed(parent), shownTitles().length > 2]).toEqual([
+    [],
+    Platform.OS === 'ios',
+  ]);
+});
+
+test('news of another place does not hide a late alert, and its own all-clear takes it away', async () => {
+  const { parent, teen, path, zone } = await watching();
+  await parent.post(`${path}/zones`, { ...HOME, lat: 40.02, name: 'Mall' });
+  await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-MINUTE) });
+  launch({ isActive: false });
+  await world.pass(12 * MINUTE);
+  await eventually(async () => expect(await unconfirmed(parent)).toHaveLength(1));
+  await teen.post('/pings', parked({ lat: 40.02 }));
+  await periodicCheck();
+  expect(standingTitles()).toEqual(['Riley has not arrived at Home', 'Riley arrived at Mall']);
+
+  await world.pass(12 * MINUTE);
+  await teen.post('/pings', parked());
+  await periodicCheck();
+  expect(standingTitles()).toEqual(['Riley arrived at Mall', `All clear: ${ARRIVED}`]);
+});
+
+test("a removed member's notification goes, and so does one that is read on another phone", async () => {
+  const { parent, teen, path } = await watching();
+  await teen.post('/pings', parked());
+  await parent.post('/alerts/test');
+  await eventually(() => expect(standingTitles()).toHaveLength(2));
+  await parent.delete(`${path}/members/${teen.id}`);
+  await eventually(() => expect(standingTitles()).toEqual(['Test alert']));
+  await parent.post('/alerts/read', { ids: (await parent.list('/alerts')).map(({ id }) => id) });
+  await eventually(() => expect(standingTitles()).toEqual([]));
 });
 
 test('crash reports are off with no DSN, and carry no message, request or breadcrumb', () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, toIso } from '@tracker/shared';
 import { eventually } from '../../server/test/support/client';
 import { CAMRY, family, pairedCar, ping, record } from '../../server/test/support/factories';
@@ -51,7 +52,7 @@ test.each([429, 503])('a %i is tried again, after a wait', async (status) => {
   const { openOutbox } = require('../src/services/outbox/outbox');
   const { phoneStorage } = require('../src/services/storage/jsonStorage');
   const send = jest.fn().mockRejectedValueOnce(new ApiProblem('Busy', { status }));
-  const outbox = await openOutbox(phoneStorage, { note: { send } });
+  const outbox = await openOutbox(phoneStorage, { note: { laneOf: () => 'notes', send } });
   await outbox.add('note', 'hello');
   await new Promise(setImmediate);
   await outbox.tick();
@@ -88,10 +89,73 @@ test('a pause made offline goes ahead of later pings, and hides them', async () 
   await outbox.add('ping', ping(0));
   await outbox.add('sharing', { groupId: group.id, sharing: 'paused', at: toIso(Date.now()) });
   await outbox.add('ping', ping(5000));
+  await expect(outbox.flush()).rejects.toThrow();
   await world.pass(HOUR);
   world.setSignal(true);
   await eventually(outbox.flush);
   await eventually(() => expect(listener.of('ping.update')).toMatchObject([{ lat: 40 }]));
+});
+
+test.each([500, null])(
+  'a trip upload that keeps getting %s holds up nothing but its own edit',
+  async (status) => {
+    const { teen, seenAs } = await family(world);
+    const car = await pairedCar(teen);
+    const account = (await launchAs(world, teen)).account();
+    const { outbox } = account;
+    const id = randomUUID();
+    world.setFault({ request: /^POST \/trips/, status });
+    await outbox.add('trip', typedTrip({ id }));
+    await outbox.add('tripChange', { id, changes: { note: 'Edited' } });
+    await outbox.add('reading', { deviceId: car.deviceId, record: record() });
+    await outbox.add('ping', ping(0));
+    await eventually(() =>
+      expect(queued(account).map(({ kind }) => kind)).toEqual(['trip', 'tripChange']),
+    );
+    expect((await seenAs(teen)).location.lat).toBe(40);
+
+    world.setFault(null);
+    for (const isUp of [false, true]) world.setSignal(isUp);
+    await eventually(outbox.flush);
+    expect(await teen.list('/trips')).toMatchObject([{ note: 'Edited' }]);
+  },
+);
+
+test('pings that keep failing do not hold up a pause, and no ping passes a pause that is failing', async () => {
+  const { teen, group, seenAs } = await family(world);
+  const account = (await launchAs(world, teen)).account();
+  const share = (sharing) =>
+    account.outbox.add('sharing', { groupId: group.id, sharing, at: toIso(Date.now()) });
+  world.setFault({ request: /^POST \/pings/, status: 503 });
+  await account.outbox.add('ping', ping(0));
+  await share('paused');
+  await eventually(async () => expect((await seenAs(teen)).sharing).toBe('paused'));
+
+  world.setFault(null);
+  await share('on');
+  await eventually(account.outbox.flush);
+  world.setFault({ request: /^PATCH \/groups/, status: 500 });
+  await share('paused');
+  await account.outbox.add('ping', ping(5000));
+  await expect(account.outbox.flush()).rejects.toThrow();
+  expect(queued(account).map(({ kind }) => kind)).toEqual(['sharing', 'ping']);
+});
+
+test('a batch that the server keeps failing on steps aside for newer ones, and is not dropped', async () => {
+  launch({ isActive: false });
+  const { ApiProblem } = require('@tracker/shared');
+  const { openOutbox } = require('../src/services/outbox/outbox');
+  const { phoneStorage } = require('../src/services/storage/jsonStorage');
+  const send = async (batch) =>
+    batch.includes('bad') && Promise.reject(new ApiProblem('Fault', { status: 500 }));
+  const outbox = await openOutbox(phoneStorage, {
+    ping: { laneOf: () => 'pings', isBatched: true, send },
+  });
+  await outbox.add('ping', 'bad');
+  for (let i = 0; i < 3; i++) await expect(outbox.flush()).rejects.toThrow('Fault');
+  await outbox.add('ping', 'good');
+  await expect(outbox.flush()).rejects.toThrow('Fault');
+  expect(queued({ outbox })).toMatchObject([{ payload: 'bad' }]);
 });
 
 test('a trip whose car was deleted meanwhile is kept', async () => {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { toIso } from '@tracker/shared';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
@@ -82,9 +83,11 @@ test('every screen renders with the native adapters', async () => {
   await pressIcon('Back');
   await pressIcon('Back');
   await pressIcon(/^Alerts/);
-  await visit(press('SOS from Riley'), 'Open in a street map');
+  await visit(press('SOS from Riley'), 'Open in maps');
   await pressIcon('SOS');
-  await visit(press('Start SOS'), 'Sending in');
+  await press('Start SOS');
+  await find('Sending in');
+  await press('Cancel');
   await press('Garage');
   await pressIcon('Back');
 
@@ -138,7 +141,7 @@ test('every screen renders with the native adapters', async () => {
   await visit(press('Add a contact'), 'Save');
   await pressIcon('Back');
   await visit(press('Notifications'), 'Vehicle health');
-  await visit(press('Can alerts reach me?'), /^Running, so the app checks/);
+  await visit(press('Can alerts reach me?'), /^Running. It keeps/);
   await visit(press('Location access'), 'Precise Location');
   await visit(press('Waiting to send'), 'Everything is sent');
   await visit(press('Privacy'), 'Your trips');
@@ -156,7 +159,7 @@ test('a tap that launched the app opens its screen, and there a ping redraws one
   expect(await find('Share my location')).toBeOnTheScreen();
   expect(phone().notifications.lastTap).toBeNull();
 
-  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await act(() => sleep(1000));
   phone().drawn.length = 0;
   act(() =>
     ScriptedSocket.play({
@@ -174,6 +177,22 @@ test('a tap that launched the app opens its screen, and there a ping redraws one
   await waitFor(() => expect(screen.getByText(/phone 12%/)).toBeOnTheScreen());
   // With no Google key, Android must not mount the native map at all.
   expect(phone().drawn).toEqual(Platform.OS === 'ios' ? ['Riley on the map'] : []);
+});
+
+test('"Can alerts reach me?" names what would silence an SOS', async () => {
+  await users.parent.put('/account/notifications', { sos: false, zone: false });
+  phone().notifications.channels.set('late', { importance: 2, bypassDnd: true });
+  render(<App />);
+  await press('Settings');
+  await press('Can alerts reach me?');
+  const words = [
+    'Switched off: SOS, Safe zones.',
+    /^Mail cannot reach you: your server has no mail/,
+    ...(Platform.OS === 'ios'
+      ? [/^An iPhone does not tell/]
+      : [/^Muted or silent.*: Late alerts\.$/, /^It would silence: SOS\./]),
+  ];
+  for (const text of words) expect(await find(text)).toBeOnTheScreen();
 });
 
 test('a ping that comes before the news of a resume still shows its pin', async () => {

@@ -1,4 +1,4 @@
-import { HOUR, toIso } from '@tracker/shared';
+import { HOUR, MINUTE, toIso } from '@tracker/shared';
 import { eventually } from '../../server/test/support/client';
 import { family, familyWithHome, GATE_M, parked } from '../../server/test/support/factories';
 import { phone } from './fakes/phone';
@@ -8,13 +8,20 @@ import { useWorld } from './support/world';
 const world = useWorld();
 
 async function readyToCall() {
-  const { parent, teen } = await family(world);
+  const { parent, teen, path } = await family(world);
   await teen.post('/contacts', { name: 'Jo', phone: '+1 (212) 555-0100' });
   const app = await launchAs(world, teen);
   const storeOf = (hook) => hook.of(app.account());
   await storeOf(require('../src/stores/contacts').useContacts).getState().load();
   const sosAlerts = async () => (await parent.list('/alerts')).filter(({ type }) => type === 'sos');
-  return { app, parent, sosAlerts, sos: storeOf(require('../src/stores/sos').useSos).getState };
+  return {
+    app,
+    parent,
+    teen,
+    path,
+    sosAlerts,
+    sos: storeOf(require('../src/stores/sos').useSos).getState,
+  };
 }
 
 test('after five thumps it goes with the last known position, and the composer opens filled in', async () => {
@@ -24,7 +31,7 @@ test('after five thumps it goes with the last known position, and the composer o
     coords: { latitude: 41.5, longitude: -75, accuracy: 20 },
   };
   sos().begin();
-  await eventually(() => expect(sos().outcome).toMatchObject({ alertedCount: 1 }));
+  await eventually(() => expect(Object.values(sos().calls)).toMatchObject([{ alertedCount: 1 }]));
 
   expect(await sosAlerts()).toMatchObject([
     { lat: 41.5, body: expect.stringContaining('Last known position') },
@@ -41,7 +48,7 @@ test('put in a pocket during the countdown, it goes at once', async () => {
   const { app, sos, sosAlerts } = await readyToCall();
   sos().begin();
   app.setActive(false);
-  expect(sos().call).not.toBeNull();
+  expect(sos().secondsLeft).toBeNull();
   await eventually(async () => expect(await sosAlerts()).toHaveLength(1));
 });
 
@@ -67,8 +74,71 @@ test('while it is unsent the location task keeps the app awake, and a fix that c
 
   world.setSignal(true);
   await eventually(outbox.flush);
-  await tracker.tick();
-  expect([answers, phone().location.task]).toMatchObject([[{ call: { lat: 42 } }], null]);
+  expect(answers).toMatchObject([{ lat: 42 }]);
+  await user.post(`/sos/${answers[0].id}/end`);
+  await eventually(() => expect(phone().location.task).toBeNull());
+});
+
+test('paused, with no signal and locked in the countdown, it is tried with every fix, and gives both places', async () => {
+  const { app, teen, path, sos, sosAlerts } = await readyToCall();
+  await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused' });
+  await eventually(() => expect(phone().location.task).toBeNull());
+  world.setSignal(false);
+  sos().begin();
+  await eventually(() => expect(phone().location.task).not.toBeNull());
+  app.setActive(false);
+  await deliverFixes([{ lat: 40, lng: -75, at: Date.now() }]);
+  await eventually(() => expect(app.account().outbox.hasUrgent()).toBe(true));
+
+  await world.pass(20 * MINUTE);
+  world.setSignal(true);
+  await deliverFixes([{ lat: 40.03, lng: -75, at: Date.now() }]);
+  expect(await sosAlerts()).toMatchObject([
+    { body: expect.stringMatching(/Position at .*: 40\.03000.*Position at .*: 40\.00000/) },
+  ]);
+});
+
+test('cancelled while paused, it leaves no task running', async () => {
+  const { teen, path, sos } = await readyToCall();
+  await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused' });
+  sos().begin();
+  sos().cancel();
+  await eventually(() => expect(phone().location.task).toBeNull());
+});
+
+test('while paused and after a restart the phone keeps its position up to date, for two hours', async () => {
+  const { app, parent, teen, path, sos } = await readyToCall();
+  await teen.patch(`${path}/members/${teen.id}`, { sharing: 'paused' });
+  await eventually(() => expect(phone().location.task).toBeNull());
+  sos().begin();
+  await eventually(() => expect(phone().location.task).not.toBeNull());
+  app.setActive(false);
+  await eventually(() => expect(Object.keys(sos().calls)).toHaveLength(1));
+
+  launch({ isActive: false });
+  async function moveAfter(ms, lat) {
+    await world.pass(ms);
+    await deliverFixes([{ lat, lng: -75, at: Date.now() }]);
+    return (await parent.list('/sos'))[0].lat;
+  }
+  expect([
+    await moveAfter(MINUTE, 40.01),
+    await moveAfter(HOUR, 40.02),
+    await moveAfter(HOUR, 40.03),
+  ]).toEqual([40.01, 40.02, 40.02]);
+  expect(phone().location.task).toBeNull();
+});
+
+test('"I\'m OK" with no signal waits in the outbox, and then ends it', async () => {
+  const { app, parent, sos } = await readyToCall();
+  sos().begin();
+  app.setActive(false);
+  await eventually(() => expect(Object.keys(sos().calls)).toHaveLength(1));
+  world.setSignal(false);
+  await sos().endOwn();
+  world.setSignal(true);
+  await eventually(app.account().outbox.flush);
+  expect(await parent.list('/alerts')).toMatchObject([{ title: 'Riley is OK' }, { kind: 'sos' }]);
 });
 
 test('it passes an upload that hangs, and goes even when the disk is full', async () => {
@@ -77,8 +147,8 @@ test('it passes an upload that hangs, and goes even when the disk is full', asyn
   const { phoneStorage } = require('../src/services/storage/jsonStorage');
   const send = jest.fn(async () => ({}));
   const outbox = await openOutbox(phoneStorage, {
-    trip: { send: () => new Promise(() => {}) },
-    sos: { isUrgent: true, send },
+    trip: { laneOf: () => 'trips', send: () => new Promise(() => {}) },
+    sos: { laneOf: () => 'sos', isUrgent: true, send },
   });
   await outbox.add('trip', {});
   phone().diskLimit = 0;

@@ -109,10 +109,10 @@ test('a mail that is refused for two days is given up, and one that gets through
   await pass(5 * HOUR);
   smtp.setFaults();
   await pass(20 * MINUTE);
-  expect([await old.outcome(), smtp.textsTo(old.email).filter((text) => text.includes('SOS from'))]).toEqual([
-    { state: 'failed', problem: 'refused' },
-    [],
-  ]);
+  expect([
+    await old.outcome(),
+    smtp.textsTo(old.email).filter((text) => text.includes('SOS from')),
+  ]).toEqual([{ state: 'failed', problem: 'refused' }, []]);
   expect(smtp.textsTo(newer.email)).toEqual([
     expect.stringMatching(
       new RegExp(`Subject: SOS from Riley \\(delayed, from \\w+, \\w+ ${day}, 20\\d\\d`),

@@ -1,19 +1,17 @@
-import { countOf, formatDistance, isOwnTrip } from '@tracker/shared';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
-import Icon from '../components/Icon';
+import { countOf, formatDistance, isOwnTrip, urgencyOf } from '@tracker/shared';
+import { View } from 'react-native';
 import IconAction from '../components/IconAction';
-import Line, { Grow } from '../components/Line';
 import { openAlert, openIn } from '../components/links';
 import useAnnouncement from '../hooks/useAnnouncement';
 import { useAccount } from '../stores/accountStore';
 import { useInbox } from '../stores/inbox';
 import { useIsOnline, useNotifier, useOutbox, useTracker } from '../stores/live';
-import { useUnits } from '../stores/profile';
-import { useSos, useUnsentSos } from '../stores/sos';
-import { space } from '../theme';
+import { useMyId, useUnits } from '../stores/profile';
+import { useOthersSos, useOwnSos, useSos, useUnsentSos } from '../stores/sos';
 import { lookOfAlert } from '../wording/alerts';
+import { describeAnswers } from '../wording/sos';
 import SharingPhoneQuestion from './SharingPhoneQuestion';
+import Strip from './Strip';
 
 /** What matters on every screen. It sits above the tabs, where it covers nothing. */
 export default function StatusStrips({ navigation }) {
@@ -22,7 +20,7 @@ export default function StatusStrips({ navigation }) {
   const openUnsent = () => openIn(navigation, 'Settings', 'Unsent');
   return (
     <>
-      <SosStrip onPress={() => openIn(navigation, 'Groups', 'Sos')} />
+      <SosStrips navigation={navigation} />
       <AlertBanner navigation={navigation} />
       <SharingPhoneQuestion />
       <LiveTripStrip onPress={() => openIn(navigation, 'Trips', 'Trips')} />
@@ -47,23 +45,22 @@ export default function StatusStrips({ navigation }) {
 }
 
 function AlertBanner({ navigation }) {
-  const { notifier } = useAccount();
+  const { notifier, user } = useAccount();
   const banners = useNotifier((state) => state.banners);
   const markRead = useInbox((state) => state.markRead);
-  const banner = banners.findLast(({ isUrgent }) => isUrgent) ?? banners.at(-1);
+  const banner = [...banners].sort((a, b) => urgencyOf(a.target) - urgencyOf(b.target)).at(-1);
   useAnnouncement(banner?.title);
   if (!banner) return null;
 
-  const dismiss = () => notifier.dismiss(banner.id);
+  const dismiss = () => notifier.retract(({ id }) => id === banner.id);
   function open() {
-    dismiss();
     markRead([banner.id]);
-    openAlert(navigation, banner.target);
+    openAlert(navigation, banner.target, user.id);
   }
   return (
     <View role="alert" testID="alert-banner">
       <Strip
-        {...lookOfAlert(banner)}
+        {...lookOfAlert(banner.target)}
         title={banner.title}
         text={banner.body}
         onPress={open}
@@ -80,16 +77,39 @@ function AlertBanner({ navigation }) {
   );
 }
 
-function SosStrip({ onPress }) {
+/** An open SOS stays in sight on every screen but its own, for its sender and for all who were told. */
+function SosStrips({ navigation }) {
+  const myId = useMyId();
+  const [own, others] = [useOwnSos(myId), useOthersSos(myId)];
   const isUnsent = useUnsentSos().length > 0;
-  const { secondsLeft, outcome, isSeen, isInView } = useSos((state) => state);
-  const text =
+  const { secondsLeft, isInView, viewedId } = useSos((state) => state);
+  const bannerIds = useNotifier((state) => state.banners).map(({ target }) => target.sosId);
+  const ownText =
     (secondsLeft !== null && `Sending an SOS in ${secondsLeft}. Open it to cancel.`) ||
     (isUnsent && 'Your SOS has not been sent yet.') ||
-    (outcome && !isSeen && 'Your SOS was sent. See what went out.');
-  return text && !isInView ? (
-    <Strip tone="danger" icon="alarm-light" text={text} onPress={onPress} />
-  ) : null;
+    (own && `Your SOS is open. ${describeAnswers(own) ?? 'See who has it'}.`);
+  const strip = (key, text, ...screen) => (
+    <Strip
+      key={key}
+      tone="danger"
+      icon="alarm-light"
+      text={text}
+      onPress={() => openIn(navigation, 'Groups', ...screen)}
+    />
+  );
+  return [
+    ownText && !isInView && strip('own', ownText, 'Sos'),
+    ...others
+      .filter(({ id }) => id !== viewedId && !bannerIds.includes(id))
+      .map((sos) =>
+        strip(
+          sos.id,
+          `${sos.displayName} needs help. ${describeAnswers(sos, myId) ?? 'Nobody has answered'}.`,
+          'SosAlert',
+          { id: sos.id },
+        ),
+      ),
+  ];
 }
 
 function LiveTripStrip({ onPress }) {
@@ -105,33 +125,3 @@ function LiveTripStrip({ onPress }) {
     />
   );
 }
-
-function Strip({ tone, icon, title, text, right, onPress }) {
-  const { tones } = useTheme();
-  return (
-    <Line gap={0} style={{ backgroundColor: tones[tone].soft }}>
-      <TouchableRipple role="button" onPress={onPress} style={styles.strip}>
-        <Line gap={space.m}>
-          <Icon name={icon} tone={tone} size={title ? 26 : 20} />
-          <Grow>
-            {title && <Text variant="titleSmall">{title}</Text>}
-            <Text variant="bodyMedium" numberOfLines={3}>
-              {text}
-            </Text>
-          </Grow>
-        </Line>
-      </TouchableRipple>
-      {right}
-    </Line>
-  );
-}
-
-const styles = StyleSheet.create({
-  strip: {
-    flex: 1,
-    minHeight: 44,
-    justifyContent: 'center',
-    paddingHorizontal: space.l,
-    paddingVertical: 10,
-  },
-});

@@ -30,7 +30,7 @@ const tabBar = (props) => (
 export default function TabShell({ navigation }) {
   const { colors, fonts } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { notifier, serverUrl } = useAccount();
+  const { notifier, serverUrl, user } = useAccount();
   const markRead = useInbox((state) => state.markRead);
 
   useEffect(() => {
@@ -42,9 +42,9 @@ export default function TabShell({ navigation }) {
       openIn(navigation, 'Groups', 'Join', { code: invite.code });
     return notifier.onTap((target) => {
       if (target.id) markRead([target.id]);
-      openAlert(navigation, target);
+      openAlert(navigation, target, user.id);
     });
-  }, [navigation, notifier, serverUrl, markRead]);
+  }, [navigation, notifier, serverUrl, user, markRead]);
 
   useEffect(() => {
     if (!navigation) return undefined;

@@ -64,6 +64,7 @@ export const TABS = [
       Timeline: () => require('../screens/zones/TimelineScreen').default,
       MyRules: () => require('../screens/zones/MyRulesScreen').default,
       JourneyPlace: () => require('../screens/arrivals/JourneyPlaceScreen').default,
+      MissingMember: () => require('../screens/arrivals/MissingMemberScreen').default,
       OnMyWay: () => require('../screens/arrivals/OnMyWayScreen').default,
       ExpectedArrivals: () => require('../screens/arrivals/ExpectedArrivalsScreen').default,
       ExpectedArrivalForm: () => require('../screens/arrivals/ExpectedArrivalFormScreen').default,

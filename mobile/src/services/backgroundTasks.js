@@ -23,6 +23,7 @@ async function takeLocations(locations) {
   if (!account) return locationSource.run('off');
   // Stored before anything is sent: Android ends the task after 15 seconds.
   await account.tracker.takeFixes(fixes);
+  await account.connection.keepOpen();
   await account.tick();
 }
 

@@ -18,5 +18,6 @@ export const useAppointments = accountStore('appointments', {
     };
   },
 
-  start: (account, store) => reloadOn(account, ['appointment.changed'], store.getState().load),
+  start: (account, store) =>
+    reloadOn(account, ['appointment.changed', 'delivery.changed'], store.getState().load),
 });

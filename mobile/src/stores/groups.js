@@ -3,6 +3,8 @@ import { coalesced, writeWatch } from '../services/concurrency';
 import { accountStore, followedBy, reloadOn, whenChanged } from './accountStore';
 import { waitingOf } from './live';
 
+const EVENTS_A_PAGE = 150;
+
 const pinKey = (groupId, userId) => `${groupId} ${userId}`;
 export const memberOf = (group, userId) => group.members.find((member) => member.userId === userId);
 /** Someone may leave while a form that names them is open. */
@@ -33,7 +35,13 @@ const withSkips = ({ skip, ...arrival }) => ({
 });
 
 export const useGroups = accountStore('groups', {
-  cached: ({ groups, pins, events }) => ({ groups, pins, events }),
+  cached: ({ groups, pins, events }) => ({
+    groups,
+    pins,
+    events: Object.fromEntries(
+      Object.entries(events).map(([id, items]) => [id, items.slice(0, EVENTS_A_PAGE)]),
+    ),
+  }),
   version: 2,
   upgrade: (cache) => ({
     ...cache,
@@ -89,6 +97,8 @@ export const useGroups = accountStore('groups', {
       groups: null,
       pins: {},
       events: {},
+      eventPages: {},
+      hasMoreEvents: {},
       trail: null,
       load,
 
@@ -134,9 +144,21 @@ export const useGroups = accountStore('groups', {
         set({ trail: null });
         await thenLoad(api.groups.unfollow)(groupId, userId);
       },
-      async loadEvents(groupId) {
-        const { items } = await api.zones.events(groupId, { limit: 300 });
-        set(({ events }) => ({ events: { ...events, [groupId]: items } }));
+      /** Fetches the timeline as far back as it has been read, or with `isForMore` one page further. */
+      async loadEvents(groupId, { isForMore = false } = {}) {
+        const wanted = (get().eventPages[groupId] ?? 1) + Number(isForMore);
+        const items = [];
+        let [pages, cursor] = [0, undefined];
+        do {
+          const page = await api.zones.events(groupId, { limit: EVENTS_A_PAGE, cursor });
+          items.push(...page.items);
+          cursor = page.next;
+        } while (++pages < wanted && cursor);
+        set(({ events, eventPages, hasMoreEvents }) => ({
+          events: { ...events, [groupId]: items },
+          eventPages: { ...eventPages, [groupId]: pages },
+          hasMoreEvents: { ...hasMoreEvents, [groupId]: Boolean(cursor) },
+        }));
       },
 
       previewInvite: api.groups.previewInvite,
@@ -170,10 +192,10 @@ export const useGroups = accountStore('groups', {
         groups?.some(({ journeys }) =>
           journeys.some(
             ({ userId, state, leftAt }) =>
-              userId === account.user.id && (state === 'asked' || leftAt),
+              userId === account.user.id && (state === 'asked' || state === 'late' || leftAt),
           ),
         ),
-      (isAsked) => isAsked || account.notifier.dismissKind('check'),
+      (isAsked) => isAsked || account.notifier.retract(({ kind }) => kind === 'check'),
     );
 
     const me = (group) => memberOf(group, account.user.id);

@@ -1,25 +1,53 @@
-import { dialable, SECOND, toIso, wordSos } from '@tracker/shared';
+import { describePlace, dialable, SECOND, toIso, wordSos } from '@tracker/shared';
 import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
-import { withNewestPlace } from '../services/outbox/sosCall';
+import { coalesced, writeWatch } from '../services/concurrency';
 import { isAppActive, onAppHidden } from '../services/platform/appState';
 import { thump } from '../services/platform/haptics';
 import { canOpenComposerUnasked, composeText } from '../services/platform/textMessage';
+import { placesOf, withFix } from '../services/sos/sosCall';
 import { unattended } from '../services/unattended';
 import { formatRecent } from '../wording/time';
-import { accountStore } from './accountStore';
+import { accountStore, reloadOn } from './accountStore';
 import { useContacts } from './contacts';
-import { useOutbox } from './live';
+import { useGroups } from './groups';
+import { useOutbox, waitingOf } from './live';
 import { useProfile } from './profile';
 
 export const SOS_COUNTDOWN_SECONDS = 5;
 
+const unsentCalls = ({ items }) => items.filter(({ kind }) => kind === 'sos');
+
 export const useSos = accountStore('sos', {
-  cached: () => ({}),
+  cached: ({ calls }) => ({ calls }),
 
   create(account, set, get) {
-    const { outbox, tracker } = account;
+    const { api, outbox, tracker, sosBeacon, clock, user } = account;
+    const writes = writeWatch();
     let countdown = null;
+
+    const keep = (sos) => set(({ calls }) => ({ calls: { ...calls, [sos.id]: sos } }));
+    const own = () => ownCallOf(get(), user.id);
+
+    const load = coalesced(async () => {
+      const open = await writes.fetchAfter(api.sos.listOpen);
+      const endingIds = waitingOf(['sosEnd'])(outbox.state.getState()).map(
+        ({ payload }) => payload.id,
+      );
+      const over = Object.values(get().calls).filter(({ id }) => id === get().viewedId);
+      const calls = [
+        ...over.map((sos) => ({ ...sos, isListed: false })),
+        ...open.map((sos) => ({ ...sos, isListed: !endingIds.includes(sos.id) })),
+      ];
+      set({ calls: Object.fromEntries(calls.map((sos) => [sos.id, sos])) });
+      await sosBeacon.follow(own());
+    });
+
+    function take(sos) {
+      writes.note();
+      keep({ ...sos, isListed: sos.state === 'open' });
+      return sos;
+    }
 
     function stopCounting() {
       clearInterval(countdown?.timer);
@@ -42,33 +70,38 @@ export const useSos = accountStore('sos', {
         timer: setInterval(count, SECOND),
         stopListening: onAppHidden(() => unattended(send())),
       };
+      // Android starts the location task only from the screen, and it is what will keep trying.
+      unattended(tracker.holdAwake(true));
       tracker.seekFix();
       count();
     }
 
     async function send() {
-      const call = withNewestPlace(
-        { id: randomUUID(), at: toIso(Date.now()) },
-        tracker.newestFix(),
-      );
-      set({ call, outcome: null, texting: null, isSeen: false });
+      const call = withFix({ id: randomUUID(), at: toIso(clock.now()) }, tracker.newestFix());
+      set({ texting: null });
+      const queuing = outbox.add('sos', call);
       stopCounting();
-      await outbox.add('sos', call);
-      await unattended(tracker.tick());
-      if (canOpenComposerUnasked && isAppActive()) await textContacts();
+      set({ isQueuing: true });
+      await queuing.finally(() => set({ isQueuing: false }));
+      await unattended(tracker.holdAwake(false));
+      if (canOpenComposerUnasked && isAppActive()) await textContacts(call);
     }
 
-    async function textContacts() {
+    async function textContacts(call) {
       const numbers = (useContacts.of(account).getState().contacts ?? []).map(({ phone }) =>
         dialable(phone),
       );
       if (numbers.length === 0) return;
-      const { at, locatedAt = at, ...place } = withNewestPlace(get().call, tracker.newestFix());
-      const { displayName } = useProfile.of(account).getState().user;
+      const { displayName, units } = useProfile.of(account).getState().user;
+      const zones =
+        useGroups
+          .of(account)
+          .getState()
+          .groups?.flatMap((group) => group.zones) ?? [];
       const { body, link } = wordSos(
-        { ...place, at: Date.parse(at), locatedAt: Date.parse(locatedAt) },
+        { at: Date.parse(call.at), places: placesOf(withFix(call, tracker.newestFix())).slice(-1) },
         displayName,
-        formatRecent,
+        { clock: formatRecent, nameOf: (place) => describePlace(place, zones, units) },
       );
       set({
         texting: await composeText(numbers, `SOS: ${body} ${link ?? ''}`.trim()).catch(
@@ -77,28 +110,63 @@ export const useSos = accountStore('sos', {
       });
     }
 
+    /** "I'm OK". A call that seems unsent may have got through, so that is ended too. */
+    async function endOwn() {
+      const unsent = unsentCalls(outbox.state.getState());
+      const ids = [...unsent.map(({ payload }) => payload.id), own()?.id].filter(Boolean);
+      await outbox.discard(unsent);
+      for (const id of ids) await outbox.add('sosEnd', { id });
+      if (own()) keep({ ...own(), isListed: false });
+      await sosBeacon.follow(null);
+    }
+
+    outbox.on(
+      'sent',
+      ({ kind, answer }) => ['sos', 'sosEnd'].includes(kind) && answer && take(answer),
+    );
+
     return {
       secondsLeft: null,
-      // The last SOS, what the server said of it, and how its text message ended.
-      call: outbox.state.getState().items.findLast(({ kind }) => kind === 'sos')?.payload ?? null,
-      outcome: null,
-      texting: null,
-      isSeen: false,
+      isQueuing: false,
+      // By id. Those that `isListed` are open; one that is over stays while its screen is in view.
+      calls: {},
+      viewedId: null,
       isInView: false,
-      setInView: (isInView) => set(({ outcome }) => ({ isInView, isSeen: Boolean(outcome) })),
+      // How the text message to the contacts ended.
+      texting: null,
+      setInView: (isInView) => set({ isInView }),
+      setViewed: (viewedId) => set({ viewedId }),
+      load,
+      loadOne: (id) => api.sos.read(id).then(take),
       begin,
-      cancel: stopCounting,
+      cancel() {
+        stopCounting();
+        unattended(tracker.holdAwake(false));
+      },
       textContacts,
+      endOwn,
+      extend: (id) => api.sos.update(id, { extend: true }).then(take).then(sosBeacon.follow),
+      answer: (id) => api.sos.answer(id).then(take),
+      close: (id) => api.sos.end(id).then(take),
     };
   },
 
-  start: ({ outbox }, store) =>
-    outbox.on(
-      'sent',
-      ({ kind, answer }) =>
-        kind === 'sos' && answer.call.id === store.getState().call?.id && store.setState(answer),
-    ),
+  start(account, store) {
+    const { load } = store.getState();
+    reloadOn(account, ['sos.changed'], load);
+    for (const type of ['delivery.changed', 'group.changed']) {
+      account.connection.on(
+        type,
+        () => Object.keys(store.getState().calls).length > 0 && unattended(load()),
+      );
+    }
+  },
 });
 
-export const useUnsentSos = () =>
-  useOutbox(useShallow(({ items }) => items.filter(({ kind }) => kind === 'sos')));
+const openCallsOf = ({ calls }) => Object.values(calls).filter(({ isListed }) => isListed);
+const ownCallOf = (state, myId) => openCallsOf(state).findLast(({ userId }) => userId === myId);
+
+export const useOwnSos = (myId) => useSos((state) => ownCallOf(state, myId));
+export const useOthersSos = (myId) =>
+  useSos(useShallow((state) => openCallsOf(state).filter(({ userId }) => userId !== myId)));
+export const useUnsentSos = () => useOutbox(useShallow(unsentCalls));

@@ -1,5 +1,44 @@
+import { isUrgent } from '@tracker/shared';
+
+export const ALERT_SWITCH_ROWS = {
+  sos: { icon: 'alarm-light', title: 'SOS', detail: 'Someone in a group calls for help.' },
+  late: {
+    icon: 'clock-alert',
+    title: 'Late alerts',
+    detail: 'Someone has not arrived, or left a zone at night.',
+  },
+  arrival: {
+    icon: 'map-marker-check',
+    title: 'Arrivals',
+    detail: 'Someone arrived safely.',
+  },
+  zone: {
+    icon: 'map-marker-radius',
+    title: 'Safe zones',
+    detail: 'Someone entered or left a zone.',
+  },
+  health: {
+    icon: 'engine',
+    title: 'Vehicle health',
+    detail: 'A trouble code, or a battery or charging problem.',
+  },
+  reminder: {
+    icon: 'calendar-check',
+    title: 'Reminders',
+    detail: 'Something is due soon, or overdue.',
+  },
+  appointment: {
+    icon: 'store-clock-outline',
+    title: 'Appointments',
+    detail: 'A shop confirmed or declined.',
+  },
+};
+
 const KINDS = {
   sos: { icon: 'alarm-light', tone: 'danger' },
+  located: { icon: 'map-marker-alert', tone: 'danger' },
+  answered: { icon: 'hand-back-right', tone: 'good' },
+  ended: { icon: 'alarm-light-off', tone: 'info' },
   due: { icon: 'calendar-clock', tone: 'info' },
   overdue: { icon: 'calendar-alert', tone: 'warning' },
   confirmed: { icon: 'store-check', tone: 'good' },
@@ -18,9 +57,8 @@ const KINDS = {
   late: { icon: 'clock-alert', tone: 'danger' },
 };
 
-export function lookOfAlert({ kind, severity, isUrgent, isAtNight }) {
-  const look = KINDS[kind] ?? { icon: 'bell', tone: 'info' };
-  return severity === 'high' || isAtNight || (isUrgent && kind !== 'check')
-    ? { ...look, tone: 'danger' }
-    : look;
+export function lookOfAlert(alert) {
+  const look = KINDS[alert.kind] ?? { icon: 'bell', tone: 'info' };
+  const isAlarm = isUrgent(alert) && (alert.type === 'health' || alert.type === 'zone');
+  return isAlarm ? { ...look, tone: 'danger' } : look;
 }

@@ -3,6 +3,8 @@ import { formatDay } from './time';
 
 const NOUNS = {
   sos: 'SOS call',
+  sosEnd: 'SOS ending',
+  read: 'read mark',
   ping: 'position',
   reading: 'reading',
   scan: 'scan',

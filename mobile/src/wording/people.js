@@ -10,6 +10,8 @@ const LOWERED = {
   signedOut: 'Signed out on the phone that shared',
 };
 
+export const capitalized = (words) => words[0].toUpperCase() + words.slice(1);
+
 export const isStale = (pin, now) => now - Date.parse(pin.at) > STALE_AFTER;
 
 export const formatAccuracy = (metres, units) =>

@@ -11,6 +11,9 @@ export const {
   getPermissionsAsync,
   requestPermissionsAsync,
   setNotificationChannelAsync,
+  getNotificationChannelsAsync,
+  getPresentedNotificationsAsync,
+  dismissNotificationAsync,
   scheduleNotificationAsync,
   cancelScheduledNotificationAsync,
   cancelAllScheduledNotificationsAsync,
@@ -27,6 +30,18 @@ export const {
     state()
       .channels.set(id, { ...channel, ...state().channels.get(id) })
       .get(id),
+  getNotificationChannelsAsync: () =>
+    [...state().channels].map(([id, channel]) => ({
+      id,
+      sound: 'default',
+      bypassDnd: false,
+      ...channel,
+    })),
+  getPresentedNotificationsAsync: () =>
+    state()
+      .shown.filter(({ identifier }) => !state().dismissed.has(identifier))
+      .map(({ identifier, ...content }) => ({ request: { identifier, content } })),
+  dismissNotificationAsync: (identifier) => state().dismissed.add(identifier),
   scheduleNotificationAsync({ identifier, content, trigger }) {
     if (state().isBroken) throw new Error('Failed to schedule');
     if (Platform.OS === 'android' && !state().channels.has(trigger?.channelId))

@@ -14,6 +14,7 @@ export const newPhone = () => ({
     isAllowed: true,
     channels: new Map(),
     shown: [],
+    dismissed: new Set(),
     waiting: new Map(),
     lastTap: null,
     tapListeners: new Set(),

@@ -1,6 +1,7 @@
 import { eventually } from '../../../server/test/support/client';
 import { fakeAndroidPermissions } from '../fakes/androidPermissions';
 import { newPhone, phone } from '../fakes/phone';
+import { fakeTimers } from '../fakes/timers';
 
 let running = null;
 
@@ -8,8 +9,7 @@ let running = null;
 export function kill() {
   phone().life++;
   phone().tasks.clear();
-  running?.timers.mock.results.forEach(({ value }) => clearInterval(value));
-  running?.timers.mockRestore();
+  running?.timers.end();
   running?.account()?.connection.close();
   phone().bluetooth.devices.forEach((device) => (device.link = device.waiting = null));
   running = null;
@@ -22,8 +22,11 @@ afterEach(kill);
 export function launch({ isActive }) {
   kill();
   jest.resetModules();
-  const timers = jest.spyOn(global, 'setInterval');
-  const { AppState } = require('react-native');
+  const { AppState, Platform } = require('react-native');
+  const tasks = new Set();
+  const timers = fakeTimers(
+    () => Platform.OS === 'android' && AppState.currentState !== 'active' && tasks.size === 0,
+  );
   const listeners = new Set();
   AppState.currentState = isActive ? 'active' : 'background';
   AppState.addEventListener = (type, listener) =>
@@ -34,10 +37,17 @@ export function launch({ isActive }) {
 
   return (running = {
     timers,
+    async runTask(name, body) {
+      const task = phone().tasks.get(name)(body);
+      tasks.add(task);
+      timers.resume();
+      return task.finally(() => tasks.delete(task));
+    },
     ...sessions,
     account: () => sessions.session.getState().account,
     setActive(isNowActive) {
       AppState.currentState = isNowActive ? 'active' : 'background';
+      timers.resume();
       listeners.forEach((listener) => listener(AppState.currentState));
     },
     /** What opening the screens does: the stores load, and tell the services what is needed. */
@@ -83,7 +93,15 @@ export function deliverFixes(fixes) {
     timestamp: at,
     coords: { latitude: lat, longitude: lng, accuracy, speed },
   }));
-  return phone().tasks.get(phone().location.task.name)({ data: { locations } });
+  return running.runTask(phone().location.task.name, { data: { locations } });
 }
 
+export const periodicCheck = () => running.runTask(phone().periodicTask.name);
+
 export const shownTitles = () => phone().notifications.shown.map(({ title }) => title);
+
+/** The titles of the notifications that are still on the screen. */
+export function standingTitles() {
+  const { shown, dismissed } = phone().notifications;
+  return shown.filter(({ identifier }) => !dismissed.has(identifier)).map(({ title }) => title);
+}

@@ -1,6 +1,6 @@
 // The only fake on the server: a clock that tests can move on, in their own process or in a child.
 const realNow = Date.now;
-let skippedMs = 0;
+let skippedMs = Number(process.env.CLOCK_SKIPPED_MS ?? 0);
 Date.now = () => realNow() + skippedMs;
 
 export const skipTime = (ms) => (skippedMs += ms);

@@ -5,11 +5,11 @@ export const privacySections = [
   },
   {
     title: 'Your location',
-    body: 'Only groups that you joined see it, and only from when you agreed. They see your newest position, the last ten minutes of your route, your phone battery, the car you are in, and when you enter or leave their safe zones. They see nothing from a time when you were paused. The server keeps positions for 24 hours (your newest stays) and zone events for 30 days.',
+    body: 'Only groups that you joined see it, and only from when you agreed. They see your newest position, the last ten minutes of your route, your phone battery, your phone number if you give one, the car you are in, and when you enter or leave their safe zones. They see nothing from a time when you were paused. The server keeps positions for 24 hours (your newest stays) and zone events for 30 days.',
   },
   {
     title: 'On my way',
-    body: 'The group sees where you are going and by when. Emergency contacts whom you tick are e-mailed your name and e-mail address, the name of the place and how far you are from it, but never a position.',
+    body: 'The group sees where you are going and by when. Emergency contacts whom you tick are e-mailed your name and e-mail address, the name of the place, how far you are from it and which zone you are near, but never coordinates.',
   },
   {
     title: 'Your trips',
@@ -29,7 +29,7 @@ export const privacySections = [
   },
   {
     title: 'SOS',
-    body: 'It gives your position to your groups and your emergency contacts, even while sharing is paused. Its message has a link to openstreetmap.org, which learns the place only if someone opens it.',
+    body: 'It gives your position to your groups and your emergency contacts, even while sharing is paused. Those in your groups who were told see where you are for two hours, or until you say that you are OK. Its message has a link to openstreetmap.org, which learns the place only if someone opens it.',
   },
   {
     title: 'Deleting your account',

@@ -1,3 +1,4 @@
+import { describeMail } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Card from '../../components/Card';
@@ -11,17 +12,19 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useRefresh from '../../hooks/useRefresh';
 import { useInbox } from '../../stores/inbox';
+import { useMyId } from '../../stores/profile';
 import { lookOfAlert } from '../../wording/alerts';
 import { formatMoment } from '../../wording/time';
 
 export default function AlertsScreen({ navigation }) {
   const { alerts, load, markRead } = useInbox((state) => state);
-  const request = useRefresh(load);
+  const request = useRefresh(load, { frames: 'delivery.changed' });
+  const myId = useMyId();
   const unreadIds = alerts?.filter(({ isRead }) => !isRead).map(({ id }) => id) ?? [];
 
   function open(alert) {
     markRead([alert.id]);
-    openAlert(navigation, alert);
+    openAlert(navigation, alert, myId);
   }
 
   return (
@@ -57,6 +60,7 @@ export default function AlertsScreen({ navigation }) {
                   onPress={() => open(alert)}
                 >
                   <Quiet variant="bodySmall">{formatMoment(alert.at)}</Quiet>
+                  <MailOutcome mail={alert.delivery?.mail} />
                 </Row>
               ))}
             </Card>
@@ -64,6 +68,16 @@ export default function AlertsScreen({ navigation }) {
         }
       </Loadable>
     </Screen>
+  );
+}
+
+// A mail that is merely waiting, or was never needed, is no news.
+function MailOutcome({ mail }) {
+  const { tone, text } = mail ? describeMail(mail) : { tone: 'neutral' };
+  return tone === 'neutral' ? null : (
+    <Quiet variant="bodySmall" tone={tone === 'good' ? 'neutral' : 'warning'}>
+      {text}
+    </Quiet>
   );
 }
 

@@ -1,7 +1,7 @@
 import Field from '../../components/Field';
 import Submit from '../../components/Submit';
 
-export default function NameForm({ form, submitLabel }) {
+export default function NameForm({ form, submitLabel, children }) {
   return (
     <>
       <Field
@@ -13,6 +13,7 @@ export default function NameForm({ form, submitLabel }) {
         autoFocus
         onSubmitEditing={form.submit}
       />
+      {children}
       <Submit form={form}>{submitLabel}</Submit>
     </>
   );

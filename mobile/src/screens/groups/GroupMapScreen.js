@@ -38,7 +38,10 @@ export default withGroup(function GroupMapScreen({ navigation, route, group }) {
   const parkedCars = group.cars.filter(({ isParked }) => isParked);
   const isUnderWay = group.journeys.some(
     (journey) =>
-      journey.userId === myId && !journey.expectedArrivalId && destinationOf(journey, group.zones) && journey.state !== 'arrived',
+      journey.userId === myId &&
+      !journey.expectedArrivalId &&
+      destinationOf(journey, group.zones) &&
+      journey.state !== 'arrived',
   );
   const canSetOut = !isUnderWay && (group.members.length > 1 || hasContactToMail);
   const isAsked = group.journeys.some(

@@ -1,60 +1,35 @@
+import { countOf, describeMail, explainMailProblem } from '@tracker/shared';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
 import Notice, { ErrorNotice } from '../../components/Notice';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import useAction from '../../hooks/useAction';
 import useNow from '../../hooks/useNow';
 import useRefresh from '../../hooks/useRefresh';
-import { openSystemSettings, worksInBackground } from '../../services/platform/host';
 import { useAccount } from '../../stores/accountStore';
 import { useInbox } from '../../stores/inbox';
-import { useContactAt, useIsOnline, useNotifier, useTracker } from '../../stores/live';
+import { useContactAt, useIsOnline } from '../../stores/live';
 import { useProfile } from '../../stores/profile';
-import { formatAge } from '../../wording/time';
+import { asRow } from '../../wording/deliveries';
+import { formatAge, formatRecent } from '../../wording/time';
+import PhoneChecks from './PhoneChecks';
 
-const NOTIFICATIONS = {
-  granted: 'Allowed.',
-  unasked: 'Not allowed yet. Tap to allow them.',
-  denied: 'Blocked. Tap to open Settings.',
-  unsupported: 'In a browser, alerts show only while this page is in view.',
-};
-
-export default function AlertDeliveryScreen({ navigation }) {
+export default function AlertDeliveryScreen() {
   const { notifier } = useAccount();
-  const { user, serverInfo, load } = useProfile((state) => state);
-  const sendTest = useInbox((state) => state.sendTest);
-  const access = useNotifier((state) => state.access);
-  const isRunning = useTracker(
-    (state) => worksInBackground && state.access.level === 'always' && state.isRunning,
-  );
+  const { user, load } = useProfile((state) => state);
+  const { paths, loadPaths, sendTest } = useInbox((state) => state);
   const [isOnline, contactAt, now] = [useIsOnline(), useContactAt(), useNow()];
   const { run, busy, error } = useAction();
-  useRefresh(load);
+  const request = useRefresh(() => Promise.all([load(), loadPaths(), notifier.wake()]), {
+    frames: 'delivery.changed',
+  });
 
   return (
     <Screen title="Can alerts reach me?">
       <Card flush>
-        <CheckRow
-          isMet={access === 'granted'}
-          title="Notifications"
-          detail={NOTIFICATIONS[access]}
-          onPress={{ unasked: notifier.register, denied: openSystemSettings }[access]}
-        />
-        <CheckRow
-          isMet={isRunning}
-          title="Background location"
-          detail={
-            isRunning
-              ? 'Running, so the app checks for alerts every minute.'
-              : 'Not running. It keeps the app awake to check for alerts, and needs "Always" and sharing on.'
-          }
-          onPress={
-            isRunning || !worksInBackground
-              ? undefined
-              : () => navigation.navigate('LocationAccess', { purpose: 'sharing' })
-          }
-        />
+        <PhoneChecks />
         <CheckRow
           isMet={isOnline}
           title="Your server"
@@ -64,20 +39,16 @@ export default function AlertDeliveryScreen({ navigation }) {
               : 'No contact since the app was opened.'
           }
         />
-        <CheckRow
-          isMet={serverInfo.canMail}
+        <Row
           title="E-mail"
-          detail={
-            serverInfo.canMail
-              ? `Arrivals, late alerts and critical faults go to ${user.email} if no phone shows them within a minute. An SOS goes at once.`
-              : 'Your server has no mail set up, so a missed alert waits until you open the app.'
-          }
+          {...asRow(describeMailPath(request.error ? null : paths, request, user))}
         />
       </Card>
       <ErrorNotice error={error} />
       <Action kind="main" icon="bell-ring" busy={busy} onPress={() => run(sendTest)}>
         Send a test alert
       </Action>
+      {paths?.lastTest && <LastTest {...paths.lastTest} />}
       <Notice title="What a closed app cannot promise">
         No push company stands between your server and this phone, so nothing can wake the app from
         outside. If it is swiped away, or the phone has put it to sleep, an alert can wait for
@@ -87,3 +58,28 @@ export default function AlertDeliveryScreen({ navigation }) {
     </Screen>
   );
 }
+
+function describeMailPath(paths, { error }, { email }) {
+  if (error) return { tone: 'warning', text: 'This could not be checked.' };
+  if (!paths) return { tone: 'neutral', text: 'Checking…' };
+  return paths.mailProblem
+    ? {
+        tone: 'warning',
+        text: `Mail cannot reach you: ${explainMailProblem(paths.mailProblem)}. A missed alert waits until you open the app.`,
+      }
+    : {
+        tone: 'good',
+        text: `Arrivals, late alerts and critical faults go to ${email} if no phone shows them within a minute. An SOS goes at once.`,
+      };
+}
+
+const LastTest = ({ at, phones, shown, mail }) => (
+  <Card flush>
+    <CheckRow
+      isMet={shown === phones}
+      title={`The test at ${formatRecent(at)}`}
+      detail={`Shown on ${shown} of ${countOf(phones, 'sign-in')}.`}
+    />
+    {mail && <Row title="Its e-mail" {...asRow(describeMail(mail))} />}
+  </Card>
+);

@@ -8,40 +8,7 @@ import SwitchRow from '../../components/SwitchRow';
 import useAction from '../../hooks/useAction';
 import useRefresh from '../../hooks/useRefresh';
 import { useProfile } from '../../stores/profile';
-
-const TYPES = {
-  sos: { icon: 'alarm-light', title: 'SOS', detail: 'Someone in a group calls for help.' },
-  late: {
-    icon: 'clock-alert',
-    title: 'Late alerts',
-    detail: 'Someone has not arrived, or left a zone at night.',
-  },
-  arrival: {
-    icon: 'map-marker-check',
-    title: 'Arrivals',
-    detail: 'Someone arrived safely.',
-  },
-  zone: {
-    icon: 'map-marker-radius',
-    title: 'Safe zones',
-    detail: 'Someone entered or left a zone.',
-  },
-  health: {
-    icon: 'engine',
-    title: 'Vehicle health',
-    detail: 'A trouble code, or a battery or charging problem.',
-  },
-  reminder: {
-    icon: 'calendar-check',
-    title: 'Reminders',
-    detail: 'Something is due soon, or overdue.',
-  },
-  appointment: {
-    icon: 'store-clock-outline',
-    title: 'Appointments',
-    detail: 'A shop confirmed or declined.',
-  },
-};
+import { ALERT_SWITCH_ROWS } from '../../wording/alerts';
 
 export default function NotificationsScreen() {
   const { notifications, setNotifications, load } = useProfile((state) => state);
@@ -54,7 +21,7 @@ export default function NotificationsScreen() {
       <Loadable data={notifications} request={request}>
         {() => (
           <Card flush>
-            {Object.entries(TYPES).map(([type, row]) => (
+            {Object.entries(ALERT_SWITCH_ROWS).map(([type, row]) => (
               <SwitchRow
                 key={type}
                 {...row}

@@ -71,9 +71,7 @@ export default function UnsentScreen() {
               <Row key={pile[0].kind} icon="tray-arrow-up" title={countItems(pile)} />
             ))}
           </Card>
-          <Quiet>
-            These are safe on this phone, and go in order as soon as the server can be reached.
-          </Quiet>
+          <Quiet>These are safe on this phone, and go as soon as the server can be reached.</Quiet>
           <Action kind="main" busy={busy === 'send'} onPress={() => run(outbox.flush, 'send')}>
             Send now
           </Action>

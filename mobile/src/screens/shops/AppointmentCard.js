@@ -1,7 +1,8 @@
-import { vehicleName } from '@tracker/shared';
+import { describeMail, vehicleName } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Action from '../../components/Action';
+import CallAction from '../../components/CallAction';
 import Card from '../../components/Card';
 import Line from '../../components/Line';
 import { ErrorNotice } from '../../components/Notice';
@@ -12,7 +13,6 @@ import { useAppointments } from '../../stores/appointments';
 import { confirm } from '../../stores/feedback';
 import { useVehicle } from '../../stores/garage';
 import { formatMoment } from '../../wording/time';
-import CallAction from './CallAction';
 
 const STATES = {
   requested: { label: 'Requested', tone: 'info', icon: 'clock-outline' },
@@ -21,11 +21,14 @@ const STATES = {
   cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'cancel' },
 };
 
-const DELIVERIES = {
-  sent: 'E-mailed to the shop. You will hear when it answers. If it answers by phone, note that here.',
-  sending: 'The e-mail to the shop has not gone yet. Your server keeps trying.',
-  none: 'This was not sent: the shop cannot be e-mailed from here. Ask them yourself, and note their answer.',
+const ADVICE = {
+  sent: 'You will hear when the shop answers. If it answers by phone, note that here.',
+  sending: '',
+  none: 'Ask the shop yourself, and note their answer.',
 };
+
+const describeRequest = ({ delivery, mail }) =>
+  `${mail ? describeMail(mail).text : 'This was not sent: the shop cannot be e-mailed from here.'} ${ADVICE[delivery]}`.trim();
 
 export default function AppointmentCard({ appointment, isAhead }) {
   const { id, shop, slot, state, delivery, note, vehicleId } = appointment;
@@ -65,7 +68,9 @@ export default function AppointmentCard({ appointment, isAhead }) {
       </Line>
       {note && <Quiet>{note}</Quiet>}
       {isWaiting && (
-        <Quiet tone={delivery === 'sent' ? 'neutral' : 'warning'}>{DELIVERIES[delivery]}</Quiet>
+        <Quiet tone={delivery === 'sent' ? 'neutral' : 'warning'}>
+          {describeRequest(appointment)}
+        </Quiet>
       )}
       {isAhead && <CallAction phone={shop.phone} />}
       {isWaiting && (

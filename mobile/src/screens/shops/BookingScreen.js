@@ -2,6 +2,7 @@ import { fields, newAppointmentSchema, toIso } from '@tracker/shared';
 import moment from 'moment';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import CallAction from '../../components/CallAction';
 import { ChoiceField } from '../../components/Choices';
 import DatePicker from '../../components/DatePicker';
 import Field from '../../components/Field';
@@ -18,7 +19,6 @@ import { useProfile } from '../../stores/profile';
 import { toDay } from '../../wording/time';
 import useIssues from '../health/useIssues';
 import BookingOfflineNotice from './BookingOfflineNotice';
-import CallAction from './CallAction';
 
 const HOURS = ['08', '09', '10', '11', '12', '13', '14', '15', '16', '17'].map(
   (hour) => `${hour}:00`,

@@ -1,3 +1,4 @@
+import { describeMail } from '@tracker/shared';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -11,7 +12,7 @@ import { useContacts } from '../../stores/contacts';
 
 export default function ContactsScreen({ navigation }) {
   const { contacts, load } = useContacts((state) => state);
-  const request = useRefresh(load);
+  const request = useRefresh(load, { frames: 'delivery.changed' });
   const edit = (contactId) => navigation.navigate('ContactForm', { contactId });
   const add = { label: 'Add a contact', onPress: () => edit() };
 
@@ -30,14 +31,20 @@ export default function ContactsScreen({ navigation }) {
             <>
               <LocationStatus purpose="sos" />
               <Card flush>
-                {contacts.map(({ id, name, phone, email }) => (
+                {contacts.map(({ id, name, phone, email, lastMail }) => (
                   <Row
                     key={id}
                     left={<Avatar name={name} />}
                     title={name}
                     detail={[phone, email].filter(Boolean).join(' · ')}
                     onPress={() => edit(id)}
-                  />
+                  >
+                    {lastMail?.problem && lastMail.state !== 'skipped' && (
+                      <Quiet tone={describeMail(lastMail).tone}>
+                        {describeMail(lastMail).text}
+                      </Quiet>
+                    )}
+                  </Row>
                 ))}
               </Card>
               <Quiet>

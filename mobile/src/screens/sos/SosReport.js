@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOf, formatPlace } from '@tracker/shared';
-import { Text } from 'react-native-paper';
+import { describeMail, HOUR, SOS_SHARING_TIME, spellSpan } from '@tracker/shared';
 import Action from '../../components/Action';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
-import Notice from '../../components/Notice';
-import { useAccount } from '../../stores/accountStore';
+import Notice, { ErrorNotice } from '../../components/Notice';
+import Row from '../../components/Row';
+import useAction from '../../hooks/useAction';
+import useServerNow from '../../hooks/useServerNow';
+import { worksInBackground } from '../../services/platform/host';
 import { useContacts } from '../../stores/contacts';
 import { confirm } from '../../stores/feedback';
-import { useProfile } from '../../stores/profile';
-import { useSos, useUnsentSos } from '../../stores/sos';
+import { useTracker } from '../../stores/live';
+import { useSos } from '../../stores/sos';
+import { asRow, describeDelivery } from '../../wording/deliveries';
+import { describeAnswers, describeSosPlace } from '../../wording/sos';
 import { formatRecent } from '../../wording/time';
+import EmergencyCall from './EmergencyCall';
 
 const TEXTING = {
   sent: { isMet: true, detail: 'You sent the text.' },
@@ -24,65 +29,43 @@ const TEXTING = {
 };
 const NOT_TEXTED = { isMet: false, detail: 'Not texted yet. A text needs no data.' };
 
-/** What went out, and what did not. */
-export default function SosReport() {
-  const navigation = useNavigation();
-  const { outbox } = useAccount();
-  const { call, outcome, texting, textContacts } = useSos((state) => state);
-  const contacts = useContacts((state) => state.contacts) ?? [];
-  const canMail = useProfile((state) => state.serverInfo.canMail);
-  const unsent = useUnsentSos();
-  const refusal = unsent.find(({ problem }) => problem)?.problem;
-  const mailed = contacts.filter(({ id }) => outcome?.mailedContactIds.includes(id));
-  const namesOf = (people) => people.map(({ name }) => name).join(', ');
+const SAYING_OK = {
+  title: 'Are you OK?',
+  message:
+    'Everyone who was told will hear that you are, and your phone will stop sending its position.',
+  action: "Yes, I'm OK",
+  refusal: 'Keep the SOS open',
+};
 
-  async function giveUp() {
-    if (
-      !(await confirm({
-        title: 'Stop trying?',
-        message: 'Nobody will hear of this SOS from the server.',
-        action: 'Stop',
-        refusal: 'Keep trying',
-      }))
-    )
-      return;
-    await outbox.discard(unsent);
-    navigation.goBack();
-  }
+/** What went out, and what did not. `unsent` is its outbox item, and `sos` the server's word on it. */
+export default function SosReport({ unsent, sos }) {
+  const navigation = useNavigation();
+  const { texting, textContacts, endOwn } = useSos((state) => state);
+  const contacts = useContacts((state) => state.contacts) ?? [];
+  const { run, error } = useAction();
+  const answers = sos && describeAnswers(sos);
 
   return (
     <>
-      {!outcome && (
+      <EmergencyCall kind="main" />
+      {unsent && (
         <Notice tone="danger" icon="cloud-upload-outline" title="Not sent yet">
-          {refusal ??
+          {unsent.problem ??
             'It has not reached your server. Keep the app open: it keeps trying, ahead of everything else.'}
         </Notice>
       )}
+      {answers && (
+        <Notice tone="good" icon="hand-back-right" title={answers}>
+          They have seen your SOS.
+        </Notice>
+      )}
       <Card flush>
-        {outcome && (
-          <CheckRow
-            isMet={outcome.alertedCount > 0}
-            title="Your groups"
-            detail={
-              outcome.alertedCount > 0
-                ? `An alert is on its way to ${countOf(outcome.alertedCount, 'member')}.`
-                : 'Nobody in a group could be alerted.'
-            }
-          />
-        )}
-        {outcome && (
-          <CheckRow
-            isMet={mailed.length > 0}
-            title="E-mail"
-            detail={
-              mailed.length > 0
-                ? `On its way to ${namesOf(mailed)}.`
-                : `No emergency contact was e-mailed${canMail ? '' : ': your server has no mail set up'}.`
-            }
-          />
-        )}
+        {sos && <Recipients sos={sos} />}
         {contacts.length > 0 ? (
-          <CheckRow title={`Text to ${namesOf(contacts)}`} {...(TEXTING[texting] ?? NOT_TEXTED)} />
+          <CheckRow
+            title={`Text to ${contacts.map(({ name }) => name).join(', ')}`}
+            {...(TEXTING[texting] ?? NOT_TEXTED)}
+          />
         ) : (
           <CheckRow
             isMet={false}
@@ -91,29 +74,78 @@ export default function SosReport() {
             onPress={() => navigation.navigate('Contacts')}
           />
         )}
-        <CheckRow
-          isMet={call.lat != null}
-          title="Your position"
-          detail={
-            call.lat == null
-              ? 'None could be found, so the SOS has none.'
-              : `${formatPlace(call)}, as of ${formatRecent(call.locatedAt)}.`
-          }
-        />
+        {sos && <Position sos={sos} />}
       </Card>
       {contacts.length > 0 && (
-        <Action kind="main" icon="message-alert" onPress={textContacts}>
+        <Action icon="message-alert" onPress={() => textContacts(unsent?.payload ?? sos)}>
           Text my contacts
         </Action>
       )}
-      <Text variant="bodyLarge">
-        This app does not call the emergency services. If you are in danger, call them now.
-      </Text>
-      {unsent.length > 0 && (
-        <Action kind="danger" onPress={giveUp}>
-          Stop trying
+      <ErrorNotice error={error} />
+      <Action
+        kind="soft"
+        icon="check"
+        onPress={() => run(async () => (await confirm(SAYING_OK)) && endOwn())}
+      >
+        {"I'm OK"}
+      </Action>
+    </>
+  );
+}
+
+const SWITCHED_OFF = {
+  tone: 'danger',
+  text: 'Not told: they have SOS alerts switched off, or joined since.',
+};
+const NOT_MAILED = { tone: 'warning', text: 'Not e-mailed: too many were sent in this hour.' };
+
+function Recipients({ sos: { members, contacts } }) {
+  const withAddress = useContacts((state) => state.contacts)?.filter(({ email }) => email) ?? [];
+  return (
+    <>
+      {members.length === 0 && (
+        <CheckRow isMet={false} title="Your groups" detail="Nobody in a group could be alerted." />
+      )}
+      {members.map(({ userId, displayName, delivery }) => (
+        <Row
+          key={userId}
+          title={displayName}
+          {...asRow(delivery ? describeDelivery(delivery) : SWITCHED_OFF)}
+        />
+      ))}
+      {contacts
+        .filter(({ id, mail }) => mail || withAddress.some((contact) => contact.id === id))
+        .map(({ id, name, mail }) => (
+          <Row key={id} title={name} {...asRow(mail ? describeMail(mail) : NOT_MAILED)} />
+        ))}
+    </>
+  );
+}
+
+function Position({ sos }) {
+  const extend = useSos((state) => state.extend);
+  const hasAccess = useTracker(({ access }) => access.level !== 'off');
+  const now = useServerNow();
+  const { run, busy, error } = useAction();
+  const left = Date.parse(sos.sharingUntil) - now;
+  const newest = sos.places.at(-1);
+  const sending =
+    (left <= 0 && 'Your phone has stopped sending it.') ||
+    (sos.isFromThisPhone && !hasAccess && 'The app has no permission to use your location.') ||
+    `Your phone sends it until ${formatRecent(sos.sharingUntil)}, even while sharing is paused${worksInBackground ? '' : ', as long as this page is open'}.`;
+
+  return (
+    <CheckRow
+      isMet={Boolean(newest) && left > 0}
+      title="Your position"
+      detail={`${newest ? describeSosPlace(newest, now) : 'None could be found yet'}. ${sending}`}
+    >
+      <ErrorNotice error={error} />
+      {left < SOS_SHARING_TIME - HOUR / 2 && (
+        <Action busy={busy} onPress={() => run(() => extend(sos.id))}>
+          {`Send it for ${spellSpan(SOS_SHARING_TIME)} more`}
         </Action>
       )}
-    </>
+    </CheckRow>
   );
 }

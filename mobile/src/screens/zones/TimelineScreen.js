@@ -1,13 +1,16 @@
 import { groupBy, memberName, zoneVerb } from '@tracker/shared';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import Action from '../../components/Action';
 import Card from '../../components/Card';
 import Disc from '../../components/Disc';
 import EmptyState from '../../components/EmptyState';
 import Loadable from '../../components/Loadable';
+import { ErrorNotice } from '../../components/Notice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import withGroup from '../../components/withGroup';
+import useAction from '../../hooks/useAction';
 import useRefresh from '../../hooks/useRefresh';
 import { memberOf, useGroups } from '../../stores/groups';
 import { space } from '../../theme';
@@ -17,6 +20,8 @@ import { formatClock, formatDay, formatMoment, toDay } from '../../wording/time'
 export default withGroup(function TimelineScreen({ group }) {
   const events = useGroups((state) => state.events[group.id]);
   const loadEvents = useGroups((state) => state.loadEvents);
+  const hasMore = useGroups((state) => state.hasMoreEvents[group.id]);
+  const { run, busy, error } = useAction();
   const request = useRefresh(() => loadEvents(group.id), { frames: 'zone.event group.changed' });
 
   // The cache can still hold events of a member or zone that is gone.
@@ -62,6 +67,12 @@ export default withGroup(function TimelineScreen({ group }) {
           )
         }
       </Loadable>
+      <ErrorNotice error={error} />
+      {hasMore && (
+        <Action busy={busy} onPress={() => run(() => loadEvents(group.id, { isForMore: true }))}>
+          Show earlier
+        </Action>
+      )}
     </Screen>
   );
 });

@@ -7,7 +7,7 @@ import { unattended } from '../unattended';
 
 /**
  * The account's socket, and whether the server can be reached. `on` hears frames by their type,
- * `open` each time the socket connects, when whatever was missed should be fetched, and `close`.
+ * `frame` every frame whole, `open` each time the socket connects, when whatever was missed should be fetched, and `close`.
  */
 export function createConnection(account) {
   const state = createStore(() => ({ isOnline: true, contactAt: null }));
@@ -34,21 +34,27 @@ export function createConnection(account) {
     emit('open');
   }
 
-  /** The screens start the socket. A background task has no use for one. */
   async function start() {
-    const token = await account.readToken();
-    if (socket || isClosed) return;
+    // iOS can launch the app before the first unlock, when the keychain is shut. Waking tries again.
+    const token = await account.readToken().catch(() => null);
+    if (!token || socket || isClosed) return;
     socket = keepSocketOpen({
       connect: () => openWebSocket(socketUrl(account.serverUrl, '/socket'), token),
-      onFrame: ({ type, data }) => emit(type, data),
+      onFrame(frame) {
+        emit('frame', frame);
+        emit(frame.type, frame.data);
+      },
       onStatus,
     });
     // A socket does not survive a change of network, but it can take a minute to notice.
     stopListening = onNetworkChange(socket.restart);
   }
 
-  // Starting fails if iOS launched the app before the first unlock, so waking makes up for it.
   const wake = () => (socket ? socket.wake() : unattended(start()));
+
+  /** While the location task keeps the app alive, the socket stays open with no screen. */
+  const keepOpen = () => (socket ? socket.tick() : unattended(start()));
+  const isOpen = () => Boolean(socket?.isAlive());
 
   function close() {
     isClosed = true;
@@ -60,5 +66,5 @@ export function createConnection(account) {
 
   const send = (type, data) => Boolean(socket?.send(type, data));
 
-  return { state, send, on, off, setReachable, start, close, wake };
+  return { state, send, on, off, setReachable, start, close, wake, keepOpen, isOpen };
 }

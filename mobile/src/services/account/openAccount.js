@@ -10,6 +10,7 @@ import { openNotifier } from '../notifier/notifier';
 import { openOutbox } from '../outbox/outbox';
 import { outboxSenders } from '../outbox/senders';
 import { onAppActive } from '../platform/appState';
+import { openSosBeacon } from '../sos/sosBeacon';
 import { accountStorage } from '../storage/jsonStorage';
 import { tokenVault } from '../storage/tokenVault';
 import { unattended } from '../unattended';
@@ -46,6 +47,7 @@ export async function openAccount({ serverUrl, user, serverInfo, onRefused }) {
     account,
     serverInfo.standIn ? standInSource(account, locationSource) : locationSource,
   );
+  account.sosBeacon = await openSosBeacon(account);
   account.health = await openHealthMonitor(account);
   account.devices = await openDeviceLinks(
     account,
@@ -60,7 +62,9 @@ export async function openAccount({ serverUrl, user, serverInfo, onRefused }) {
       ),
     );
     await Promise.all(
-      [account.outbox, account.notifier].map((service) => unattended(service.tick())),
+      [account.sosBeacon, account.outbox, account.notifier].map((service) =>
+        unattended(service.tick()),
+      ),
     );
   };
   const timer = setInterval(account.tick, TICK_MS);
@@ -70,7 +74,13 @@ export async function openAccount({ serverUrl, user, serverInfo, onRefused }) {
     for (const service of [account.tracker, account.devices, account.notifier])
       unattended(service.wake());
   });
-  account.connection.on('alert', (alert) => unattended(account.notifier.hearOf(alert)));
+  const retract = ({ ids }) => account.notifier.retract(({ id }) => ids.includes(id));
+  account.connection.on(
+    'frame',
+    (frame) => frame.type === 'alert' && unattended(account.notifier.hearFrame(frame)),
+  );
+  account.connection.on('alerts.read', retract);
+  account.connection.on('alerts.withdrawn', retract);
   account.connection.on('open', () => unattended(account.outbox.flush()));
 
   account.close = async () => {

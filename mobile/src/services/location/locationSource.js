@@ -21,16 +21,20 @@ const iosOptions = (mode) => ({
   showsBackgroundLocationIndicator: mode === 'precise',
 });
 
-// Android keeps one setting, because changing it from the background would lose the service.
-const ANDROID_OPTIONS = {
-  accuracy: Location.Accuracy.High,
-  timeInterval: 4000,
+// Android cannot change its options from the background, so whatever may soon need precision has it.
+const androidOptions = (mode) => ({
+  ...(mode === 'listening'
+    ? { accuracy: Location.Accuracy.Balanced, timeInterval: 60_000 }
+    : { accuracy: Location.Accuracy.High, timeInterval: 4000 }),
   distanceInterval: 0,
   foregroundService: {
     notificationTitle: 'Family Tracker is using your location',
-    notificationBody: 'For trips, and for the groups that you have not paused.',
+    notificationBody:
+      mode === 'listening'
+        ? 'To stay awake for alerts. No position is sent.'
+        : 'For trips, and for the groups that you have not paused.',
   },
-};
+});
 
 async function access() {
   const foreground = await Location.getForegroundPermissionsAsync();
@@ -57,7 +61,7 @@ export const locationSource = {
     return access();
   },
 
-  /** `mode` is `off`, `resting` or `precise`. Gives false if it could not start from here. */
+  /** `mode` is `off`, `listening` (only to stay awake), `resting` or `precise`. Gives false if it could not start from here. */
   async run(mode) {
     const isRunning = await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK);
     if (mode === 'off') {
@@ -67,7 +71,7 @@ export const locationSource = {
     if (Platform.OS === 'android' && !isAppActive()) return isRunning;
     await Location.startLocationUpdatesAsync(
       LOCATION_TASK,
-      Platform.OS === 'ios' ? iosOptions(mode) : ANDROID_OPTIONS,
+      Platform.OS === 'ios' ? iosOptions(mode) : androidOptions(mode),
     );
     return true;
   },

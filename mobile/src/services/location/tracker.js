@@ -27,8 +27,9 @@ const newestOf = (...fixes) => fixes.filter(Boolean).sort(byTime).at(-1);
 
 /**
  * Turns fixes into pings and trips. `configure` tells it what the account needs: `sharing` is null
- * or `{zones, since}`, `isStandingBy` says that another phone shares, and `hasDevice` keeps it ready
- * for the ignition. All outlast a restart. It works by the phone's clock, and pings by the server's.
+ * or `{zones, since}`, `isStandingBy` says that another phone shares, `staysReachable` keeps the app
+ * awake for alerts, `isCallingForHelp` wants fixes for an SOS, and `hasDevice` keeps it ready for
+ * the ignition. All outlast a restart. It works by the phone's clock, and pings by the server's.
  */
 export async function openTracker(account, source) {
   const { storage, outbox, clock } = account;
@@ -46,17 +47,18 @@ export async function openTracker(account, source) {
     access: null,
     isRunning: false,
     isFailing: false,
+    staysReachable: Boolean(saved.needs.staysReachable),
   }));
   const control = await openSourceControl(account, source, state, (fixes) =>
     unattended(takeFixes(fixes)),
   );
   const serially = pLimit(1);
+  let isHeldAwake = false;
   let [followedUntil, measuredAt, lastFix, soughtFix, storedText] = [0, 0, null, null, null];
 
   // "While Using" allows trips only.
-  const isInGroups = () =>
-    saved.needs.sharing !== null && state.getState().access?.level === 'always';
-  const isSharing = () => isInGroups() && !saved.needs.isStandingBy;
+  const hasAlways = () => state.getState().access?.level === 'always';
+  const isSharing = () => saved.needs.sharing !== null && !saved.needs.isStandingBy && hasAlways();
 
   // One from the future was dated by a server clock that has since been set back.
   function sharingSince() {
@@ -64,11 +66,14 @@ export async function openTracker(account, source) {
     return since > Date.now() + FIX_DELAY ? 0 : since;
   }
 
+  // The location task is also all that keeps a pocketed app hearing alerts, or trying to send an SOS.
   function modeNeeded() {
-    if (isRecording(recorder.trip()) || (isSharing() && saved.cadence.isMoving)) return 'precise';
-    // The location task is all that keeps a pocketed app hearing alerts, or trying to send an SOS.
-    const isNeeded = isInGroups() || saved.needs.hasDevice || recorder.trip() || outbox.hasUrgent();
-    return isNeeded ? 'resting' : 'off';
+    const { sharing, staysReachable, isCallingForHelp, hasDevice } = saved.needs;
+    const isUrgent = isHeldAwake || isCallingForHelp || outbox.hasUrgent();
+    if (isUrgent || isRecording(recorder.trip()) || (isSharing() && saved.cadence.isMoving))
+      return 'precise';
+    if (isSharing() || hasDevice || recorder.trip()) return 'resting';
+    return (sharing !== null || staysReachable) && hasAlways() ? 'listening' : 'off';
   }
 
   /** Every change takes its turn, is stored, and then shows. The system can call the task twice at once. */
@@ -80,17 +85,18 @@ export async function openTracker(account, source) {
       const text = JSON.stringify(saved);
       if (text !== storedText) await outbox.withRoom(() => storage.write('tracker', saved));
       storedText = text;
-      showTrip();
+      showState();
       await control.run(modeNeeded(), { hasGroups: saved.needs.sharing !== null });
       return result;
     });
 
-  function showTrip() {
+  function showState() {
     const points = recorder.points();
     const isDue = isAppActive() && Date.now() - measuredAt >= measuringInterval(points);
     if (isDue) measuredAt = Date.now();
     state.setState({
       trip: recorder.trip(),
+      staysReachable: Boolean(saved.needs.staysReachable),
       ...((isDue || points.length === 0) && { distanceKm: measureRoute(points).distanceKm }),
     });
   }
@@ -144,13 +150,13 @@ export async function openTracker(account, source) {
     saved.cadence = tracked.state.cadence;
   }
 
+  const byOwnClock = (fixes) => onOwnClock(fixes, { now: Date.now(), offset: clock.offset() });
+
   const takeFixes = (fixes) =>
     change(async () => {
-      const now = Date.now();
       // After the clock is set back, the last fix would silence all that follow it.
-      if (newestFixOf(saved.cadence.trust)?.at > now) saved.cadence = newCadence();
-      for (const fix of onOwnClock(fixes, { now, offset: clock.offset() }).sort(byTime))
-        await takeFix(fix);
+      if (newestFixOf(saved.cadence.trust)?.at > Date.now()) saved.cadence = newCadence();
+      for (const fix of byOwnClock(fixes).sort(byTime)) await takeFix(fix);
     });
 
   const now = (input) => change(() => advanceTrip({ ...input, at: Date.now() }));
@@ -197,11 +203,16 @@ export async function openTracker(account, source) {
       if (state.getState().access.level === 'off') return;
       for (const lookUp of [source.lastKnownFix, source.currentFix])
         lookUp().then(
-          (fix) => (soughtFix = newestOf(soughtFix, fix)),
+          (fix) => (soughtFix = newestOf(soughtFix, ...(fix ? byOwnClock([fix]) : []))),
           () => {},
         );
     },
-    newestFix: () => newestOf(lastFix, soughtFix),
+    /** Dated by the server's clock. */
+    newestFix() {
+      const fix = newestOf(lastFix, soughtFix);
+      return fix && { ...fix, at: fix.at + clock.offset() };
+    },
+    holdAwake: (isHeld) => change(() => (isHeldAwake = isHeld)),
 
     configure: (needs) => change(() => Object.assign(saved.needs, needs)),
     startTrip: (vehicleId) => now({ type: 'start', vehicleId }),

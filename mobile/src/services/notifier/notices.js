@@ -1,56 +1,61 @@
-import { countOf, groupBy, switchOf, worstFirst } from '@tracker/shared';
+import {
+  countOf,
+  groupBy,
+  isUrgent,
+  leadOf,
+  storyOf,
+  switchesOf,
+  urgencyOf,
+  worstFirst,
+} from '@tracker/shared';
 import { planKey } from './plan';
 
-const URGENT_KINDS = ['late', 'check', 'sos'];
+const TARGET_FIELDS = [
+  ...['id', 'type', 'kind', 'severity', 'isAtNight', 'isEnding'],
+  ...['vehicleId', 'groupId', 'userId', 'senderId', 'zoneId', 'journeyId', 'sosId'],
+];
 
-/** What an alert is about, which is all that a tap needs to open its screen. */
-const targetOf = ({ id, type, kind, vehicleId, groupId, userId }) => ({
-  id,
-  type,
-  kind,
-  vehicleId,
-  groupId,
-  userId,
-});
+/** What an alert is and is about: enough to open its screen, and to know when it is overtaken. */
+const targetOf = (alert) =>
+  Object.fromEntries(
+    TARGET_FIELDS.filter((name) => alert[name] != null).map((name) => [name, alert[name]]),
+  );
 
-function subjectOf({ id, type, kind, vehicleId, userId }) {
-  // These must never be folded into other news.
-  if (kind === 'check' || kind === 'sos') return id;
-  return vehicleId ? `${type} ${vehicleId}` : (userId ?? id);
+function subjectOf(alert) {
+  const { id, type, vehicleId, userId } = alert;
+  if (vehicleId) return `${type} ${vehicleId}`;
+  // Urgent news is folded only into more of its own story.
+  return isUrgent(alert) ? (storyOf(alert) ?? id) : (userId ?? id);
 }
 
-function leadOf(alerts) {
+const inOrderRaised = (a, b) =>
+  (a.raisedAt ?? a.at).localeCompare(b.raisedAt ?? b.at) || a.at.localeCompare(b.at);
+
+function pickLead(alerts) {
   if (alerts[0].type === 'health') return [...alerts].reverse().sort(worstFirst)[0];
-  // Someone still missing matters more than the zones they have passed since.
-  const lastOfJourney = alerts.findLast(({ type }) => type === 'arrival');
-  return lastOfJourney?.kind === 'late' ? lastOfJourney : alerts.at(-1);
+  return isUrgent(alerts[0]) ? leadOf(alerts) : alerts.at(-1);
 }
 
-/** Alerts that come together become one notice for each person or car, never a burst. */
+/** Alerts that come together become one notice for each person, car or alarm, the most urgent first. */
 export function toNotices(alerts) {
-  const inOrder = [...alerts].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  return [...groupBy(inOrder, subjectOf).values()].map((covered) => {
-    const lead = leadOf(covered);
-    const others = covered.length - 1;
-    const more = others > 0 ? ` Plus ${countOf(others, 'other update')}.` : '';
-    const isUrgent = lead.severity === 'high' || lead.isAtNight || URGENT_KINDS.includes(lead.kind);
-    const notice = {
-      id: lead.id,
-      tag: lead.type === 'reminder' ? planKey(lead) : lead.id,
-      type: lead.type,
-      kind: lead.kind,
-      channel: switchOf(lead) ?? 'late',
-      title: lead.title,
-      body: lead.body + more,
-      isUrgent,
-      target: targetOf(lead),
-    };
-    return { notice, covered };
-  });
+  return [...groupBy([...alerts].sort(inOrderRaised), subjectOf).values()]
+    .map((covered) => {
+      const lead = pickLead(covered);
+      const others = covered.length - 1;
+      const more = others > 0 ? ` Plus ${countOf(others, 'other update')}.` : '';
+      const notice = {
+        id: lead.id,
+        tag: lead.type === 'reminder' ? planKey(lead) : lead.id,
+        channel: channelOf(lead),
+        title: lead.title,
+        body: lead.body + more,
+        isUrgent: isUrgent(lead),
+        target: targetOf(lead),
+      };
+      return { notice, covered };
+    })
+    .sort((a, b) => urgencyOf(b.notice.target) - urgencyOf(a.notice.target));
 }
 
-/** Newer word of someone's journey makes the older untrue, as an arrival does a late alert. */
-export const isOvertakenBy = (older, newer) =>
-  older.type === 'arrival' &&
-  newer.type === 'arrival' &&
-  older.target.userId === newer.target.userId;
+/** Android's channels follow the app's switches. */
+export const channelOf = (alert) => switchesOf(alert)[0] ?? 'late';

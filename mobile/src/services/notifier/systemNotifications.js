@@ -14,6 +14,8 @@ const CHANNELS = {
   trip: { name: 'Trips', importance: AndroidImportance.DEFAULT },
 };
 
+const ALARM_CHANNELS = ['sos', 'late'];
+
 // Without a handler, nothing shows while the app is open.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -35,6 +37,30 @@ async function createChannels() {
     await Notifications.setNotificationChannelAsync(id, channel);
 }
 
+/** The app's channels as the user has left them. iOS has none. */
+async function channelsWhere(isMatch) {
+  const channels =
+    Platform.OS === 'android' ? await Notifications.getNotificationChannelsAsync() : [];
+  return channels.filter(isMatch).map(({ id }) => id);
+}
+
+async function silencers() {
+  if (Platform.OS === 'ios') {
+    const { ios } = await Notifications.getPermissionsAsync();
+    const isSilent = ios?.allowsSound === false || ios?.allowsAlert === false;
+    return { silent: isSilent ? Object.keys(CHANNELS) : [], stoppedByDoNotDisturb: null };
+  }
+  await createChannels();
+  return {
+    silent: await channelsWhere(
+      ({ importance, sound }) => importance < AndroidImportance.DEFAULT || sound === null,
+    ),
+    stoppedByDoNotDisturb: await channelsWhere(
+      ({ id, bypassDnd }) => ALARM_CHANNELS.includes(id) && !bypassDnd,
+    ),
+  };
+}
+
 export const systemNotifications = {
   // Android drops one whose time passed while the phone was off.
   showsAllThatWait: Platform.OS === 'ios',
@@ -46,6 +72,19 @@ export const systemNotifications = {
     // Android 13 shows no prompt until a channel exists.
     await createChannels();
     return toAccess(await Notifications.requestPermissionsAsync());
+  },
+
+  /** The channels that make no sound, and the alarms that Do Not Disturb would stop, if that is known. */
+  silencers,
+  mutedChannels: () => channelsWhere(({ importance }) => importance === AndroidImportance.NONE),
+
+  /** Takes away what is showing, if its target `isGone`. */
+  async retract(isGone) {
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      const target = request.content.data?.target;
+      if (target && isGone(target))
+        await Notifications.dismissNotificationAsync(request.identifier);
+    }
   },
 
   /** Shows it now, or `at` a time. Gives whether it can be seen. It replaces one with the same `tag`. */

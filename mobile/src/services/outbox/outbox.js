@@ -1,136 +1,122 @@
-import { ApiProblem, backoffMs, LIMITS, MINUTE } from '@tracker/shared';
+import { ApiProblem, backoffMs, distinct, LIMITS, MINUTE } from '@tracker/shared';
 import mitt from 'mitt';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { coalesced } from '../concurrency';
 import { unattended } from '../unattended';
+import { openStoredItems } from './storedItems';
 
-const PREFIX = 'outbox:';
-// More than a week of ordinary use. Nothing but pings is ever dropped to make room.
-const MOST_PINGS = 5000;
-const PINGS_DROPPED_WHEN_FULL = 500;
+const BATCH_SIZE = LIMITS.batchItems / 2;
+const UPLOADS_AT_ONCE = 3;
+// A batch that has made the server fail this often steps aside for those behind it.
+const MOST_FAULTS = 3;
 
 /**
- * Writes that must reach the server, kept on disk and sent in order. An item is
- * `{key, kind, payload}`; one that the server refused also has a `problem`, and is passed over.
+ * Writes that must reach the server. An item is `{key, kind, payload}`; one that the server refused
+ * also has a `problem`, and is passed over. Its kind's sender puts it in a lane. Each lane goes in
+ * order and backs off by itself, so nothing that keeps failing holds up anything else.
  * `on('sent')` hears `{kind, payload, answer}` just before an item leaves the queue.
  */
 export async function openOutbox(storage, senders) {
   const state = createStore(() => ({ items: [] }));
+  const stored = await openStoredItems(storage, state, ({ kind, payload }) =>
+    senders[kind].cleanUp?.(payload),
+  );
   const { on, emit } = mitt();
-  const items = () => state.getState().items;
+  const upload = pLimit(UPLOADS_AT_ONCE);
+  const lanes = new Map();
+  const faults = new WeakMap();
+
+  const waiting = () => state.getState().items.filter(({ problem }) => !problem);
   const isUrgent = ({ kind }) => Boolean(senders[kind].isUrgent);
-  const waiting = (inUrgentLane) =>
-    items().filter((item) => !item.problem && isUrgent(item) === inUrgentLane);
-  state.setState({ items: await storage.readAll(PREFIX) });
+  const laneOf = (item) =>
+    senders[item.kind].laneOf(item.payload) + (faults.get(item) >= MOST_FAULTS ? ' aside' : '');
 
-  let lastOrder = items().at(-1)?.order ?? 0;
-  let [failures, retryAt] = [0, 0];
-
-  /** Settles once the item is on disk. It is sent as soon as it can be. */
-  async function add(kind, payload) {
-    // Time keeps two browser tabs from taking the same key.
-    lastOrder = Math.max(lastOrder + 1, Date.now() * 1000);
-    const item = {
-      key: PREFIX + String(lastOrder).padStart(17, '0'),
-      order: lastOrder,
-      kind,
-      payload,
-    };
-    const stored = withRoom(() => storage.write(item.key, item));
-    // A full disk must not stop a call for help.
-    await (isUrgent(item) ? unattended(stored) : stored);
-    state.setState({ items: [...items(), item].sort((a, b) => a.order - b.order) });
-    if (kind === 'ping') await remove(pings().slice(0, -MOST_PINGS));
-    unattended(tick());
+  function nextBatch(name) {
+    const all = waiting();
+    const queue = all.filter((item) => laneOf(item) === name);
+    const { isBatched, waitsFor } = senders[queue[0]?.kind] ?? {};
+    const barrier = all.find(({ kind }) => kind === waitsFor)?.order ?? Infinity;
+    const end = queue.findIndex(({ kind, order }) => kind !== queue[0].kind || order > barrier);
+    return queue.slice(0, Math.min(end < 0 ? queue.length : end, isBatched ? BATCH_SIZE : 1));
   }
 
-  const pings = () => items().filter(({ kind }) => kind === 'ping');
-
-  /** Runs a write, and if storage is full gives up the oldest pings for it. */
-  async function withRoom(write) {
-    try {
-      await write();
-    } catch (error) {
-      if (pings().length === 0) throw error;
-      await remove(pings().slice(0, PINGS_DROPPED_WHEN_FULL));
-      await withRoom(write);
-    }
-  }
-
-  async function remove(removed) {
-    if (removed.length === 0) return;
-    const keys = new Set(removed.map(({ key }) => key));
-    state.setState({ items: items().filter(({ key }) => !keys.has(key)) });
-    await storage.remove([...keys]);
-    for (const { kind, payload } of removed) await senders[kind].cleanUp?.(payload);
-  }
-
-  async function replace(changed) {
-    const byKey = new Map(changed.map((item) => [item.key, item]));
-    for (const item of changed) await storage.write(item.key, item);
-    state.setState({ items: items().map((item) => byKey.get(item.key) ?? item) });
-  }
-
-  // Pings and readings go in batches, but never overtake anything else, such as a pause.
-  function nextBatch(queue) {
-    const batchOf = ({ kind, payload }) => senders[kind].batchOf?.(payload);
-    if (queue.length === 0 || !batchOf(queue[0])) return queue.slice(0, 1);
-    const barrier = queue.findIndex((item) => !batchOf(item));
-    const run = barrier < 0 ? queue : queue.slice(0, barrier);
-    return run
-      .filter((item) => batchOf(item) === batchOf(queue[0]))
-      .slice(0, LIMITS.batchItems / 2);
-  }
-
+  /** Gives the items that the server refused. It throws if they are to be tried again. */
   async function send(batch) {
-    const { kind, payload } = batch[0];
+    const { kind } = batch[0];
+    const { isBatched, isLarge, letsPass, amend, send: call } = senders[kind];
+    const payload = amend?.(batch[0].payload) ?? batch[0].payload;
+    if (amend) unattended(stored.replace([{ ...batch[0], payload }]));
+    // Those that came before it get one try. If they fail, it goes without them.
+    if (letsPass) await unattended(drainOf(letsPass)());
+    const work = () => call(isBatched ? batch.map((item) => item.payload) : payload);
     try {
-      const answer = await senders[kind].send(
-        senders[kind].batchOf ? batch.map((item) => item.payload) : payload,
-      );
+      const answer = await (isLarge ? upload(work) : work());
       emit('sent', { kind, payload, answer });
       return answer?.rejected ?? [];
     } catch (error) {
+      if (isBatched && error.status === 500)
+        for (const item of batch) faults.set(item, (faults.get(item) ?? 0) + 1);
       if (!(error instanceof ApiProblem) || error.isWorthRetrying || error.status === 401)
         throw error;
       return batch.map((_, index) => ({ index, message: error.message }));
     }
   }
 
-  async function drain(inUrgentLane) {
-    for (let batch; (batch = nextBatch(waiting(inUrgentLane))).length > 0;) {
-      const rejected = await send(batch);
-      await replace(rejected.map(({ index, message }) => ({ ...batch[index], problem: message })));
-      await remove(batch.filter((_, i) => !rejected.some(({ index }) => index === i)));
-    }
+  function drainOf(name) {
+    if (lanes.has(name)) return lanes.get(name).drain;
+    const lane = { failures: 0, retryAt: 0 };
+    lane.drain = coalesced(async () => {
+      try {
+        for (let batch; (batch = nextBatch(name)).length > 0;) {
+          const rejected = await send(batch);
+          await stored.replace(
+            rejected.map(({ index, message }) => ({ ...batch[index], problem: message })),
+          );
+          await stored.remove(batch.filter((_, i) => !rejected.some(({ index }) => index === i)));
+          const { letsPass } = senders[batch[0].kind];
+          if (letsPass) await unattended(drainOf(letsPass)());
+        }
+        Object.assign(lane, { failures: 0, retryAt: 0 });
+      } catch (error) {
+        lane.retryAt = Date.now() + backoffMs(lane.failures++, MINUTE);
+        throw error;
+      }
+    });
+    return lanes.set(name, lane).get(name).drain;
   }
 
-  // An urgent item waits neither for an upload that is under way nor for the backoff.
-  const flushUrgent = coalesced(() => drain(true));
-  const flushRest = coalesced(async () => {
-    try {
-      await drain(false);
-      [failures, retryAt] = [0, 0];
-    } catch (error) {
-      retryAt = Date.now() + backoffMs(failures++, MINUTE);
-      throw error;
-    }
-  });
+  /** Drains these items' lanes side by side, the urgent first. It fails only once all have had their turn. */
+  async function drain(items) {
+    const names = distinct([...items.filter(isUrgent), ...items].map(laneOf));
+    const outcomes = await Promise.allSettled(names.map((name) => drainOf(name)()));
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+  }
 
-  const flush = () => Promise.all([flushUrgent(), flushRest()]);
-  const tick = () => (Date.now() >= retryAt ? flush() : flushUrgent());
+  // A wait that ends far ahead was set before the clock went back.
+  function isDue(item) {
+    const wait = (lanes.get(laneOf(item))?.retryAt ?? 0) - Date.now();
+    return isUrgent(item) || wait <= 0 || wait > MINUTE;
+  }
+  const tick = () => drain(waiting().filter(isDue));
+  const flush = () => drain(waiting());
 
   return {
     state,
     on,
-    add,
-    withRoom,
+    /** Settles once the item is on disk. It is sent as soon as it can be. */
+    async add(kind, payload) {
+      const item = await stored.add(kind, payload, { isKeptUnstored: isUrgent({ kind }) });
+      unattended(drain([item].filter(isDue)));
+    },
+    withRoom: stored.withRoom,
     flush,
     tick,
-    discard: remove,
-    hasUrgent: () => waiting(true).length > 0,
+    discard: stored.remove,
+    hasUrgent: () => waiting().some(isUrgent),
     async retry(refused) {
-      await replace(refused.map(({ problem: _problem, ...item }) => item));
+      await stored.replace(refused.map(({ problem: _problem, ...item }) => item));
       await flush();
     },
   };

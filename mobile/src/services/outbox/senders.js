@@ -1,7 +1,7 @@
 import { tripForApi } from '@tracker/shared';
 import { eraseRoute, readRoute } from '../location/routeLog';
+import { withFix } from '../sos/sosCall';
 import { unattended } from '../unattended';
-import { withNewestPlace } from './sosCall';
 
 /** What was deleted, or left, meanwhile needs no change. */
 const unlessGone = (call) =>
@@ -9,7 +9,19 @@ const unlessGone = (call) =>
     if (error.status !== 404) throw error;
   });
 
-/** How each kind of outbox item reaches the server. Those with the same `batchOf` travel together. */
+const PINGS = 'pings';
+const laneBy =
+  (name, field = 'id') =>
+  (payload) =>
+    `${name} ${payload[field]}`;
+const [sosLane, tripLane, recordLane] = ['sos', 'trip', 'record'].map((name) => laneBy(name));
+const deviceLane = laneBy('device', 'deviceId');
+
+/**
+ * How each kind of outbox item reaches the server. Items in one lane keep their order, and those
+ * that are `isBatched` travel together. None goes before an earlier one of the kind that it `waitsFor`.
+ * `amend` brings a payload up to date before each try.
+ */
 export function outboxSenders(account) {
   const { api, storage, notifier, user } = account;
 
@@ -22,19 +34,28 @@ export function outboxSenders(account) {
 
   return {
     sos: {
+      laneOf: sosLane,
       isUrgent: true,
-      async send(queued) {
-        const call = withNewestPlace(queued, account.tracker.newestFix());
-        return { call, outcome: await api.sos.send(call) };
+      amend: (call) => withFix(call, account.tracker.newestFix()),
+      async send(call) {
+        const sos = await api.sos.send(call);
+        await unattended(account.sosBeacon.follow(sos));
+        return sos;
       },
     },
+    sosEnd: { laneOf: sosLane, isUrgent: true, send: ({ id }) => unlessGone(api.sos.end(id)) },
+    read: { laneOf: () => 'read', send: ({ ids }) => api.alerts.markRead(ids) },
 
+    // A ping that overtook a pause would be seen by a group that should not see it.
     ping: {
-      batchOf: () => 'pings',
+      laneOf: () => PINGS,
+      isBatched: true,
+      waitsFor: 'sharing',
       send: (pings) => withAlerts(api.groups.sendPings(pings)),
     },
     reading: {
-      batchOf: ({ deviceId }) => `readings of ${deviceId}`,
+      laneOf: deviceLane,
+      isBatched: true,
       send: (readings) =>
         withAlerts(
           api.health.sendReadings(
@@ -44,13 +65,18 @@ export function outboxSenders(account) {
         ),
     },
     scan: {
+      laneOf: deviceLane,
       send: ({ vehicleId, record }) => withAlerts(api.health.sendScan(vehicleId, record)),
     },
     sharing: {
+      laneOf: laneBy('sharing', 'groupId'),
+      letsPass: PINGS,
       send: ({ groupId, sharing, at }) =>
         unlessGone(api.groups.changeMember(groupId, user.id, { sharing, at })),
     },
     trip: {
+      laneOf: tripLane,
+      isLarge: true,
       async send(summary) {
         const trip = tripForApi(
           summary,
@@ -65,12 +91,17 @@ export function outboxSenders(account) {
       cleanUp: ({ id }) => eraseRoute(storage, id),
     },
     tripChange: {
+      laneOf: tripLane,
       send: ({ id, changes }) => unlessGone(api.trips.change(id, changes)),
     },
-    record: { send: (record) => api.records.add(record) },
-    recordChange: { send: ({ id, changes }) => api.records.change(id, changes) },
-    recordRemoval: { send: ({ id }) => unlessGone(api.records.remove(id)) },
+    record: { laneOf: recordLane, send: (record) => api.records.add(record) },
+    recordChange: {
+      laneOf: recordLane,
+      send: ({ id, changes }) => api.records.change(id, changes),
+    },
+    recordRemoval: { laneOf: recordLane, send: ({ id }) => unlessGone(api.records.remove(id)) },
     tripRemoval: {
+      laneOf: tripLane,
       send: ({ id }) => unlessGone(api.trips.remove(id)),
     },
   };

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 export const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
@@ -11,6 +11,12 @@ export const worksInBackground = true;
 
 /** Opens the app's page in the system's settings. Null where there is none. */
 export const openSystemSettings = () => Linking.openSettings();
+
+/** Opens a place in the phone's own maps app. */
+export const mapsAppLink = ({ lat, lng }, name) =>
+  Platform.OS === 'ios'
+    ? `https://maps.apple.com/?ll=${lat},${lng}&q=${encodeURIComponent(name)}`
+    : `geo:${lat},${lng}?q=${lat},${lng}`;
 
 /** The link that the app was opened with, until it has been used and forgotten. */
 export const launchLink = () => '';

@@ -1,3 +1,5 @@
+export { mapLink as mapsAppLink } from '@tracker/shared';
+
 export const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
 
 export const deviceName = undefined;

@@ -60,12 +60,10 @@ async function storeNewPings(pass) {
 function shareOut(pass) {
   pass.shares = [...groupBy(pass.pings.sort(byTime), ({ userId }) => userId)]
     .flatMap(([userId, own]) =>
-      pass
-        .watchesOf(userId)
-        .map((watch) => ({
-          watch,
-          pings: own.filter((ping) => coversPing(watch.member.consent, ping)),
-        })),
+      pass.watchesOf(userId).map((watch) => ({
+        watch,
+        pings: own.filter((ping) => coversPing(watch.member.consent, ping)),
+      })),
     )
     .filter(({ pings }) => pings.length > 0);
 }
