@@ -33,7 +33,7 @@ test('check 12: booking a slot lists an Appointment as Requested, and the shop c
   await phone.fill({ Note: 'It rattles' });
   await phone.tap('Request this time');
   await phone.sees('Requested');
-  await phone.sees(/^This was not sent/);
+  await phone.sees(/^The e-mail was not sent: your server has no mail set up/);
   expect(await user.list('/appointments')).toMatchObject([
     { state: 'requested', note: 'It rattles', issueIds: [expect.any(String)] },
   ]);

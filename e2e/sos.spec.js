@@ -15,7 +15,9 @@ test('check 11: an SOS that is cancelled within 5 s sends nothing', async ({
   const { parent, teen } = await family(server);
   const phone = await newPhone(server, { user: teen, place: HOME });
   const sent = [];
-  phone.page.on('request', (request) => request.url().endsWith('/sos') && sent.push(request));
+  phone.page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith('/sos')) sent.push(request);
+  });
   await phone.tab('Settings');
   await phone.tap('Emergency contacts');
   await phone.tap('Add a contact');
@@ -64,7 +66,7 @@ test('in two browsers: an SOS, a later position, "I\'m on it" and "I\'m OK"', as
   const parent = await newPhone(server, { user: users.parent, isDark: false });
   await teen.tab('Settings');
   await teen.tap('Profile');
-  await teen.fill({ 'Phone number': '(212) 555-0142' });
+  await teen.fill({ Phone: '(212) 555-0142' });
   await teen.tap('Save');
 
   await holdSos(teen, 2300);

@@ -170,3 +170,29 @@ test("a watcher's SOS is urgent, and is not folded into that person's other news
     { title: 'Riley arrived at Home' },
   ]);
 });
+
+test('opened after a start with no screen, the app knows of the SOS that came meanwhile', async () => {
+  const { parent, teen } = await family(world);
+  await launchAs(world, parent);
+  const app = launch({ isActive: false });
+  await deliverFixes([{ lat: 40, lng: -75, at: Date.now() }]);
+  await eventually(() => expect(app.account().connection.isOpen()).toBe(true));
+  const { id } = await teen.post('/sos', {});
+  await eventually(() => expect(phone().notifications.shown).toHaveLength(1));
+
+  app.setActive(true);
+  await require('../src/stores/openStores').openStores(app.account());
+  const sos = require('../src/stores/sos').useSos.of(app.account());
+  await eventually(() => expect(Object.keys(sos.getState().calls)).toEqual([id]));
+});
+
+test('an SOS shows on a phone that has yet to hear that the type was switched back on', async () => {
+  const { parent, teen } = await family(world);
+  await parent.put('/account/notifications', { sos: false });
+  const app = await launchAs(world, parent);
+  const profile = require('../src/stores/profile').useProfile.of(app.account());
+  await eventually(() => expect(profile.getState().notifications.sos).toBe(false));
+  await parent.put('/account/notifications', { sos: true });
+  await teen.post('/sos', {});
+  await eventually(() => expect(phone().notifications.shown).toHaveLength(1));
+});

@@ -231,3 +231,93 @@ describe('all who were told hear once how it ends', () => {
     ]);
   });
 });
+
+describe('calling more than once', () => {
+  const subjectsTo = ({ email }) =>
+    smtp.textsTo(email).map((text) => /Subject: (.*)/.exec(text)[1]);
+
+  test('an "I\'m OK" that arrives after a newer call ends nothing', async () => {
+    const { parent, teen } = await caller();
+    const first = await teen.post('/sos', { at: ago(2 * MINUTE) });
+    const second = await teen.post('/sos', {});
+    await teen.post(`/sos/${first.id}/end`, { at: ago(MINUTE) });
+    expect(await parent.list('/sos')).toMatchObject([{ id: second.id }]);
+    expect(await kindsFor(parent)).toEqual(['sos', 'sos']);
+
+    await teen.post(`/sos/${first.id}/end`);
+    expect(await parent.list('/sos')).toEqual([]);
+  });
+
+  test('"is OK" is not mailed after a newer call', async () => {
+    const { parent, teen } = await caller();
+    const { id } = await teen.post('/sos', {});
+    await server.settle();
+    await teen.post(`/sos/${id}/end`);
+    await teen.post('/sos', {});
+    skipTime(5 * MINUTE);
+    await server.settle();
+    expect(subjectsTo(parent)).toEqual(['SOS from Riley', 'SOS from Riley']);
+  });
+
+  test('whoever opened the first call sees the newest position, and their answer reaches the sender', async () => {
+    const { parent, teen } = await caller();
+    const first = await teen.post('/sos', { ...HOME, at: ago(5 * MINUTE) });
+    const second = await teen.post('/sos', { ...HOME, at: ago(MINUTE) });
+    await teen.patch(`/sos/${second.id}`, { lat: 40.05, lng: -75 });
+    expect((await parent.post(`/sos/${first.id}/answer`)).lat).toBe(40.05);
+    expect(await teen.list('/sos')).toMatchObject([{ answers: [{ userId: parent.id }] }]);
+  });
+});
+
+test('a position that was still queued is not mailed after the ending', async () => {
+  const { teen, contact } = await caller();
+  const { id } = await teen.post('/sos', { at: ago(1000) });
+  await server.settle();
+  smtp.setFaults({ connect: '421 Down' });
+  await teen.patch(`/sos/${id}`, HOME);
+  await server.settle();
+  smtp.setFaults();
+  await teen.post(`/sos/${id}/end`);
+  skipTime(5 * MINUTE);
+  await server.settle();
+  expect(smtp.textsTo(contact.email).join()).not.toContain('Position for');
+  expect(smtp.textsTo(contact.email).at(-1)).toContain('Riley is OK');
+});
+
+test('the first fresh position takes the place of one that is hours old', async () => {
+  const { teen } = await caller();
+  const { id } = await teen.post('/sos', {
+    lat: 41,
+    lng: -75,
+    at: ago(8000),
+    locatedAt: ago(5 * HOUR),
+  });
+  await teen.patch(`/sos/${id}`, { ...HOME, locatedAt: ago(1000) });
+  const { places } = await teen.patch(`/sos/${id}`, { lat: 40.01, lng: -75 });
+  expect(places.map(({ lat }) => lat)).toEqual([40, 40.01]);
+});
+
+test('an SOS stays with someone who still shares another group with its sender', async () => {
+  const { parent, teen, path } = await caller();
+  const club = await parent.post('/groups', { name: 'Club' });
+  await teen.post('/groups/join', { code: club.inviteCode, consent: true });
+  await teen.post('/sos', {});
+  const { groupId } = await newestAlertOf(parent);
+  const paths = [path, `/groups/${club.id}`];
+  const [tagged, other] = groupId === club.id ? paths.reverse() : paths;
+  await parent.delete(`${tagged}/members/${teen.id}`);
+  expect(await kindsFor(parent)).toEqual(['sos']);
+  await parent.delete(`${other}/members/${teen.id}`);
+  expect(await kindsFor(parent)).toEqual([]);
+});
+
+test.each(['closes it', 'has lost its sender from the group'])(
+  'an organizer who %s hears the ending too',
+  async (what) => {
+    const { parent, teen, path } = await caller();
+    const { id } = await teen.post('/sos', {});
+    if (what !== 'closes it') await teen.delete(`${path}/members/${teen.id}`);
+    await (what === 'closes it' ? parent : teen).post(`/sos/${id}/end`);
+    expect(await kindsFor(parent)).toContain('ended');
+  },
+);

@@ -146,17 +146,17 @@ export const useGroups = accountStore('groups', {
       },
       /** Fetches the timeline as far back as it has been read, or with `isForMore` one page further. */
       async loadEvents(groupId, { isForMore = false } = {}) {
-        const wanted = (get().eventPages[groupId] ?? 1) + Number(isForMore);
+        const wanted = () => get().eventPages[groupId] ?? 1;
+        if (isForMore) set({ eventPages: { ...get().eventPages, [groupId]: wanted() + 1 } });
         const items = [];
         let [pages, cursor] = [0, undefined];
         do {
           const page = await api.zones.events(groupId, { limit: EVENTS_A_PAGE, cursor });
           items.push(...page.items);
           cursor = page.next;
-        } while (++pages < wanted && cursor);
-        set(({ events, eventPages, hasMoreEvents }) => ({
+        } while (++pages < wanted() && cursor);
+        set(({ events, hasMoreEvents }) => ({
           events: { ...events, [groupId]: items },
-          eventPages: { ...eventPages, [groupId]: pages },
           hasMoreEvents: { ...hasMoreEvents, [groupId]: Boolean(cursor) },
         }));
       },

@@ -33,7 +33,7 @@ const opened = new WeakMap();
 export function openStores(account) {
   async function open() {
     await Promise.all(STORES.map((store) => store.open(account)));
-    for (const work of [account.connection.start, account.tracker.wake, account.notifier.wake])
+    for (const work of [account.connection.join, account.tracker.wake, account.notifier.wake])
       unattended(work());
   }
   if (!opened.has(account)) opened.set(account, open());

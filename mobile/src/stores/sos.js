@@ -22,7 +22,7 @@ export const useSos = accountStore('sos', {
   cached: ({ calls }) => ({ calls }),
 
   create(account, set, get) {
-    const { api, outbox, tracker, sosBeacon, clock, user } = account;
+    const { api, outbox, tracker, notifier, sosBeacon, clock, user } = account;
     const writes = writeWatch();
     let countdown = null;
 
@@ -115,9 +115,10 @@ export const useSos = accountStore('sos', {
       const unsent = unsentCalls(outbox.state.getState());
       const ids = [...unsent.map(({ payload }) => payload.id), own()?.id].filter(Boolean);
       await outbox.discard(unsent);
-      for (const id of ids) await outbox.add('sosEnd', { id });
+      for (const id of ids) await outbox.add('sosEnd', { id, at: toIso(clock.now()) });
       if (own()) keep({ ...own(), isListed: false });
       await sosBeacon.follow(null);
+      await notifier.retract(({ senderId }) => senderId === user.id);
     }
 
     outbox.on(

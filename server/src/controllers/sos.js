@@ -1,4 +1,10 @@
-import { contactChangeSchema, newContactSchema, sosChangeSchema, sosSchema } from '@tracker/shared';
+import {
+  contactChangeSchema,
+  newContactSchema,
+  sosChangeSchema,
+  sosEndSchema,
+  sosSchema,
+} from '@tracker/shared';
 import {
   changeContact,
   createContact,
@@ -30,7 +36,7 @@ export function sosController(app, context) {
   );
   app.patch('/sos/:id', { schema: { params, body: sosChangeSchema } }, onCall(updateSos));
   app.post('/sos/:id/answer', { schema: { params } }, onCall(answerSos));
-  app.post('/sos/:id/end', { schema: { params } }, onCall(endSos));
+  app.post('/sos/:id/end', { schema: { params, body: sosEndSchema } }, onCall(endSos));
 
   serveResource(app, context, '/contacts', {
     schemas: { create: newContactSchema, change: contactChangeSchema },

@@ -15,7 +15,7 @@ export const { toRow, fromRow } = rowCodec({ json: ['mail'] });
 const BLANK = {
   ...{ state: 'waiting', userId: null, senderId: null, alertId: null, sessionId: null },
   ...{ contactId: null, sosId: null, appointmentId: null, mail: null, turn: 0 },
-  ...{ runAt: null, expiresAt: null },
+  ...{ story: null, runAt: null, expiresAt: null },
 };
 
 export const insertDeliveries = (db, deliveries) =>
@@ -47,6 +47,18 @@ export const settleDeliveries = (db, choose, state) =>
     .where('state', 'in', ['waiting', 'muted'])
     .returning(['userId', 'senderId'])
     .execute();
+
+/** Drops a story's queued mail, which would otherwise come after newer word. An SOS itself can be spared. */
+export const dropOvertakenMail = (db, story, { sparesCalls = false } = {}) =>
+  settleDeliveries(
+    db,
+    (query) =>
+      query
+        .where('story', '=', story)
+        .where('runAt', 'is not', null)
+        .$if(sparesCalls, (mails) => mails.where('sosId', 'is', null)),
+    'skipped',
+  );
 
 /** Whether a contact's address works is no longer known once it has changed. */
 export const deleteDeliveriesTo = (db, contactId) =>

@@ -40,10 +40,10 @@ export const findSosWatchers = (db, sosIds) =>
       .orderBy('displayName'),
   );
 
-export const noteSosAnswer = (db, sosId, userId, answeredAt) =>
+export const noteSosAnswer = (db, sosIds, userId, answeredAt) =>
   db
     .updateTable('sosWatchers')
     .set({ answeredAt })
-    .where('sosId', '=', sosId)
+    .where('sosId', 'in', sosIds)
     .where('userId', '=', userId)
     .execute();

@@ -34,3 +34,5 @@ export const sosChangeSchema = z
     message: 'Give a real position, or ask to extend.',
     path: ['lat'],
   });
+
+export const sosEndSchema = z.object({ at: lenient(instant) }).nullish();

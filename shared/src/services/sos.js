@@ -7,5 +7,5 @@ export const sosApi = (http) => ({
   read: (id) => http.get(`/sos/${id}`),
   update: (id, changes) => http.patch(`/sos/${id}`, changes),
   answer: (id) => http.post(`/sos/${id}/answer`, {}),
-  end: (id) => http.post(`/sos/${id}/end`, {}),
+  end: (id, at) => http.post(`/sos/${id}/end`, { at }),
 });

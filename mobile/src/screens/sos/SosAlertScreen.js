@@ -151,7 +151,7 @@ function SosMap({ sos: { places, displayName } }) {
         ))}
       {places.length > 1 && <MapLine points={places} color={colors.error} />}
       {places.length > 1 && (
-        <MapPin place={places[0]} label="Where they asked for help" layer={1}>
+        <MapPin place={places[0]} label="Their earlier position" layer={1}>
           <MapToken icon="alarm-light" />
         </MapPin>
       )}

@@ -56,6 +56,9 @@ export function createConnection(account) {
   const keepOpen = () => (socket ? socket.tick() : unattended(start()));
   const isOpen = () => Boolean(socket?.isAlive());
 
+  /** For listeners that have just come: if the socket opened before them, they hear of it now. */
+  const join = async () => (isOpen() ? emit('open') : wake());
+
   function close() {
     isClosed = true;
     stopListening?.();
@@ -66,5 +69,5 @@ export function createConnection(account) {
 
   const send = (type, data) => Boolean(socket?.send(type, data));
 
-  return { state, send, on, off, setReachable, start, close, wake, keepOpen, isOpen };
+  return { state, send, on, off, setReachable, join, close, wake, keepOpen, isOpen };
 }

@@ -48,12 +48,7 @@ export async function openNotifier({ api, storage, connection }) {
   function isNews(alert) {
     const isRepeat =
       Math.abs(Date.parse(alert.at) - saved.toldAt[healthKey(alert)]) < ALERT_QUIET_TIME;
-    return (
-      !saved.shown[alert.id] &&
-      !isRepeat &&
-      !plan.covers(alert) &&
-      isSwitchedOn(alert, saved.preferences)
-    );
+    return !saved.shown[alert.id] && !isRepeat && !plan.covers(alert);
   }
 
   /** Takes away the banners and notifications whose target `isGone`. */
@@ -136,10 +131,12 @@ export async function openNotifier({ api, storage, connection }) {
     register: () => takeAccess(systemNotifications.ask()),
     onReceive: (handler) => on('alerts', handler),
     onTap: systemNotifications.onTap,
-    /** Shows one or more alerts that the phone raised by itself. */
+    /** Shows one or more alerts that the phone raised by itself. The server has applied the switches to its own. */
     schedule: (...alerts) =>
       show(
-        alerts.map((alert) => ({ id: randomUUID(), ...alert, at: toIso(alert.at ?? Date.now()) })),
+        alerts
+          .filter((alert) => isSwitchedOn(alert, saved.preferences))
+          .map((alert) => ({ id: randomUUID(), ...alert, at: toIso(alert.at ?? Date.now()) })),
       ),
     /** Replaces the notices that are to show later, each at its `at`. */
     plan(notices) {

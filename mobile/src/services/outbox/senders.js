@@ -43,7 +43,11 @@ export function outboxSenders(account) {
         return sos;
       },
     },
-    sosEnd: { laneOf: sosLane, isUrgent: true, send: ({ id }) => unlessGone(api.sos.end(id)) },
+    sosEnd: {
+      laneOf: sosLane,
+      isUrgent: true,
+      send: ({ id, at }) => unlessGone(api.sos.end(id, at)),
+    },
     read: { laneOf: () => 'read', send: ({ ids }) => api.alerts.markRead(ids) },
 
     // A ping that overtook a pause would be seen by a group that should not see it.

@@ -33,6 +33,7 @@ create table deliveries (
   "contactId" text references contacts on delete cascade,
   "sosId" text references "sosCalls" on delete set null,
   "appointmentId" text,
+  story text,
   mail text,
   turn integer not null default 0,
   "runAt" bigint,
@@ -44,6 +45,7 @@ create table deliveries (
 );
 create index "deliveriesToPhones" on deliveries ("sessionId", state, urgency, "createdAt") where "sessionId" is not null;
 create index "deliveriesToMail" on deliveries ("runAt") where "runAt" is not null;
+create index "deliveriesByStory" on deliveries (story) where story is not null and "runAt" is not null;
 create index "deliveriesByTry" on deliveries ("triedAt") where "triedAt" is not null;
 create index "deliveriesByUser" on deliveries ("userId", path, "createdAt");
 create index "deliveriesBySender" on deliveries ("senderId") where "senderId" is not null;

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { byId, distinct, isSwitchedOn, MINUTE, toIso, URGENCY, urgencyOf } from '@tracker/shared';
+import {
+  byId,
+  distinct,
+  isSwitchedOn,
+  MINUTE,
+  storyOf,
+  toIso,
+  URGENCY,
+  urgencyOf,
+} from '@tracker/shared';
 import { mapPage } from '../../db/paging.js';
 import { testMail } from '../../mailers/testMail.js';
 import {
@@ -45,6 +54,7 @@ export async function raiseAlerts(tx, drafts) {
   const common = (alert) => ({
     ...{ alertId: alert.id, userId: alert.userId, createdAt: now },
     urgency: urgencyOf(flatAlert(alert)),
+    story: alert.type === 'sos' ? storyOf(flatAlert(alert)) : null,
     // The sender of an SOS sees how it went.
     ...(alert.kind === 'sos' && { sosId: alert.about.sosId, senderId: alert.about.userId }),
   });

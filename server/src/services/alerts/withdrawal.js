@@ -1,5 +1,7 @@
 import { groupBy, isUrgent } from '@tracker/shared';
 import { deleteAlerts, findAlertsBy } from '../../models/alerts.js';
+import { findGroupsOf } from '../../models/groups.js';
+import { findMembers } from '../../models/memberships.js';
 import { findVehiclesOf } from '../../models/vehicles.js';
 import { flatAlert } from '../../views/account.js';
 
@@ -42,11 +44,17 @@ export async function withdrawAlertsOfEvents(tx, userId, zoneEventIds) {
 export async function withdrawAfterLeaving(tx, { groupId, memberIds, leaverIds, chose }) {
   for (const memberId of memberIds) {
     const vehicleIds = (await findVehiclesOf(tx.db, memberId)).map(({ id }) => id);
+    const groupIds = (await findGroupsOf(tx.db, memberId)).map(({ id }) => id);
+    const stillSeen = [
+      memberId,
+      ...(await findMembers(tx.db, groupIds)).map(({ userId }) => userId),
+    ];
     function isOutOfSight(alert) {
       const { vehicleId, groupId: ofGroup, userId } = alert.about;
       if (vehicleId) return !vehicleIds.includes(vehicleId);
-      const isParted =
-        ofGroup === groupId && [memberId, userId].some((id) => leaverIds.includes(id));
+      // An SOS belongs to no one group.
+      const isOfGroup = alert.type === 'sos' ? !stillSeen.includes(userId) : ofGroup === groupId;
+      const isParted = isOfGroup && [memberId, userId].some((id) => leaverIds.includes(id));
       const isFarewell = alert.raisedAt === tx.now;
       return isParted && !isFarewell && !(chose(userId) && isUrgent(flatAlert(alert)));
     }

@@ -1,6 +1,7 @@
-import { isUrgent, urgencyOf } from '@tracker/shared';
+import { isUrgent, storyOf, urgencyOf } from '@tracker/shared';
 import { journeyMail } from '../../mailers/journeyMail.js';
 import { findContactsOf } from '../../models/contacts.js';
+import { dropOvertakenMail } from '../../models/deliveries.js';
 import { findUser } from '../../models/users.js';
 import { flatAlert } from '../../views/account.js';
 import { isWithinLimit } from '../accounts/attempts.js';
@@ -19,11 +20,14 @@ export async function mailContacts(tx, { travellerId, contactIds, draft }) {
   );
   // News of a deleted account must outlive it, and so is tied to nothing of it.
   const sender = news.userId ? traveller : null;
+  const story = sender && storyOf(news);
+  if (story && news.isEnding && news.kind !== 'lapsed') await dropOvertakenMail(tx.db, story);
   await queueMails(
     tx,
     sender?.id ?? null,
     contacts.map(({ id, email }) => ({
       contactId: sender ? id : null,
+      story,
       urgency: urgencyOf(news),
       mail: journeyMail(email, draft.wordFor(traveller), sender),
     })),

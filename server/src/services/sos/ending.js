@@ -1,11 +1,18 @@
 import { distinct, memberName, SOS_LAPSES_AFTER, spellSpan } from '@tracker/shared';
-import { settleDeliveries } from '../../models/deliveries.js';
-import { findOpenCallsBy, findSosWatchers, updateSosCall } from '../../models/sosCalls.js';
+import { findAlertsBy } from '../../models/alerts.js';
+import { dropOvertakenMail } from '../../models/deliveries.js';
+import { findOpenCallsBy, updateSosCall } from '../../models/sosCalls.js';
 import { findUser, lockUser } from '../../models/users.js';
 import { notAllowed } from '../../refusals.js';
 import { lockReadableCall } from './following.js';
 import { loadCall, mayEnd, readSos } from './reading.js';
-import { alertMembers, announceSos, findMailedContacts, mailContacts } from './telling.js';
+import {
+  alertMembers,
+  announceSos,
+  findMailedContacts,
+  mailContacts,
+  storyOfCall,
+} from './telling.js';
 
 function wordEnding({ call, audience }, closer, reader, now) {
   const { name, styleFor } = audience;
@@ -27,7 +34,7 @@ function wordEnding({ call, audience }, closer, reader, now) {
 
 /** Ends every open call of one sender, since pressing twice is still one emergency. */
 async function closeCalls(tx, loaded, closer) {
-  const { call, audience } = loaded;
+  const { call } = loaded;
   const calls = await findOpenCallsBy(tx.db, call.userId);
   const ids = calls.map(({ id }) => id);
   const ending = {
@@ -37,27 +44,26 @@ async function closeCalls(tx, loaded, closer) {
   };
   for (const id of ids) await updateSosCall(tx.db, id, ending);
 
-  const toldIds = (await findSosWatchers(tx.db, ids))
-    .map(({ userId }) => userId)
-    .filter((userId) => audience.memberIds.includes(userId));
+  if (closer) await dropOvertakenMail(tx.db, storyOfCall(call));
+
+  // Whoever holds the alarm hears its ending, even if its sender has left their group since.
+  const toldIds = (await findAlertsBy(tx.db, 'aboutUserId', [call.userId]))
+    .filter(({ kind, about }) => kind === 'sos' && ids.includes(about.sosId))
+    .map(({ userId }) => userId);
   const news = { kind: 'ended', wordFor: (reader) => wordEnding(loaded, closer, reader, tx.now) };
-  const hearerIds = distinct([...toldIds, call.userId]).filter((userId) => userId !== closer?.id);
-  await alertMembers(tx, loaded, hearerIds, news);
+  const hearerIds = closer?.id === call.userId ? toldIds : [...toldIds, call.userId];
+  await alertMembers(tx, loaded, distinct(hearerIds), news);
   await mailContacts(tx, loaded, await findMailedContacts(tx.db, calls), news);
-  // An alarm that is still queued would otherwise come after its all-clear.
-  if (closer) {
-    const mails = (query) => query.where('sosId', 'in', ids).where('path', '=', 'mail');
-    await settleDeliveries(tx.db, mails, 'skipped');
-  }
   announceSos(tx, call, toldIds);
 }
 
-/** "I'm OK", or an organizer's word. */
-export async function endSos(tx, session, id) {
+/** "I'm OK", or an organizer's word. One that was said `at` a time before a newer call ends nothing. */
+export async function endSos(tx, session, id, said) {
   const loaded = await lockReadableCall(tx, session.userId, id);
   if (!mayEnd(loaded, session.userId))
     throw notAllowed('Only its sender, or an organizer, can end an SOS.');
-  if (loaded.call.state === 'open')
+  const isOutOfDate = loaded.newest.id !== id && said?.at < loaded.newest.at;
+  if (loaded.call.state === 'open' && !isOutOfDate)
     await closeCalls(tx, loaded, await findUser(tx.db, session.userId));
   return readSos(tx.db, session, id);
 }

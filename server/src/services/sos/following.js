@@ -2,6 +2,7 @@ import {
   isSameMoment,
   mapLink,
   memberName,
+  placesAfterFix,
   SOS_SHARING_TIME,
   spellPosition,
 } from '@tracker/shared';
@@ -36,7 +37,10 @@ export async function updateSos(tx, session, id, { extend, at, ...position }) {
   const known = call.places.map((each) => ({ ...each, at: Math.min(each.at, tx.now - 1) }));
   const isFirstWord = !known.some((each) => each.at > call.at || isSameMoment(each.at, call.at));
   const isNewer = place && !(place.at <= known.at(-1)?.at);
-  const places = isNewer ? [...known.slice(0, 1), place] : known;
+  const later = isFirstWord
+    ? placesAfterFix({ at: call.at, places: known }, place)
+    : [known[0], place];
+  const places = isNewer ? later : known;
   await updateSosCall(tx.db, id, {
     places,
     ...(extend && { sharingUntil: tx.now + SOS_SHARING_TIME }),
@@ -67,11 +71,11 @@ async function tellOfPosition(tx, loaded, place) {
 /** "I'm on it". */
 export async function answerSos(tx, session, id) {
   const loaded = await lockReadableCall(tx, session.userId, id);
-  const { call, audience, watchers } = loaded;
+  const { call, newest, audience, watchers } = loaded;
   const helper = watchers.find(({ userId }) => userId === session.userId);
   if (!helper) throw notAllowed('That is your own SOS.');
   if (call.state === 'open' && helper.answeredAt == null) {
-    await noteSosAnswer(tx.db, id, helper.userId, tx.now);
+    await noteSosAnswer(tx.db, [id, newest.id], helper.userId, tx.now);
     const others = [call.userId, ...idsOf(watchers).filter((userId) => userId !== helper.userId)];
     await alertMembers(tx, loaded, others, {
       kind: 'answered',

@@ -9,6 +9,7 @@ import {
   wordSos,
 } from '@tracker/shared';
 import { findContactsOf } from '../../models/contacts.js';
+import { dropOvertakenMail } from '../../models/deliveries.js';
 import { lockGroupsOf } from '../../models/groups.js';
 import { scheduleJobs } from '../../models/jobs.js';
 import { findSosCall, insertSosCall } from '../../models/sosCalls.js';
@@ -18,7 +19,7 @@ import { isWithinLimit } from '../accounts/attempts.js';
 import { DELAY_WORTH_TELLING } from '../alerts/alerts.js';
 import { loadAudience } from './audience.js';
 import { readSos } from './reading.js';
-import { alertMembers, announceSos, mailContacts } from './telling.js';
+import { alertMembers, announceSos, mailContacts, storyOfCall } from './telling.js';
 
 /** A position as it was sent, or null if it is none. */
 export const toPlace = ({ lat, lng, accuracy = null, locatedAt }, assumedAt, now) =>
@@ -72,6 +73,7 @@ export async function raiseSos(tx, session, { id = randomUUID(), ...sent }) {
   );
   const memberIds = members.map((member) => member.id);
   await insertSosCall(db, call, memberIds, now);
+  await dropOvertakenMail(db, storyOfCall(call), { sparesCalls: true });
 
   // An SOS is never refused, but it must not become a way to flood a mailbox. Past the limit,
   // members are mailed only if no phone of theirs shows it.

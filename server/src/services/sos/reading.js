@@ -1,3 +1,4 @@
+import { placesAfterFix } from '@tracker/shared';
 import { findContactsOf } from '../../models/contacts.js';
 import { findOutcomes } from '../../models/deliveries.js';
 import { findSessionsOf } from '../../models/sessions.js';
@@ -12,12 +13,19 @@ import { notFound } from '../../refusals.js';
 import { sosReportView, sosView } from '../../views/sos.js';
 import { loadAudience } from './audience.js';
 
-/** A call with its audience, and its `watchers`: those who were told and still share a group with its sender. */
+/**
+ * A call with its audience, and its `watchers`: those who were told and still share a group with
+ * its sender. A sender's open calls are one emergency, so each shows where the `newest` has got to.
+ */
 export async function loadCall(tx, call) {
   const audience = await loadAudience(tx, call.userId);
   const told = await findSosWatchers(tx.db, [call.id]);
+  const openCalls = call.state === 'open' ? await findOpenCallsBy(tx.db, call.userId) : [];
+  const newest = openCalls.at(-1) ?? call;
+  const places = placesAfterFix(call, newest.places.at(-1));
   return {
-    call,
+    call: { ...call, places, sharingUntil: Math.max(call.sharingUntil, newest.sharingUntil) },
+    newest,
     audience,
     watchers: told.filter(({ userId }) => audience.memberIds.includes(userId)),
   };

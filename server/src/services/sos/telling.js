@@ -1,4 +1,4 @@
-import { urgencyOf } from '@tracker/shared';
+import { storyOf, urgencyOf } from '@tracker/shared';
 import { sosMail } from '../../mailers/sosMail.js';
 import { findContactsOf } from '../../models/contacts.js';
 import { findOutcomes } from '../../models/deliveries.js';
@@ -8,6 +8,8 @@ import { queueMails } from '../delivery/mailPath.js';
 // `news` is `{kind, wordFor(reader), at?, about?}`, and `audience` is from `loadAudience`.
 
 const isEnding = ({ kind }) => kind === 'ended';
+
+export const storyOfCall = ({ userId }) => storyOf({ type: 'sos', userId });
 
 export const announceSos = (tx, call, userIds) =>
   tx.publish([call.userId, ...userIds], 'sos.changed', { id: call.id });
@@ -46,6 +48,7 @@ export function mailContacts(tx, { call, audience: { sender } }, contacts, news)
     sender.id,
     contacts.map(({ id, email }) => ({
       contactId: id,
+      story: storyOfCall(call),
       sosId: news.kind === 'sos' ? call.id : null,
       urgency: urgencyOf({ type: 'sos', kind: news.kind, isEnding: isEnding(news) }),
       mail: sosMail(email, news.wordFor(sender), reason),
