@@ -18,11 +18,16 @@ const SKIP = { from: dayFromNow(20), to: dayFromNow(25) };
 function rowsOfRelease(now) {
   const [createdAt, expiresAt] = [now - 2 * HOUR, now + 11 * HOUR];
   const member = (userId, role, northM, presence) => ({
-    ...{ groupId: GROUP, userId, role, consentAt: createdAt, lastSeenAt: now },
+    groupId: GROUP,
+    userId,
+    role,
+    consentAt: createdAt,
+    lastSeenAt: now,
     consent: JSON.stringify({ from: createdAt, pauses: [] }),
     lastPing: JSON.stringify({ ...ping(northM), at: now }),
     presence: JSON.stringify({ [ZONE]: { at: now, ...presence } }),
-    ...{ cars: '{}', followers: '{}' },
+    cars: '{}',
+    followers: '{}',
   });
   const journey = { groupId: GROUP, zoneId: ZONE, startDistanceM: 900, createdAt, expiresAt };
   const passing = {
@@ -31,12 +36,19 @@ function rowsOfRelease(now) {
     arrivalDueAt: now + 2 * MINUTE,
   };
   const job = (kind, runAt, payload) => ({
-    ...{ key: `${kind}:old`, kind, runAt, failures: 0 },
+    key: `${kind}:old`,
+    kind,
+    runAt,
+    failures: 0,
     payload: JSON.stringify({ groupId: GROUP, ...payload }),
   });
   return {
     users: Object.entries({ Dana: DANA, Riley: RILEY, Sam: SAM }).map(([displayName, id]) => ({
-      ...{ id, displayName, email: `${id}@example.com`, units: 'mi', createdAt },
+      id,
+      displayName,
+      email: `${id}@example.com`,
+      units: 'mi',
+      createdAt,
       notifications: '{}',
     })),
     sessions: [DANA, RILEY, SAM].map((id) => ({
@@ -66,8 +78,15 @@ function rowsOfRelease(now) {
     ],
     expectedArrivals: [
       {
-        ...{ id: ARRIVAL, groupId: GROUP, zoneId: ZONE, userId: RILEY, nextAt: expiresAt },
-        ...{ time: '08:15', weekdays: '[1]', timeZone: 'UTC', skip: JSON.stringify(SKIP) },
+        id: ARRIVAL,
+        groupId: GROUP,
+        zoneId: ZONE,
+        userId: RILEY,
+        nextAt: expiresAt,
+        time: '08:15',
+        weekdays: '[1]',
+        timeZone: 'UTC',
+        skip: JSON.stringify(SKIP),
       },
     ],
     journeys: [

@@ -24,8 +24,10 @@ export function fakeTimers(isPhonePaused) {
     real.clearTimeout(timer);
   }
   Object.assign(global, {
-    ...{ setTimeout: pausable('setTimeout'), setInterval: pausable('setInterval') },
-    ...{ clearTimeout: clear, clearInterval: clear },
+    setTimeout: pausable('setTimeout'),
+    setInterval: pausable('setInterval'),
+    clearTimeout: clear,
+    clearInterval: clear,
   });
 
   function resume() {

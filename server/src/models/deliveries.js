@@ -13,9 +13,19 @@ import { inChunks, insertRows, rowCodec } from '../db/queries.js';
 export const { toRow, fromRow } = rowCodec({ json: ['mail'] });
 
 const BLANK = {
-  ...{ state: 'waiting', userId: null, senderId: null, alertId: null, sessionId: null },
-  ...{ contactId: null, sosId: null, appointmentId: null, mail: null, turn: 0 },
-  ...{ story: null, runAt: null, expiresAt: null },
+  state: 'waiting',
+  userId: null,
+  senderId: null,
+  alertId: null,
+  sessionId: null,
+  contactId: null,
+  sosId: null,
+  appointmentId: null,
+  mail: null,
+  turn: 0,
+  story: null,
+  runAt: null,
+  expiresAt: null,
 };
 
 export const insertDeliveries = (db, deliveries) =>

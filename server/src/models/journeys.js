@@ -8,7 +8,13 @@ const KEPT_FOR = 24 * HOUR;
 function toRow(journey) {
   const { id, groupId, zoneId, userId, expectedArrivalId, state, createdAt, ...details } = journey;
   return {
-    ...{ id, groupId, zoneId, userId, expectedArrivalId, state, createdAt },
+    id,
+    groupId,
+    zoneId,
+    userId,
+    expectedArrivalId,
+    state,
+    createdAt,
     details: JSON.stringify(details),
     expiresAt: isOpenJourney(journey) ? null : Date.now() + KEPT_FOR,
   };

@@ -9,7 +9,14 @@ export const insertZoneEvents = (db, events) =>
     db,
     'zoneEvents',
     events.map(({ id, groupId, zoneId, userId, kind, certainty, at, after }) => ({
-      ...{ id, groupId, zoneId, userId, kind, certainty, at, after },
+      id,
+      groupId,
+      zoneId,
+      userId,
+      kind,
+      certainty,
+      at,
+      after,
       expiresAt: at + KEPT_FOR,
     })),
   );

@@ -12,7 +12,9 @@ export function sosView({ call, audience, watchers, nameOf, closer, mayEnd, isFr
     state: call.state,
     endedAt: toIso(call.endedAt),
     endedBy: closer ? { userId: closer.id, displayName: memberName(closer) } : null,
-    ...{ lat: newest?.lat ?? null, lng: newest?.lng ?? null, locatedAt: toIso(newest?.at) },
+    lat: newest?.lat ?? null,
+    lng: newest?.lng ?? null,
+    locatedAt: toIso(newest?.at),
     places: call.places.map((place) => ({ ...place, at: toIso(place.at), name: nameOf(place) })),
     sharingUntil: toIso(call.sharingUntil),
     answers: watchers

@@ -31,8 +31,14 @@ const WEEKDAY_CHOICES = WEEKDAYS.map((label, i) => ({ value: i + 1, label }));
 function newArrival(id, { members }, [zone], myId) {
   const { userId } = members.findLast((member) => member.userId !== myId) ?? members[0];
   return {
-    ...{ id, userId, zoneId: zone?.id, time: '08:15', weekdays: [1, 2, 3, 4, 5] },
-    ...{ timeZone: ownTimeZone(), isDropOff: false, skips: [] },
+    id,
+    userId,
+    zoneId: zone?.id,
+    time: '08:15',
+    weekdays: [1, 2, 3, 4, 5],
+    timeZone: ownTimeZone(),
+    isDropOff: false,
+    skips: [],
     alertUserIds: distinct([myId, ...(zone?.alertUserIds ?? [])]),
   };
 }

@@ -58,7 +58,9 @@ export default withGroup(function OnMyWayScreen({ navigation, group }) {
   function starter({ key, icon, title, note, distanceKm, terms }) {
     const start = () =>
       startJourney({
-        ...{ id, contactIds, ...terms },
+        id,
+        contactIds,
+        ...terms,
         expectBy: toIso(dueTime(when, distanceKm, clock.now())),
       }).then(navigation.goBack);
     const due = when !== '' && `By ${formatRecent(dueTime(when, distanceKm, now))}`;
@@ -82,7 +84,11 @@ export default withGroup(function OnMyWayScreen({ navigation, group }) {
         ? `${formatDistance(distanceKm, units)} away`
         : pin && describeWayLeft(zone, pin, units, now);
     return starter({
-      ...{ key: zone.id, icon: 'flag-checkered', title: zone.name, note, distanceKm },
+      key: zone.id,
+      icon: 'flag-checkered',
+      title: zone.name,
+      note,
+      distanceKm,
       terms: { zoneId: zone.id },
     });
   }
@@ -106,8 +112,11 @@ export default withGroup(function OnMyWayScreen({ navigation, group }) {
       <Card flush>
         {group.zones.filter(({ isDestination }) => isDestination).map(destination)}
         {starter({
-          ...{ key: 'checkIn', icon: 'clock-check-outline', title: 'Just check on me' },
-          ...{ note: 'wherever you are', terms: { groupId: group.id } },
+          key: 'checkIn',
+          icon: 'clock-check-outline',
+          title: 'Just check on me',
+          note: 'wherever you are',
+          terms: { groupId: group.id },
         })}
         <Row
           left={<Disc icon="map-marker-plus" size={40} />}

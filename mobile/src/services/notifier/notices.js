@@ -11,8 +11,19 @@ import {
 import { planKey } from './plan';
 
 const TARGET_FIELDS = [
-  ...['id', 'type', 'kind', 'severity', 'isAtNight', 'isEnding'],
-  ...['vehicleId', 'groupId', 'userId', 'senderId', 'zoneId', 'journeyId', 'sosId'],
+  'id',
+  'type',
+  'kind',
+  'severity',
+  'isAtNight',
+  'isEnding',
+  'vehicleId',
+  'groupId',
+  'userId',
+  'senderId',
+  'zoneId',
+  'journeyId',
+  'sosId',
 ];
 
 /** What an alert is and is about: enough to open its screen, and to know when it is overtaken. */

@@ -133,8 +133,15 @@ async function convertJourney(db, { scheduledFor, expectBy, startDistanceM, ...j
   const { id, groupId, userId, state, createdAt, expiresAt } = journey;
   const isOpen = ['underWay', 'asked', 'late'].includes(state);
   const details = {
-    ...{ scheduledFor, expectBy, startDistanceM, place: null, isDropOff: false },
-    ...{ alertUserIds: null, contactIds: [], worriedIds: [], warnings: [] },
+    scheduledFor,
+    expectBy,
+    startDistanceM,
+    place: null,
+    isDropOff: false,
+    alertUserIds: null,
+    contactIds: [],
+    worriedIds: [],
+    warnings: [],
     ...{
       countsFrom: createdAt - MINUTE,
       isThere: false,
@@ -143,7 +150,8 @@ async function convertJourney(db, { scheduledFor, expectBy, startDistanceM, ...j
       leftAt: null,
     },
     timedAt: scheduledFor ? null : createdAt,
-    ...{ reopenedAt: null, lateAt: state === 'late' ? expectBy + 10 * MINUTE : null },
+    reopenedAt: null,
+    lateAt: state === 'late' ? expectBy + 10 * MINUTE : null,
   };
   await db
     .insertInto('newJourneys')

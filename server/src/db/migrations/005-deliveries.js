@@ -96,8 +96,14 @@ export async function up(db) {
 function toDelivery({ key, payload, userId, runAt }) {
   const { mail, booking } = JSON.parse(payload);
   return {
-    ...{ id: randomUUID(), path: 'mail', state: 'waiting', senderId: userId, runAt },
-    ...{ createdAt: runAt, expiresAt: runAt + 400 * DAY, mail: JSON.stringify(mail) },
+    id: randomUUID(),
+    path: 'mail',
+    state: 'waiting',
+    senderId: userId,
+    runAt,
+    createdAt: runAt,
+    expiresAt: runAt + 400 * DAY,
+    mail: JSON.stringify(mail),
     urgency: mail.subject.startsWith('SOS from') ? 3 : 0,
     appointmentId: booking ? key.replace('sendMail:', '') : null,
   };

@@ -52,7 +52,9 @@ export async function raiseAlerts(tx, drafts) {
   await insertAlerts(db, alerts);
 
   const common = (alert) => ({
-    ...{ alertId: alert.id, userId: alert.userId, createdAt: now },
+    alertId: alert.id,
+    userId: alert.userId,
+    createdAt: now,
     urgency: urgencyOf(flatAlert(alert)),
     story: alert.type === 'sos' ? storyOf(flatAlert(alert)) : null,
     // The sender of an SOS sees how it went.

@@ -153,8 +153,14 @@ export async function startExpectedJourney(tx, { id, groupId, userId }) {
 
 function beginDay(tx, watch, { id, zoneId, alertUserIds, isDropOff }, expectBy) {
   const terms = {
-    ...{ id: randomUUID(), expectedArrivalId: id, zoneId, alertUserIds, isDropOff },
-    ...{ expectBy, scheduledFor: expectBy, timedAt: null },
+    id: randomUUID(),
+    expectedArrivalId: id,
+    zoneId,
+    alertUserIds,
+    isDropOff,
+    expectBy,
+    scheduledFor: expectBy,
+    timedAt: null,
     // One that starts late, after an outage, still counts from its own time.
     createdAt: expectBy - EXPECTED_JOURNEY_TIME,
   };

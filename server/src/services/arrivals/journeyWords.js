@@ -138,7 +138,12 @@ export function wordJourneyNews(news, scene) {
   const known = member.lastPing && (member.track.trust.trusted ?? member.lastPing);
   return WORDS[news]({
     ...scene,
-    ...{ destination, place, clock, due, expected, known },
+    destination,
+    place,
+    clock,
+    due,
+    expected,
+    known,
     name: memberName(member),
     heard: known && moment(known.at).from(now),
     isLastHeardThere: Boolean(known && destination && distanceToZoneM(destination, known) === 0),

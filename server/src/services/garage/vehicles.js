@@ -40,8 +40,16 @@ export async function createVehicle(tx, userId, { id = randomUUID(), odometer = 
   }
   if (given.groupId) await lockCircle(tx.db, given.groupId, userId);
   return store(tx, {
-    ...{ engine: '', nickname: '', vin: null, plate: null, groupId: null, ...given },
-    ...{ id, ownerId: userId, createdAt: tx.now, ...NO_DEVICE },
+    engine: '',
+    nickname: '',
+    vin: null,
+    plate: null,
+    groupId: null,
+    ...given,
+    id,
+    ownerId: userId,
+    createdAt: tx.now,
+    ...NO_DEVICE,
     ...{
       odometer: typedOdometer(odometer, null),
       healthState: newHealthState(),

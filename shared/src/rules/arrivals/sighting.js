@@ -55,7 +55,11 @@ export function sightPing(track, ping) {
   const gaps = gap > 0 && gap <= GAP ? [...track.gaps.slice(-1), gap] : track.gaps;
 
   const sighting = {
-    ...{ lat: ping.lat, lng: ping.lng, accuracy: ping.accuracy, at: ping.at, speed: ping.speed },
+    lat: ping.lat,
+    lng: ping.lng,
+    accuracy: ping.accuracy,
+    at: ping.at,
+    speed: ping.speed,
     isParked: Boolean(ping.isParked),
     isMarked: Boolean(ping.isDoubtful),
     isDying: ping.battery != null && batteryPercent(ping.battery) <= DYING_BATTERY_PERCENT,

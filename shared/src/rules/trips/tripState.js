@@ -82,7 +82,13 @@ const INPUTS = {
 };
 
 const newTrip = ({ id, vehicleId = null, utcOffsetMinutes, at }, source) => ({
-  ...{ id, source, vehicleId, utcOffsetMinutes, startAt: at, heardAt: at, movedAt: at },
+  id,
+  source,
+  vehicleId,
+  utcOffsetMinutes,
+  startAt: at,
+  heardAt: at,
+  movedAt: at,
   ...{
     anchor: null,
     travelledAt: null,
