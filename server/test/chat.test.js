@@ -53,5 +53,5 @@ test('frames that make no sense leave the socket working', async () => {
   const listener = await (await server.signIn()).listen();
   for (const text of ['{', 'null', '{"type":"constructor"}', '{"type":"chat.send"}'])
     listener.socket.send(text);
-  await eventually(() => expect(listener.frames).toMatchObject([{ type: 'chat.error' }]));
+  await eventually(() => expect(listener.of('chat.error')).toHaveLength(1));
 });

@@ -56,6 +56,7 @@ test('a backlog comes fifty at a time, the most urgent first, and as one mail', 
     'sos',
     ...Array(49).fill('arrived'),
   ]);
+  await server.settle();
   await pass(MINUTE);
   expect(await server.mailTo(parent.email)).toEqual(
     [/SOS from/, /\(and 49 more\)/].map(expect.stringMatching),

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@tracker/shared';
-import { ago, familyWithHome, parked, ping } from './support/factories.js';
+import { ago, family, familyWithHome, HOME, parked, ping } from './support/factories.js';
 import { skipTime, useServer } from './support/server.js';
 import { drive, kindsFor, newestAlertOf, stand, travellingOn } from './support/travelling.js';
 
@@ -83,6 +83,21 @@ describe('is no arrival, so the late alert still comes', () => {
     await stop(teen);
     await pass(HOUR);
     expect(await kindsFor(parent)).toEqual(['sharingStopped', 'late']);
+  });
+
+  test('silence because the server was down', async () => {
+    const made = await onMyWay({ fromM: 900 });
+    await drive(made.teen, 900, 0);
+    await stand(made.teen, 0, 15);
+    await server.close();
+    skipTime(2 * MINUTE);
+    await server.start();
+    await pass(30 * SECOND);
+    const queued = [-300, -900].map((northM, i) =>
+      ping(northM, { speed: 14, at: ago((110 - 45 * i) * SECOND) }),
+    );
+    await made.teen.post('/pings', queued);
+    await expectOnlyLate(made);
   });
 
   test('one vague fix inside, from a phone that sits next door', async () => {
@@ -277,4 +292,13 @@ describe('an arrival stays watched', () => {
     await pass(HOUR);
     expect([await kindsFor(parent), await kindsFor(teen)]).toEqual([['arrived', 'exit'], []]);
   });
+});
+
+test('a newcomer who was heard just once outside arrives on parking', async () => {
+  const { parent, teen, path } = await family(server);
+  await parent.post(`${path}/zones`, { ...HOME, alertUserIds: [parent.id] });
+  await teen.post('/pings', ping(5000));
+  skipTime(13 * MINUTE);
+  await teen.post('/pings', parked());
+  expect(await kindsFor(parent)).toEqual(['arrived']);
 });

@@ -150,6 +150,13 @@ describe('with "on my way" to the same zone', () => {
     ]);
   });
 
+  test('for the same minute is no news of added time', async () => {
+    const made = await expected(5000);
+    await until('08:00');
+    await setOut(made, 15.5);
+    expect(await kindsFor(made.parent)).toEqual([]);
+  });
+
   test('said earlier for a later time, tells the watchers of that time, and is late once', async () => {
     const made = await expected(5000);
     await until('07:30');

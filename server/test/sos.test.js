@@ -311,13 +311,28 @@ test('an SOS stays with someone who still shares another group with its sender',
   expect(await kindsFor(parent)).toEqual([]);
 });
 
-test.each(['closes it', 'has lost its sender from the group'])(
+test.each(['closes it', 'saw its sender leave', 'removed its sender'])(
   'an organizer who %s hears the ending too',
   async (what) => {
     const { parent, teen, path } = await caller();
     const { id } = await teen.post('/sos', {});
-    if (what !== 'closes it') await teen.delete(`${path}/members/${teen.id}`);
+    const remover = what === 'removed its sender' ? parent : teen;
+    if (what !== 'closes it') await remover.delete(`${path}/members/${teen.id}`);
     await (what === 'closes it' ? parent : teen).post(`/sos/${id}/end`);
     expect(await kindsFor(parent)).toContain('ended');
   },
 );
+
+test("if its sender's account is deleted, all who were told hear so, with no name", async () => {
+  const { parent, teen, contact } = await caller();
+  await teen.post('/sos', HOME);
+  await server.settle();
+  await teen.delete('/account');
+  await server.settle();
+  const [alerts, mail] = [await parent.list('/alerts'), smtp.textsTo(contact.email).at(-1)];
+  expect([alerts, mail]).toMatchObject([
+    [{ type: 'sos', kind: 'ended' }],
+    expect.stringContaining('deleted their account'),
+  ]);
+  expect(JSON.stringify([alerts, mail])).not.toMatch(new RegExp(`Riley|${teen.id}|${teen.email}`));
+});

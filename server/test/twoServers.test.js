@@ -40,7 +40,7 @@ import { skipTime } from './support/skippableClock.js';
     expect(await parent.list('/alerts')).toHaveLength(1);
   });
 
-  test('jobs run once: each late journey gives one alert and one mail', async () => {
+  test('jobs run once: each late journey gives one question and one alert, each mailed once', async () => {
     const families = await Promise.all(Array.from({ length: 8 }, () => familyWithHome(one, 5000)));
     for (const { teen, zone } of families)
       await teen.post('/journeys', { zoneId: zone.id, expectBy: ago(-5 * MINUTE) });
@@ -58,9 +58,9 @@ import { skipTime } from './support/skippableClock.js';
     await pass(11 * MINUTE);
     await allHave('parent', 'late');
     await pass(2 * MINUTE);
-    await eventually(async () => expect(await mailCount()).toBeGreaterThanOrEqual(before + 8));
+    await eventually(async () => expect(await mailCount()).toBeGreaterThanOrEqual(before + 16));
     await sleep(1200);
-    expect(await mailCount()).toBe(before + 8);
+    expect(await mailCount()).toBe(before + 16);
     await allHave('parent', 'late');
   });
 

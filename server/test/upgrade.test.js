@@ -6,7 +6,7 @@ import { digest } from '../src/services/secrets.js';
 import { createClient } from './support/client.js';
 import { dayFromNow, HOME, parked, ping } from './support/factories.js';
 import { useServer } from './support/server.js';
-import { kindsFor, travellingOn } from './support/travelling.js';
+import { kindsFor, newestAlertOf, travellingOn } from './support/travelling.js';
 
 const idOf = (n) => `00000000-0000-4000-8000-00000000000${n}`;
 const [DANA, RILEY, SAM, GROUP, ZONE, ARRIVAL, UNDER_WAY, LATE, ALERT, SOS] = [
@@ -107,6 +107,19 @@ function rowsOfRelease(now) {
         mailDueAt: now + MINUTE,
         expiresAt,
       },
+      {
+        id: SOS,
+        userId: RILEY,
+        aboutUserId: SAM,
+        type: 'sos',
+        kind: 'sos',
+        title: 'SOS from Sam',
+        body: '',
+        about: JSON.stringify({ groupId: GROUP, userId: SAM, lat: 41, lng: -75 }),
+        at: createdAt,
+        raisedAt: createdAt,
+        expiresAt,
+      },
     ],
     unconfirmedAlerts: [{ sessionId: DANA, alertId: ALERT }],
     sosCalls: [{ id: SOS, userId: SAM, at: createdAt, outcome: '{}', expiresAt }],
@@ -140,7 +153,10 @@ test("release 0.2's sign-ins, rules, journeys and unsent alerts go on from where
   });
 
   expect(await dana.list('/alerts/unconfirmed')).toMatchObject([{ id: ALERT }]);
-  expect(await sam.get(`/sos/${SOS}`)).toMatchObject({ state: 'lapsed' });
+  expect([await riley.list('/alerts'), await riley.list('/sos')]).toMatchObject([
+    [{ sosId: SOS }],
+    [{ id: SOS, state: 'open', lat: 41 }],
+  ]);
 
   await travellingOn(server).pass(25 * MINUTE);
   expect([
@@ -149,15 +165,17 @@ test("release 0.2's sign-ins, rules, journeys and unsent alerts go on from where
   ]).toEqual([/Subject: SOS from Sam/, /Subject: Sam left/].map(expect.stringMatching));
   expect(await sam.post('/pings', parked())).toMatchObject({ isSharingPhone: true });
   expect([
-    await kindsFor(riley),
+    (await kindsFor(riley)).sort(),
     (await kindsFor(sam)).sort(),
     await dana.list('/alerts'),
   ]).toMatchObject([
-    ['check'],
+    ['check', 'sos'],
     ['arrived', 'late'],
     [{ title: 'All clear: Sam arrived at Home' }, { id: ALERT }],
   ]);
   expect(await sam.list('/account/sign-ins')).toMatchObject([
     { name: 'Android phone', isSharingPhone: true },
   ]);
+  await sam.post(`/sos/${SOS}/end`);
+  expect(await newestAlertOf(riley)).toMatchObject({ title: 'Sam is OK' });
 });

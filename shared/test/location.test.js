@@ -116,9 +116,16 @@ describe("the phone's clock", () => {
     ['a receiver that lost count of the weeks', 3 * MINUTE - 1024 * 7 * DAY],
   ])('three minutes slow, keeps the true age of fixes dated by %s', (_, error) => {
     const fixes = [20, 5].map((age) => ({ at: NOW - age * SECOND + error }));
-    expect(onOwnClock(fixes, { now: NOW, offset: 3 * MINUTE })).toEqual([
+    expect(onOwnClock(fixes, { now: NOW, offset: 3 * MINUTE }).fixes).toEqual([
       { at: NOW - 20 * SECOND },
       { at: NOW - 5 * SECOND },
     ]);
+  });
+
+  test("35 minutes fast, still dates the satellites' fixes once the server has gone wrong too", () => {
+    const fixes = [{ at: NOW - 35 * MINUTE }];
+    const { shift } = onOwnClock(fixes, { now: NOW, offset: -35 * MINUTE });
+    const after = onOwnClock(fixes, { now: NOW, offset: -95 * MINUTE, lastShift: shift });
+    expect(after.fixes).toEqual([{ at: NOW }]);
   });
 });

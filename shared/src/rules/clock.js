@@ -19,10 +19,15 @@ export function offsetAfterAnswer(offset, { serverAt, askedAt, answeredAt }) {
 /**
  * Dates a delivery of fixes by the phone's own clock, and none in the future. A receiver may date
  * them by the satellites, which agree with the server and not with a phone that is wrong.
+ * `shift` is by how much that moved them. It is tried next time too, in case the server goes wrong.
  */
-export function onOwnClock(fixes, { now, offset }) {
+export function onOwnClock(fixes, { now, offset, lastShift = 0 }) {
   const dated = fixes.map((fix) => ({ ...fix, at: inPresentGpsEra(fix.at, now) }));
   const newestAt = dated.reduce((newest, { at }) => Math.max(newest, at), -Infinity);
-  const shift = Math.abs(newestAt - offset - now) < Math.abs(newestAt - now) ? offset : 0;
-  return dated.map((fix) => ({ ...fix, at: Math.min(fix.at - shift, now) }));
+  const ageWith = (shift) => Math.abs(newestAt - shift - now);
+  const shift = [lastShift, offset].reduce(
+    (best, each) => (ageWith(each) < ageWith(best) ? each : best),
+    0,
+  );
+  return { shift, fixes: dated.map((fix) => ({ ...fix, at: Math.min(fix.at - shift, now) })) };
 }

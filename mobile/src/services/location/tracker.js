@@ -150,13 +150,16 @@ export async function openTracker(account, source) {
     saved.cadence = tracked.state.cadence;
   }
 
-  const byOwnClock = (fixes) => onOwnClock(fixes, { now: Date.now(), offset: clock.offset() });
+  const redate = (fixes) =>
+    onOwnClock(fixes, { now: Date.now(), offset: clock.offset(), lastShift: saved.fixShift });
 
   const takeFixes = (fixes) =>
     change(async () => {
       // After the clock is set back, the last fix would silence all that follow it.
       if (newestFixOf(saved.cadence.trust)?.at > Date.now()) saved.cadence = newCadence();
-      for (const fix of byOwnClock(fixes).sort(byTime)) await takeFix(fix);
+      const dated = redate(fixes);
+      if (fixes.length > 0) saved.fixShift = dated.shift;
+      for (const fix of dated.fixes.sort(byTime)) await takeFix(fix);
     });
 
   const now = (input) => change(() => advanceTrip({ ...input, at: Date.now() }));
@@ -203,7 +206,7 @@ export async function openTracker(account, source) {
       if (state.getState().access.level === 'off') return;
       for (const lookUp of [source.lastKnownFix, source.currentFix])
         lookUp().then(
-          (fix) => (soughtFix = newestOf(soughtFix, ...(fix ? byOwnClock([fix]) : []))),
+          (fix) => (soughtFix = newestOf(soughtFix, ...(fix ? redate([fix]).fixes : []))),
           () => {},
         );
     },

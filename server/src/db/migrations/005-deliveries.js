@@ -90,7 +90,45 @@ export async function up(db) {
   await run(db, STATEMENTS);
   const jobs = await db.selectFrom('jobs').selectAll().where('kind', '=', 'sendMail').execute();
   for (const job of jobs) await db.insertInto('deliveries').values(toDelivery(job)).execute();
+  for (const call of await db.selectFrom('sosCalls').selectAll().execute())
+    await completeCall(db, call);
   await run(db, AFTERWARDS);
+}
+
+/** A call's place, and who was told, were only in its alerts. One under a day old is still open. */
+async function completeCall(db, { id, userId, at }) {
+  const alerts = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where((eb) => eb.and({ type: 'sos', aboutUserId: userId, at }))
+    .execute();
+  for (const alert of alerts) {
+    const about = JSON.stringify({ ...JSON.parse(alert.about), sosId: id });
+    await db.updateTable('alerts').set({ about }).where('id', '=', alert.id).execute();
+    await db
+      .updateTable('deliveries')
+      .set({ sosId: id, senderId: userId })
+      .where('alertId', '=', alert.id)
+      .execute();
+  }
+  for (const toldId of new Set(alerts.map((alert) => alert.userId)))
+    await db.insertInto('sosWatchers').values({ sosId: id, userId: toldId }).execute();
+
+  const { lat, lng } = JSON.parse(alerts[0]?.about ?? '{}');
+  const places = JSON.stringify(lat == null ? [] : [{ lat, lng, accuracy: null, at }]);
+  const isOpen = at + DAY > Date.now();
+  await db
+    .updateTable('sosCalls')
+    .set({ places, state: isOpen ? 'open' : 'lapsed' })
+    .where('id', '=', id)
+    .execute();
+  if (!isOpen) return;
+  const payload = JSON.stringify({ id, userId });
+  const job = { key: `lapseSos:${id}`, kind: 'lapseSos', runAt: at + DAY, payload, userId };
+  await db
+    .insertInto('jobs')
+    .values({ ...job, failures: 0 })
+    .execute();
 }
 
 function toDelivery({ key, payload, userId, runAt }) {

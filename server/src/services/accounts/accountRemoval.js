@@ -8,6 +8,7 @@ import { forgetAttempts } from './attempts.js';
 import { removeBulkOfUser, removeBulkOfVehicle } from '../bulkRemoval.js';
 import { withdrawAlertsAboutUser } from '../alerts/withdrawal.js';
 import { removeMember } from '../family/members.js';
+import { abandonSos } from '../sos/abandoning.js';
 import { cancelWithShop } from '../upkeep/shopBookings.js';
 import { readOwnVehicles } from '../garage/vehicleAccess.js';
 import { eraseVehicle } from '../garage/vehicleRemoval.js';
@@ -26,6 +27,7 @@ export async function removeAccount({ db, transact }, userId) {
     for (const appointment of await findComingAppointments(tx.db, { userId }, tx.now))
       await cancelWithShop(tx, appointment);
     for (const { id } of await readOwnVehicles(tx.db, userId)) await eraseVehicle(tx, userId, id);
+    await abandonSos(tx, user);
     for (const groupId of groupIds)
       await removeMember(tx, userId, { groupId, userId }, 'accountDeleted');
 

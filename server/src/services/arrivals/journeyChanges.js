@@ -2,6 +2,7 @@ import {
   destinationOf,
   distanceToZoneM,
   isWaiting,
+  MINUTE,
   newPresence,
   newProgress,
   presenceOnTheWay,
@@ -46,7 +47,9 @@ const isAwaited = ({ lateAt, expectedArrivalId }) => lateAt != null || expectedA
 
 export function postpone(watch, journey, { expectBy, timedAt }) {
   const changed = { ...journey, state: 'underWay', expectBy, timedAt, reopenedAt: null };
-  changeJourney(watch, changed, isAwaited(journey) && 'postponed');
+  // Times are told to the minute, so a smaller change is no news to anyone who is not yet worried.
+  const isNews = journey.lateAt != null || Math.abs(expectBy - journey.expectBy) >= MINUTE;
+  changeJourney(watch, changed, isAwaited(journey) && isNews && 'postponed');
 }
 
 /** Time that is added for a place holds for every journey there. */

@@ -135,8 +135,13 @@ export function stopWatch(watch) {
 /** Lets time pass for a watch, and gives when to look again. */
 function review(watch, { now, serverStartedAt }) {
   const silenceAt = () =>
-    Math.min(...Object.values(watch.member.presence).map((each) => silenceDueAt(each) ?? Infinity));
-  if (silenceAt() <= now) stepPresence(watch, (presence) => applySilence(presence, now), now);
+    Math.min(
+      ...Object.values(watch.member.presence).map(
+        (each) => silenceDueAt(each, serverStartedAt) ?? Infinity,
+      ),
+    );
+  if (silenceAt() <= now)
+    stepPresence(watch, (presence) => applySilence(presence, now, serverStartedAt), now);
 
   let nextAt = silenceAt();
   advance(watch, [], (journey, whereabouts) => {

@@ -1,7 +1,6 @@
 import { distinct, memberName, SOS_LAPSES_AFTER, spellSpan } from '@tracker/shared';
-import { findAlertsBy } from '../../models/alerts.js';
 import { dropOvertakenMail } from '../../models/deliveries.js';
-import { findOpenCallsBy, updateSosCall } from '../../models/sosCalls.js';
+import { findOpenCallsBy, findSosWatchers, updateSosCall } from '../../models/sosCalls.js';
 import { findUser, lockUser } from '../../models/users.js';
 import { notAllowed } from '../../refusals.js';
 import { lockReadableCall } from './following.js';
@@ -46,10 +45,8 @@ async function closeCalls(tx, loaded, closer) {
 
   if (closer) await dropOvertakenMail(tx.db, storyOfCall(call));
 
-  // Whoever holds the alarm hears its ending, even if its sender has left their group since.
-  const toldIds = (await findAlertsBy(tx.db, 'aboutUserId', [call.userId]))
-    .filter(({ kind, about }) => kind === 'sos' && ids.includes(about.sosId))
-    .map(({ userId }) => userId);
+  // The ending has no position, so it also goes to those who have left the sender's groups since.
+  const toldIds = (await findSosWatchers(tx.db, ids)).map(({ userId }) => userId);
   const news = { kind: 'ended', wordFor: (reader) => wordEnding(loaded, closer, reader, tx.now) };
   const hearerIds = closer?.id === call.userId ? toldIds : [...toldIds, call.userId];
   await alertMembers(tx, loaded, distinct(hearerIds), news);

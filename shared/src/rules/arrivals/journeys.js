@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '../time.js';
-import { isStaying, silenceDueAt } from './presence.js';
+import { isStaying, SETTLING_TIME, silenceDueAt } from './presence.js';
 import { FRESH_FOR } from './stays.js';
 
 // A journey's `state`:
@@ -22,8 +22,6 @@ export const LOW_BATTERY_PERCENT = 10;
 
 const ARRIVAL_COUNTS_FOR = 2 * HOUR;
 const RESTING_PHONE_SILENCE = 12 * HOUR;
-// After an outage, phones need a moment to deliver the pings that they queued.
-const SETTLING_TIME = 2 * MINUTE;
 // Someone just seen rolling in is about to be called arrived.
 const LONGEST_GRACE = 5 * MINUTE;
 // A sender's clock may run a little behind the server's.
@@ -157,7 +155,7 @@ function timeToTell({ expectBy, reopenedAt, createdAt }, { presence }, serverSta
     Math.max(expectBy, reopenedAt) + LATE_AFTER,
     createdAt < serverStartedAt ? serverStartedAt + SETTLING_TIME : 0,
   );
-  return Math.max(dueAt, Math.min(silenceDueAt(presence), dueAt + LONGEST_GRACE));
+  return Math.max(dueAt, Math.min(silenceDueAt(presence, serverStartedAt), dueAt + LONGEST_GRACE));
 }
 
 /** How much of the way is behind, from 0 to 1. */

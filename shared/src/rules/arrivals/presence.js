@@ -1,6 +1,7 @@
 import { distanceM } from '../geo.js';
 import { AGREEING_TIME } from '../location/doubt.js';
 import { WORST_ACCURACY_M } from '../location/fixes.js';
+import { MINUTE } from '../time.js';
 import { approachAfterPing, stopOf, wasSilentStay } from './approach.js';
 import { FRESH_FOR, newStay, stayAfterMoving, stayAfterPing } from './stays.js';
 
@@ -10,6 +11,8 @@ import { FRESH_FOR, newStay, stayAfterMoving, stayAfterPing } from './stays.js';
 
 // Indoors a phone may manage no better than this, and it is still word from about that place.
 const ROUGHEST_WORD_M = 500;
+/** After a restart, phones need this long to send the pings that they queued. */
+export const SETTLING_TIME = 2 * MINUTE;
 
 /** `inside`, `outside`, or `unsure` when the fix is too vague to say. */
 export function sideOfZone(zone, ping) {
@@ -54,10 +57,14 @@ export function applySighting(presence, zone, sighting, receivedAt) {
   }
   if (side === 'outside') return whenOutside(presence, zone, sighting);
   if (presence.side === 'inside') return whenStillInside(presence, side, sighting);
-  if (side === 'inside') return whenEntering(presence, zone, sighting, receivedAt);
+  if (side === 'inside') return whenEntering(fromOutside(presence), zone, sighting, receivedAt);
   const isStillEntering = presence.entering && !sighting.isTravelling;
   return quietly(isStillEntering ? presence : withoutWaiting(presence));
 }
+
+// One clear ping is too little to announce that a newcomer is outside, but enough to come in from.
+const fromOutside = (presence) =>
+  presence.leaving?.isClear ? { ...presence, side: 'outside' } : presence;
 
 function whenOutside(presence, zone, sighting) {
   const { side, leaving, stay } = presence;
@@ -112,11 +119,17 @@ function whenEntering(presence, zone, sighting, receivedAt) {
 }
 
 /** When to call `applySilence` if no further ping comes, or null. */
-export const silenceDueAt = (presence) => presence?.entering?.silentAt ?? null;
+export function silenceDueAt(presence, serverStartedAt) {
+  const { silence, silentAt } = presence?.entering ?? {};
+  if (!silentAt) return null;
+  // A server that was down cannot say that the phone was silent.
+  const wasDown = silentAt - silence < serverStartedAt;
+  return wasDown ? Math.max(silentAt, serverStartedAt + SETTLING_TIME) : silentAt;
+}
 
 /** Lets time pass with no ping. */
-export const applySilence = (presence, now) =>
-  now >= (silenceDueAt(presence) ?? Infinity)
+export const applySilence = (presence, now, serverStartedAt) =>
+  now >= (silenceDueAt(presence, serverStartedAt) ?? Infinity)
     ? arriveAsLastHeard(presence, 'lastSeen')
     : quietly(presence);
 
