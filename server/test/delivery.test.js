@@ -114,7 +114,7 @@ describe('alerts go with what they are about, on open apps too', () => {
       [],
     ],
     ['a member leaves', ({ teen, path }) => teen.delete(`${path}/members/${teen.id}`), ['sos'], []],
-    ['a member deletes their account', ({ teen }) => teen.delete('/account'), [], null],
+    ['a member deletes their account', ({ teen }) => teen.delete('/account'), ['ended'], null],
     [
       'a car is unshared',
       ({ teen, car }) => teen.patch(car.path, { groupId: null }),
