@@ -131,6 +131,12 @@ describe('zones', () => {
   });
 });
 
+test('a silence ends on a whole millisecond, since PostgreSQL stores no other time', () => {
+  const known = at(0, 2000);
+  const { presence } = watch([{ ...at(0, 0), at: 300_001 }], { known });
+  expect(presence.entering.silentAt % 1).toBe(0);
+});
+
 test('whatever the pings, a journey that is left alone ends arrived or raises its late alert', () => {
   fc.assert(
     fc.property(anyPings, fc.integer({ min: 1, max: 300 }), (pings, minutes) => {

@@ -74,7 +74,7 @@ export function sightPing(track, ping) {
     after: ping.at - (track.heardAt ?? ping.at) > GAP ? track.heardAt : null,
     stoodUntil: before && latestDeparture(before, ping),
     // How long this sender must be quiet before that means anything.
-    silence: Math.max(SHORTEST_SILENCE, 1.5 * Math.max(0, ...gaps)),
+    silence: Math.max(SHORTEST_SILENCE, Math.ceil(1.5 * Math.max(0, ...gaps))),
   };
   return { track: { heardAt: ping.at, trust, motion, gaps, walk, onRoadAt, legFrom }, sighting };
 }
