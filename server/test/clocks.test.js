@@ -86,6 +86,17 @@ describe.each([
     },
   );
 
+  test("a newcomer's backlog from before the step is not lost", async () => {
+    const { parent, teen } = await familyWithHome(server, 0);
+    await pass(5 * MINUTE);
+    const backlog = [900, 1200, 1500].map((northM, i) =>
+      ping(northM, { at: ago((2 - i) * MINUTE) }),
+    );
+    await step(-HOUR);
+    await teen.post('/pings', backlog);
+    expect(await kindsFor(parent)).toEqual(['exit']);
+  });
+
   test('pins move, events come, and the late alert keeps its 25 minutes', async () => {
     const { parent, teen, seenAs } = await onMyWay({ fromM: 0 });
     await step(-HOUR);

@@ -28,14 +28,24 @@ export const rewindConsent = ({ from, pauses }, move, now) => ({
     to: pause.to && Math.min(pause.to, now),
   })),
   pausesAhead: pauses.filter(({ to }) => to > now),
+  joinedAhead: from > now ? { byOldClock: from, byNewClock: move(from) } : null,
 });
 
 /** Whether a ping may be shown. `sentAt` is the time that it came with, and `at` the one it was given. */
 export function coversPing(consent, { at, sentAt }) {
   const wasAhead =
     sentAt > at && !coversTime({ from: 0, pauses: consent.pausesAhead ?? [] }, sentAt);
+  // A backlog that is still dated by the old clock is placed before the step, and may follow the joining.
+  const { joinedAhead } = consent;
+  const from =
+    sentAt > at && sentAt >= joinedAhead?.byOldClock ? joinedAhead.byNewClock : consent.from;
   // Clocks can be wrong, so a group that is paused now gets nothing, whatever a ping's date.
-  return !isPaused(consent) && coversTime(consent, at) && coversTime(consent, sentAt) && !wasAhead;
+  return (
+    !isPaused(consent) &&
+    coversTime({ ...consent, from }, at) &&
+    coversTime(consent, sentAt) &&
+    !wasAhead
+  );
 }
 
 /** Pauses or resumes from `at`, which is in the past when the phone was offline. */
