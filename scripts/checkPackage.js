@@ -8,7 +8,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { eventually, signIn } from '../server/test/support/client.js';
-import { familyWithHome, pairedCar, ping, record } from '../server/test/support/factories.js';
+import {
+  familyWithHome,
+  GATE_M,
+  pairedCar,
+  parked,
+  record,
+} from '../server/test/support/factories.js';
 
 const CHECKOUT = new URL('..', import.meta.url);
 const START_TIMEOUT_MS = 60_000;
@@ -47,7 +53,7 @@ async function checkWebApp({ url }) {
 }
 
 async function checkArrival({ parent, teen }) {
-  await teen.post('/pings', ping(0));
+  await teen.post('/pings', parked());
   const alerts = await parent.list('/alerts');
   assert.deepEqual(
     alerts.map(({ kind }) => kind),
@@ -104,7 +110,7 @@ try {
   install(folder, process.argv[2] ?? pack(folder));
   await whileRunning(folder, ['serve'], async (server) => {
     await checkWebApp(server);
-    const family = await familyWithHome(server, 5000);
+    const family = await familyWithHome(server, GATE_M);
     await checkArrival(family);
     const car = await pairedCar(family.parent);
     await checkHealthAlert(family.parent, car);
